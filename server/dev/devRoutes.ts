@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { phoneSchema, signInUser } from '../src/features/auth/index.js';
+import { createSite } from '../src/features/sites/index.js';
+import { defineRoute } from '../src/http/route.js';
+import { generateSecret } from '../src/utils/secrets.js';
+import { insertMembers, type MemberFields } from './factories.js';
+
+/** Routes for the preview's panel and the end-to-end tests. Only the dev server mounts them. */
+export const devRoutes = [
+  defineRoute({
+    name: 'createDevSession',
+    summary: 'Signs in a phone number with no verification code and no resend limit',
+    method: 'post',
+    path: '/dev/sessions',
+    access: 'public',
+    body: z.object({ phone: phoneSchema }),
+    status: 201,
+    response: z.unknown(),
+    handle: ({ dependencies, body }) => signInUser(dependencies, body.phone),
+  }),
+  defineRoute({
+    name: 'createDevSite',
+    summary: 'Creates a site with the given members',
+    method: 'post',
+    path: '/dev/sites',
+    access: 'public',
+    body: z.object({ name: z.string(), members: z.array(z.custom<MemberFields>()).min(1) }),
+    status: 201,
+    response: z.unknown(),
+    async handle({ dependencies, body }) {
+      const integrationKey = generateSecret();
+      const now = dependencies.clock.now();
+      const siteId = await createSite(dependencies.database, {
+        name: body.name,
+        integrationKey,
+        now,
+      });
+      return {
+        siteId,
+        integrationKey,
+        members: await insertMembers(dependencies, siteId, body.members),
+      };
+    },
+  }),
+];

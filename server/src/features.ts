@@ -1,0 +1,7 @@
+import type { Feature } from './feature.js';
+import { alertsFeature } from './features/alerts/index.js';
+import { authFeature } from './features/auth/index.js';
+import { healthFeature } from './features/health/index.js';
+import { membersFeature } from './features/members/index.js';
+
+export const features: Feature[] = [healthFeature, authFeature, membersFeature, alertsFeature];

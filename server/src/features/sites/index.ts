@@ -1,0 +1,1 @@
+export { createSite } from './service.js';

@@ -1,0 +1,11 @@
+export type PushPayload =
+  /** Something that the user may see has changed; the app pulls the feed. */
+  | { type: 'invalidation'; siteId: string }
+  /** The user has a new alert row. */
+  | { type: 'alert'; siteId: string; kind: string }
+  /** The user's sessions or memberships changed; sockets are authenticated again. */
+  | { type: 'accessChanged' };
+
+export interface PushGateway {
+  notify(userIds: string[], payload: PushPayload): Promise<void>;
+}

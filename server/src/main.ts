@@ -1,0 +1,37 @@
+import { parseConfig, serverConfigSchema } from './config.js';
+import { systemClock } from './dependencies.js';
+import { generateRandomCode } from './features/auth/index.js';
+import { createDirectoryFileStorage } from './gateways/directoryFileStorage.js';
+import { createKannelSmsGateway } from './gateways/kannelSmsGateway.js';
+import { createLogger } from './logger.js';
+import { startServer, stopOnSignal } from './server.js';
+import { exitWithError } from './startupError.js';
+
+async function main(): Promise<void> {
+  const config = parseConfig(serverConfigSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const server = await startServer({
+    databaseUrl: config.DATABASE_URL,
+    host: config.HOST,
+    port: config.PORT,
+    logger,
+    clock: systemClock,
+    generateVerificationCode: generateRandomCode,
+    fileStorage: createDirectoryFileStorage(config.FILE_DIRECTORY),
+    smsGateway: createKannelSmsGateway({
+      url: config.KANNEL_URL,
+      username: config.KANNEL_USERNAME,
+      password: config.KANNEL_PASSWORD,
+      sender: config.SMS_SENDER,
+    }),
+    settings: {
+      smsAppHash: config.SMS_APP_HASH,
+      unknownPhoneDailyLimit: config.UNKNOWN_PHONE_DAILY_LIMIT,
+      trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    },
+  });
+  stopOnSignal(server);
+  logger.info({ url: server.url }, 'Listening');
+}
+
+main().catch(exitWithError);

@@ -1,0 +1,100 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../database/connection.js';
+import { getFirstRow } from '../database/rows.js';
+import type { Dependencies } from '../dependencies.js';
+import type { PushPayload } from '../gateways/pushGateway.js';
+import type { Audience } from './changeAnnouncer.js';
+import type { RecordType } from './recordType.js';
+import { auditLog, siteCounters, tombstones } from './tables.js';
+
+export type WriteDependencies = Pick<
+  Dependencies,
+  'database' | 'clock' | 'changeAnnouncer' | 'pushGateway' | 'logger'
+>;
+
+/** One writing transaction on one site. Every row that it changes gets `version`. */
+export interface SiteWrite {
+  transaction: Queryable;
+  siteId: string;
+  version: number;
+  now: Date;
+  /** Administrators always get an invalidation after the commit; add the others who see the change. */
+  audience: Audience;
+  /** Sent after the commit. */
+  pushMessages: { userIds: string[]; payload: PushPayload }[];
+}
+
+export interface AuditEntry {
+  actorId: string | null;
+  action: string;
+  recordId?: string;
+  details?: object;
+}
+
+/**
+ * Increments the site's counter before any other lock, so writes on one site are serialized and
+ * commit in version order. Keep uploads, SMS and image work outside `callback`.
+ */
+export async function runSiteWrite<Result>(
+  { database, clock, changeAnnouncer, pushGateway, logger }: WriteDependencies,
+  siteId: string,
+  callback: (write: SiteWrite) => Promise<Result>,
+): Promise<Result> {
+  const audience: Audience = { includesEveryMember: false, userIds: new Set() };
+  const pushMessages: SiteWrite['pushMessages'] = [];
+  const result = await database.transaction(async transaction => {
+    const { version } = getFirstRow(
+      await transaction
+        .update(siteCounters)
+        .set({ version: sql`${siteCounters.version} + 1` })
+        .where(eq(siteCounters.siteId, siteId))
+        .returning({ version: siteCounters.version }),
+    );
+    return callback({ transaction, siteId, version, now: clock.now(), audience, pushMessages });
+  });
+  changeAnnouncer.announceChange(siteId, audience);
+  for (const { userIds, payload } of pushMessages) {
+    pushGateway
+      .notify(userIds, payload)
+      .catch((error: unknown) => logger.warn({ error, siteId }, 'Push message was not sent'));
+  }
+  return result;
+}
+
+export function announceToUsers(write: SiteWrite, userIds: string[]): void {
+  userIds.forEach(userId => write.audience.userIds.add(userId));
+}
+
+export function announceToEveryMember(write: SiteWrite): void {
+  write.audience.includesEveryMember = true;
+}
+
+/** Removes a record from the caches of `userIds`, or from every member's when it is omitted. */
+export async function recordDeletion(
+  write: SiteWrite,
+  type: RecordType,
+  recordId: string,
+  userIds?: string[],
+): Promise<void> {
+  const tombstone = {
+    siteId: write.siteId,
+    version: write.version,
+    recordType: type.name,
+    recordId,
+  };
+  if (!userIds) {
+    await write.transaction.insert(tombstones).values(tombstone);
+    announceToEveryMember(write);
+  } else if (userIds.length > 0) {
+    await write.transaction
+      .insert(tombstones)
+      .values([...new Set(userIds)].map(userId => ({ ...tombstone, userId })));
+    announceToUsers(write, userIds);
+  }
+}
+
+export async function recordAudit(write: SiteWrite, entry: AuditEntry): Promise<void> {
+  await write.transaction
+    .insert(auditLog)
+    .values({ ...entry, siteId: write.siteId, createdAt: write.now });
+}

@@ -1,0 +1,45 @@
+import { bigint, index, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createInstantColumn, createVersionColumn } from '../database/columns.js';
+
+export const siteCounters = pgTable('site_counters', {
+  siteId: uuid().primaryKey(),
+  version: createVersionColumn().default(0),
+  /** Replaced after a restore, which invalidates every cursor. */
+  epoch: uuid().notNull().defaultRandom(),
+});
+
+/** A record that was deleted, or that `userId` may no longer see. A null `userId` is every member. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    siteId: uuid().notNull(),
+    version: createVersionColumn(),
+    recordType: text().notNull(),
+    recordId: uuid().notNull(),
+    userId: uuid(),
+  },
+  table => [index().on(table.siteId, table.version)],
+);
+
+export const auditLog = pgTable(
+  'audit_log',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    siteId: uuid().notNull(),
+    /** Null for the companion web system, the CLI and jobs. */
+    actorId: uuid(),
+    action: text().notNull(),
+    recordId: uuid(),
+    details: jsonb(),
+    createdAt: createInstantColumn().notNull(),
+  },
+  table => [index().on(table.siteId, table.createdAt)],
+);
+
+export const idempotencyKeys = pgTable('idempotency_keys', {
+  /** `userId:Idempotency-Key`, so that one user's key never replays another's result. */
+  key: text().primaryKey(),
+  requestHash: text().notNull(),
+  outcome: json().notNull(),
+  createdAt: createInstantColumn().notNull(),
+});

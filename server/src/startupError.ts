@@ -1,0 +1,7 @@
+/** An error that the operator corrects. Entry points print its message with no stack trace. */
+export class StartupError extends Error {}
+
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
