@@ -37,6 +37,14 @@ CREATE TABLE "verification_codes" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "escalation_throttles" (
+	"site_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"last_sent_at" timestamp (3) with time zone NOT NULL,
+	"deferred_kind" text,
+	CONSTRAINT "escalation_throttles_site_id_reporter_id_pk" PRIMARY KEY("site_id","reporter_id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,

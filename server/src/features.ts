@@ -1,7 +1,14 @@
 import type { Feature } from './feature.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { authFeature } from './features/auth/index.js';
+import { escalationFeature } from './features/escalation/index.js';
 import { healthFeature } from './features/health/index.js';
 import { membersFeature } from './features/members/index.js';
 
-export const features: Feature[] = [healthFeature, authFeature, membersFeature, alertsFeature];
+export const features: Feature[] = [
+  healthFeature,
+  authFeature,
+  membersFeature,
+  alertsFeature,
+  escalationFeature,
+];
