@@ -3,12 +3,14 @@ import { alertsFeature } from './features/alerts/index.js';
 import { authFeature } from './features/auth/index.js';
 import { escalationFeature } from './features/escalation/index.js';
 import { healthFeature } from './features/health/index.js';
+import { listsFeature } from './features/lists/index.js';
 import { membersFeature } from './features/members/index.js';
 
 export const features: Feature[] = [
   healthFeature,
   authFeature,
   membersFeature,
+  listsFeature,
   alertsFeature,
   escalationFeature,
 ];

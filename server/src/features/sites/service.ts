@@ -2,6 +2,7 @@ import type { Queryable } from '../../database/connection.js';
 import { getFirstRow } from '../../database/rows.js';
 import { siteCounters } from '../../records/tables.js';
 import { computeSha256, generateSecret } from '../../utils/secrets.js';
+import { insertDefaultLists } from '../lists/index.js';
 import { sites } from './tables.js';
 
 export interface NewSite {
@@ -28,6 +29,7 @@ export function createSite(
         .returning({ id: sites.id }),
     );
     await transaction.insert(siteCounters).values({ siteId: id, version: 1 });
+    await insertDefaultLists(transaction, id, 1);
     return id;
   });
 }
