@@ -1,8 +1,8 @@
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { Member } from '../records/member.js';
-import type { RecordTable } from '../records/recordType.js';
 import type { Problem } from './problem.js';
 import type { SerializedJson } from './serializedJson.js';
 
@@ -32,7 +32,7 @@ export interface RouteDeclaration<A extends Access, Params, Query, Body, Result>
   path: string;
   access: A;
   /** The table whose row `params.id` decides the site. Default: `siteId` of the query or body. */
-  siteOf?: RecordTable;
+  siteOf?: PgTable & { id: PgColumn; siteId: PgColumn };
   params?: z.ZodType<Params> & z.ZodObject;
   query?: z.ZodType<Query> & z.ZodObject;
   body?: z.ZodType<Body>;
