@@ -45,6 +45,28 @@ CREATE TABLE "escalation_throttles" (
 	CONSTRAINT "escalation_throttles_site_id_reporter_id_pk" PRIMARY KEY("site_id","reporter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "download_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"access_version" integer NOT NULL,
+	"storage_key" text NOT NULL,
+	"mime" text NOT NULL,
+	"file_name" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"site_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"usage" text,
+	"mime" text NOT NULL,
+	"storage_key" text,
+	"size" integer,
+	"uploaded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "site_lists" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -124,10 +146,13 @@ CREATE TABLE "tombstones" (
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_site_id_user_id_version_index" ON "alerts" USING btree ("site_id","user_id","version");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verification_codes_phone_sent_at_index" ON "verification_codes" USING btree ("phone","sent_at");--> statement-breakpoint
+CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","owner_id");--> statement-breakpoint
+CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
 CREATE INDEX "site_lists_site_id_version_index" ON "site_lists" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_version_index" ON "memberships" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { Feature } from './feature.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { authFeature } from './features/auth/index.js';
 import { escalationFeature } from './features/escalation/index.js';
+import { filesFeature } from './features/files/index.js';
 import { healthFeature } from './features/health/index.js';
 import { listsFeature } from './features/lists/index.js';
 import { membersFeature } from './features/members/index.js';
@@ -11,6 +12,7 @@ export const features: Feature[] = [
   authFeature,
   membersFeature,
   listsFeature,
+  filesFeature,
   alertsFeature,
   escalationFeature,
 ];

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { storeUpload } from '../../src/features/files/index.js';
+import type { Member } from '../../src/records/member.js';
+import type { SeedContext } from './context.js';
+import { scenes, type Scene } from './scenes/index.js';
+
+export type { Scene };
+
+const renderedScenes = new Map<Scene, Promise<Buffer>>();
+
+function renderScene(scene: Scene): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600" viewBox="0 0 400 300">${scenes[scene]}</svg>`;
+  const image =
+    renderedScenes.get(scene) ?? sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
+  renderedScenes.set(scene, image);
+  return image;
+}
+
+/** Uploads a drawing of `scene` as `owner`, and returns the file id for a record to claim. */
+export async function storeSeedPhoto(
+  { dependencies }: SeedContext,
+  owner: Member,
+  scene: Scene,
+): Promise<string> {
+  return (await storeUpload(dependencies, owner, randomUUID(), await renderScene(scene))).id;
+}

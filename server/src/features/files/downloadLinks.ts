@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { and, eq, gt, isNull } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies.js';
+import { ProblemError } from '../../http/problem.js';
+import type { Callers } from '../../http/route.js';
+import { computeSha256, generateSecret } from '../../utils/secrets.js';
+import { addMilliseconds, MINUTE_MS } from '../../utils/siteTime.js';
+import { sessions } from '../auth/tables.js';
+import { memberships } from '../members/tables.js';
+import { linkExpired } from './problems.js';
+import type { DownloadLink } from './schemas.js';
+import { downloadLinks } from './tables.js';
+
+const LINK_LIFETIME_MS = 5 * MINUTE_MS;
+
+export interface Download {
+  content: Buffer;
+  mime: string;
+  fileName: string;
+}
+
+/** Stores `download`, and returns a path that serves it for 5 minutes with no bearer token. */
+export async function createDownloadLink(
+  { database, fileStorage, clock }: Dependencies,
+  { sessionId, membershipId, accessVersion }: Callers['member'],
+  { content, mime, fileName }: Download,
+): Promise<DownloadLink> {
+  const token = generateSecret();
+  const storageKey = `downloads/${randomUUID()}`;
+  await database.insert(downloadLinks).values({
+    tokenHash: computeSha256(token),
+    expiresAt: addMilliseconds(clock.now(), LINK_LIFETIME_MS),
+    sessionId,
+    membershipId,
+    accessVersion,
+    storageKey,
+    mime,
+    fileName,
+  });
+  await fileStorage.writeObject(storageKey, content);
+  return { path: `/downloads/${token}` };
+}
+
+/** A link also ends with its session, and with its member's removal or change of role. */
+export async function openDownloadLink(
+  { database, fileStorage, clock }: Dependencies,
+  token: string,
+): Promise<{ mime: string; fileName: string; stream: Readable }> {
+  const now = clock.now();
+  const [row] = await database
+    .select({ link: downloadLinks })
+    .from(downloadLinks)
+    .innerJoin(sessions, eq(sessions.id, downloadLinks.sessionId))
+    .innerJoin(memberships, eq(memberships.id, downloadLinks.membershipId))
+    .where(
+      and(
+        eq(downloadLinks.tokenHash, computeSha256(token)),
+        gt(downloadLinks.expiresAt, now),
+        gt(sessions.expiresAt, now),
+        eq(memberships.accessVersion, downloadLinks.accessVersion),
+        isNull(memberships.removedAt),
+      ),
+    );
+  if (!row) {
+    throw new ProblemError(linkExpired);
+  }
+  const { mime, fileName, storageKey } = row.link;
+  return { mime, fileName, stream: await fileStorage.openObject(storageKey) };
+}
