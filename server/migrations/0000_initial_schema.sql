@@ -37,6 +37,19 @@ CREATE TABLE "verification_codes" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_works" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"date" date NOT NULL,
+	"work_type" text NOT NULL,
+	"detail_type" text NOT NULL,
+	"location" text NOT NULL,
+	"work_plan_id" uuid NOT NULL,
+	"work_plan_title" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "escalation_throttles" (
 	"site_id" uuid NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -107,6 +120,22 @@ CREATE TABLE "sites" (
 	CONSTRAINT "sites_integrationKeyHash_unique" UNIQUE("integration_key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "web_documents" (
+	"id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"valid_until" date,
+	"title" text NOT NULL,
+	"sections" jsonb NOT NULL,
+	"risk_rows" jsonb NOT NULL,
+	"training_content" text,
+	"linked_work_plan_id" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "web_documents_site_id_id_pk" PRIMARY KEY("site_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -151,10 +180,15 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 CREATE INDEX "alerts_site_id_user_id_version_index" ON "alerts" USING btree ("site_id","user_id","version");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verification_codes_phone_sent_at_index" ON "verification_codes" USING btree ("phone","sent_at");--> statement-breakpoint
+CREATE INDEX "daily_works_site_id_version_index" ON "daily_works" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "daily_works_site_id_date_index" ON "daily_works" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","owner_id");--> statement-breakpoint
 CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
 CREATE INDEX "site_lists_site_id_version_index" ON "site_lists" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_version_index" ON "memberships" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
+CREATE INDEX "web_documents_site_id_version_index" ON "web_documents" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "web_documents_site_id_date_index" ON "web_documents" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "web_documents_site_id_linked_work_plan_id_index" ON "web_documents" USING btree ("site_id","linked_work_plan_id");--> statement-breakpoint
 CREATE INDEX "audit_log_site_id_created_at_index" ON "audit_log" USING btree ("site_id","created_at");--> statement-breakpoint
 CREATE INDEX "tombstones_site_id_version_index" ON "tombstones" USING btree ("site_id","version");

@@ -1,11 +1,13 @@
 import type { Feature } from './feature.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { authFeature } from './features/auth/index.js';
+import { dailyWorksFeature } from './features/dailyWorks/index.js';
 import { escalationFeature } from './features/escalation/index.js';
 import { filesFeature } from './features/files/index.js';
 import { healthFeature } from './features/health/index.js';
 import { listsFeature } from './features/lists/index.js';
 import { membersFeature } from './features/members/index.js';
+import { webDocumentsFeature } from './features/webDocuments/index.js';
 
 export const features: Feature[] = [
   healthFeature,
@@ -15,4 +17,6 @@ export const features: Feature[] = [
   filesFeature,
   alertsFeature,
   escalationFeature,
+  webDocumentsFeature,
+  dailyWorksFeature,
 ];

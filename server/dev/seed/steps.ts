@@ -1,5 +1,11 @@
 import type { SeedContext } from './context.js';
+import { seedDailyWorks } from './steps/dailyWorks.js';
 import { seedLists } from './steps/lists.js';
+import { seedWebDocuments } from './steps/webDocuments.js';
 
 /** In dependency order. */
-export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [seedLists];
+export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
+  seedLists,
+  seedWebDocuments,
+  seedDailyWorks,
+];

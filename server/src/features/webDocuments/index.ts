@@ -1,0 +1,19 @@
+import type { Feature } from '../../feature.js';
+import { webDocumentRoutes } from './routes.js';
+import { webDocumentType } from './schemas.js';
+
+export type { WebDocumentInput } from './inputSchemas.js';
+export {
+  findWebDocument,
+  getWorkPlanTitles,
+  listLinkedRiskAssessments,
+  type WebDocumentRow,
+} from './queries.js';
+export { documentSectionSchema, riskRowSchema } from './schemas.js';
+export { saveWebDocuments } from './service.js';
+export type { DocumentSection, RiskRow } from './tables.js';
+
+export const webDocumentsFeature: Feature = {
+  routes: webDocumentRoutes,
+  recordTypes: [webDocumentType],
+};

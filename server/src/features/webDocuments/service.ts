@@ -1,0 +1,60 @@
+import { and, eq, sql } from 'drizzle-orm';
+import {
+  announceToEveryMember,
+  recordAudit,
+  recordDeletion,
+  type SiteWrite,
+} from '../../records/siteWrite.js';
+import type { WebDocumentInput } from './inputSchemas.js';
+import { webDocumentType } from './schemas.js';
+import { webDocuments } from './tables.js';
+
+const isContentChanged = sql`
+  to_jsonb(${webDocuments}) - 'version' - 'updated_at' <> to_jsonb(excluded) - 'version' - 'updated_at'`;
+
+/**
+ * Creates or replaces `documents`, whose ids must be distinct. An unchanged document keeps its
+ * `version`, so a repeated import neither marks copies as outdated nor makes phones download it.
+ */
+export async function saveWebDocuments(
+  write: SiteWrite,
+  documents: WebDocumentInput[],
+): Promise<void> {
+  const { transaction, siteId, version, now } = write;
+  const changedRows = await transaction
+    .insert(webDocuments)
+    .values(documents.map(document => ({ ...document, siteId, version, updatedAt: now })))
+    .onConflictDoUpdate({
+      target: [webDocuments.siteId, webDocuments.id],
+      set: {
+        kind: sql`excluded.kind`,
+        date: sql`excluded.date`,
+        validUntil: sql`excluded.valid_until`,
+        title: sql`excluded.title`,
+        sections: sql`excluded.sections`,
+        riskRows: sql`excluded.risk_rows`,
+        trainingContent: sql`excluded.training_content`,
+        linkedWorkPlanId: sql`excluded.linked_work_plan_id`,
+        version,
+        updatedAt: now,
+      },
+      setWhere: isContentChanged,
+    })
+    .returning({ id: webDocuments.id });
+  if (changedRows.length > 0) {
+    announceToEveryMember(write);
+    const details = { documentIds: changedRows.map(row => row.id) };
+    await recordAudit(write, { actorId: null, action: 'saveWebDocuments', details });
+  }
+}
+
+/** Does nothing for an unknown `id`, so that the web system can repeat a request. */
+export async function deleteWebDocument(write: SiteWrite, id: string): Promise<void> {
+  const { rowCount } = await write.transaction
+    .delete(webDocuments)
+    .where(and(eq(webDocuments.siteId, write.siteId), eq(webDocuments.id, id)));
+  if (rowCount) {
+    await recordDeletion(write, webDocumentType, id);
+    await recordAudit(write, { actorId: null, action: 'deleteWebDocument', recordId: id });
+  }
+}
