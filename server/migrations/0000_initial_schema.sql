@@ -89,6 +89,27 @@ CREATE TABLE "site_lists" (
 	CONSTRAINT "site_lists_siteId_kind_unique" UNIQUE("site_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "machine_inspections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"date" date NOT NULL,
+	"machine_type" text NOT NULL,
+	"machine_type_translations" jsonb NOT NULL,
+	"reg_no" text NOT NULL,
+	"operator_user_id" uuid NOT NULL,
+	"operator_name" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"inspector_id" uuid NOT NULL,
+	"inspector_name" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"has_failure" boolean NOT NULL,
+	"reinspection_of_id" uuid,
+	"cleared_by_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -176,6 +197,10 @@ CREATE TABLE "tombstones" (
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_operator_user_id_users_id_fk" FOREIGN KEY ("operator_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_inspector_id_users_id_fk" FOREIGN KEY ("inspector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_reinspection_of_id_machine_inspections_id_fk" FOREIGN KEY ("reinspection_of_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_cleared_by_id_machine_inspections_id_fk" FOREIGN KEY ("cleared_by_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_site_id_user_id_version_index" ON "alerts" USING btree ("site_id","user_id","version");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -185,6 +210,10 @@ CREATE INDEX "daily_works_site_id_date_index" ON "daily_works" USING btree ("sit
 CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","owner_id");--> statement-breakpoint
 CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
 CREATE INDEX "site_lists_site_id_version_index" ON "site_lists" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "machine_inspections_site_id_version_index" ON "machine_inspections" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "machine_inspections_site_id_date_index" ON "machine_inspections" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "machine_inspections_site_id_operator_user_id_version_index" ON "machine_inspections" USING btree ("site_id","operator_user_id","version");--> statement-breakpoint
+CREATE INDEX "machine_inspections_uncleared_index" ON "machine_inspections" USING btree ("site_id") WHERE "machine_inspections"."has_failure" and "machine_inspections"."cleared_by_id" is null;--> statement-breakpoint
 CREATE INDEX "memberships_site_id_version_index" ON "memberships" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_version_index" ON "web_documents" USING btree ("site_id","version");--> statement-breakpoint

@@ -6,6 +6,7 @@ import { escalationFeature } from './features/escalation/index.js';
 import { filesFeature } from './features/files/index.js';
 import { healthFeature } from './features/health/index.js';
 import { listsFeature } from './features/lists/index.js';
+import { machineryFeature } from './features/machinery/index.js';
 import { membersFeature } from './features/members/index.js';
 import { webDocumentsFeature } from './features/webDocuments/index.js';
 
@@ -19,4 +20,5 @@ export const features: Feature[] = [
   escalationFeature,
   webDocumentsFeature,
   dailyWorksFeature,
+  machineryFeature,
 ];

@@ -1,6 +1,7 @@
 import type { SeedContext } from './context.js';
 import { seedDailyWorks } from './steps/dailyWorks.js';
 import { seedLists } from './steps/lists.js';
+import { seedMachinery } from './steps/machinery.js';
 import { seedWebDocuments } from './steps/webDocuments.js';
 
 /** In dependency order. */
@@ -8,4 +9,5 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedLists,
   seedWebDocuments,
   seedDailyWorks,
+  seedMachinery,
 ];
