@@ -9,7 +9,7 @@ import { runSiteWrite } from '../src/records/siteWrite.js';
 export type MemberFields = Partial<typeof memberships.$inferInsert> & { phone?: string | null };
 export type InsertedMember = Member & { phone: string | null };
 
-function generatePhone(): string {
+export function generatePhone(): string {
   return `+8210${randomInt(10_000_000, 100_000_000)}`;
 }
 

@@ -80,6 +80,19 @@ CREATE TABLE "files" (
 	"uploaded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"code" text NOT NULL,
+	"role" text NOT NULL,
+	"use_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "site_lists" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -119,6 +132,7 @@ CREATE TABLE "memberships" (
 	"access_version" integer DEFAULT 1 NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone,
+	"removal_reason" text,
 	"name" text NOT NULL,
 	"crew" text,
 	"upper_job" text,
@@ -209,6 +223,7 @@ CREATE INDEX "daily_works_site_id_version_index" ON "daily_works" USING btree ("
 CREATE INDEX "daily_works_site_id_date_index" ON "daily_works" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","owner_id");--> statement-breakpoint
 CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
+CREATE INDEX "invites_site_id_version_index" ON "invites" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "site_lists_site_id_version_index" ON "site_lists" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "machine_inspections_site_id_version_index" ON "machine_inspections" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "machine_inspections_site_id_date_index" ON "machine_inspections" USING btree ("site_id","date");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { dailyWorksFeature } from './features/dailyWorks/index.js';
 import { escalationFeature } from './features/escalation/index.js';
 import { filesFeature } from './features/files/index.js';
 import { healthFeature } from './features/health/index.js';
+import { invitesFeature } from './features/invites/index.js';
 import { listsFeature } from './features/lists/index.js';
 import { machineryFeature } from './features/machinery/index.js';
 import { membersFeature } from './features/members/index.js';
@@ -14,6 +15,7 @@ export const features: Feature[] = [
   healthFeature,
   authFeature,
   membersFeature,
+  invitesFeature,
   listsFeature,
   filesFeature,
   alertsFeature,

@@ -1,11 +1,13 @@
 import type { SeedContext } from './context.js';
 import { seedDailyWorks } from './steps/dailyWorks.js';
+import { seedInvites } from './steps/invites.js';
 import { seedLists } from './steps/lists.js';
 import { seedMachinery } from './steps/machinery.js';
 import { seedWebDocuments } from './steps/webDocuments.js';
 
 /** In dependency order. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
+  seedInvites,
   seedLists,
   seedWebDocuments,
   seedDailyWorks,

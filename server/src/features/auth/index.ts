@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature.js';
 import { authRoutes } from './routes.js';
 
-export { membershipSchema, phoneSchema } from './schemas.js';
+export { membershipSchema, phoneSchema, type Membership } from './schemas.js';
 export { createSession, signInUser } from './service.js';
 export { generateRandomCode } from './verificationCodes.js';
 

@@ -8,7 +8,13 @@ import {
   updateAccountInputSchema,
   verifyCodeInputSchema,
 } from './schemas.js';
-import { getAccount, signInUser, signOutUser, updateLanguage } from './service.js';
+import {
+  getAccount,
+  signInUser,
+  signOutOtherSessions,
+  signOutUser,
+  updateLanguage,
+} from './service.js';
 import { consumeVerificationCode, sendVerificationCode } from './verificationCodes.js';
 
 /** Admits 1,000 workers behind one site Wi-Fi, with 5 sends and 5 verifications each. */
@@ -53,6 +59,15 @@ export const authRoutes = [
     access: 'user',
     status: 204,
     handle: ({ dependencies, caller }) => signOutUser(dependencies, caller),
+  }),
+  defineRoute({
+    name: 'signOutOtherSessions',
+    summary: "Revokes the caller's session tokens, except the one of this request",
+    method: 'delete',
+    path: '/auth/other-sessions',
+    access: 'user',
+    status: 204,
+    handle: ({ dependencies, caller }) => signOutOtherSessions(dependencies, caller),
   }),
   defineRoute({
     name: 'getAccount',

@@ -58,3 +58,4 @@ export const signInResultSchema = accountSchema
 
 export type Account = z.infer<typeof accountSchema>;
 export type SignInResult = z.infer<typeof signInResultSchema>;
+export type Membership = z.infer<typeof membershipSchema>;

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
 import { getFirstRow } from '../../database/rows.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -68,6 +68,16 @@ export async function signOutUser(
 ): Promise<void> {
   await database.delete(sessions).where(eq(sessions.id, user.sessionId));
   await pushGateway.notify([user.userId], { type: 'accessChanged' });
+}
+
+export async function signOutOtherSessions(
+  { database, pushGateway }: Dependencies,
+  { userId, sessionId }: SignedInUser,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)));
+  await pushGateway.notify([userId], { type: 'accessChanged' });
 }
 
 export async function updateLanguage(

@@ -1,7 +1,16 @@
 import type { Feature } from '../../feature.js';
+import { memberRoutes } from './memberRoutes.js';
+import { profileRoutes } from './profileRoutes.js';
 import { administratorType, memberType } from './schemas.js';
 
-export { getMemberships, listMemberUserIds, unknownMember, type MembershipRow } from './queries.js';
+export { assertNotLastAdministrator, endMembership } from './access.js';
+export { admitUser, findMembership } from './admission.js';
+export { updateMembership } from './membershipWrites.js';
+export { joinRefused, lastAdministrator, unknownMember } from './problems.js';
+export { getMemberships, listMemberUserIds, type MembershipRow } from './queries.js';
 export { administratorType, memberType } from './schemas.js';
 
-export const membersFeature: Feature = { routes: [], recordTypes: [memberType, administratorType] };
+export const membersFeature: Feature = {
+  routes: [...profileRoutes, ...memberRoutes],
+  recordTypes: [memberType, administratorType],
+};

@@ -1,16 +1,13 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
-import { defineProblem, ProblemError } from '../../http/problem.js';
+import { getFirstRow } from '../../database/rows.js';
+import { ProblemError } from '../../http/problem.js';
 import type { Role } from '../../records/member.js';
+import { users } from '../auth/tables.js';
+import { unknownMember } from './problems.js';
 import { memberships } from './tables.js';
 
 export type MembershipRow = typeof memberships.$inferSelect;
-
-export const unknownMember = defineProblem(
-  400,
-  'unknown_member',
-  'A user is not a member of this site',
-);
 
 /** Returns the user ids of the site's current members, of `role` when it is given. */
 export async function listMemberUserIds(
@@ -51,4 +48,13 @@ export async function getMemberships(
     throw new ProblemError(unknownMember);
   }
   return rows;
+}
+
+/** Returns the row of an existing membership, current or ended. */
+export async function getMembershipById(database: Queryable, id: string): Promise<MembershipRow> {
+  return getFirstRow(await database.select().from(memberships).where(eq(memberships.id, id)));
+}
+
+export async function hasPhone(database: Queryable, userId: string): Promise<boolean> {
+  return (await database.$count(users, and(eq(users.id, userId), isNotNull(users.phone)))) > 0;
 }

@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { dateSchema, instantSchema } from '../../http/schemas.js';
+import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { ROLES } from '../../records/member.js';
 import {
   allowAdministratorsAndOwner,
@@ -8,7 +8,7 @@ import {
   recordSchema,
 } from '../../records/recordType.js';
 import { users } from '../auth/tables.js';
-import { memberships } from './tables.js';
+import { memberships, REMOVAL_REASONS } from './tables.js';
 
 const contactSchema = recordSchema.extend({
   userId: z.uuid(),
@@ -27,6 +27,7 @@ export const memberType = defineRecordType({
       role: z.enum(ROLES),
       joinedAt: instantSchema,
       removedAt: instantSchema.nullable(),
+      removalReason: z.enum(REMOVAL_REASONS).nullable(),
       crew: z.string().nullable(),
       upperJob: z.string().nullable(),
       lowerJob: z.string().nullable(),
@@ -50,3 +51,49 @@ export const administratorType = defineRecordType({
   computedFields,
   isVisibleTo: () => and(eq(memberships.role, 'admin'), isNull(memberships.removedAt)),
 });
+
+/** The version of the newest consent text. An older app build may send a lower one. */
+const LATEST_HEALTH_CONSENT_VERSION = 1;
+
+/** The Korean name of an entry of a site list. */
+const listEntryNameSchema = createTextSchema(1, 100).nullable();
+
+const profileSchema = z.object({
+  name: createTextSchema(1, 50),
+  upperJob: listEntryNameSchema,
+  lowerJob: listEntryNameSchema,
+  crew: listEntryNameSchema,
+});
+
+const healthConsentSchema = z.object({
+  /** The version of the accepted text; null withdraws the consent. */
+  healthConsentVersion: z.int().min(1).max(LATEST_HEALTH_CONSENT_VERSION).nullable(),
+});
+
+export const profileInputSchema = profileSchema
+  .extend({ siteId: idSchema })
+  .meta({ id: 'ProfileInput' });
+
+export const healthConsentInputSchema = healthConsentSchema
+  .extend({ siteId: idSchema, occurredAt: instantSchema })
+  .meta({ id: 'HealthConsentInput' });
+
+export const addMemberInputSchema = profileSchema
+  .extend({ id: idSchema, siteId: idSchema, ...healthConsentSchema.shape })
+  .meta({ id: 'AddMemberInput' });
+
+export const memberProfileInputSchema = profileSchema
+  .extend({ version: z.int() })
+  .meta({ id: 'MemberProfileInput' });
+
+export const memberHealthConsentInputSchema = healthConsentSchema.meta({
+  id: 'MemberHealthConsentInput',
+});
+
+export const memberRoleInputSchema = z
+  .object({ role: z.enum(ROLES) })
+  .meta({ id: 'MemberRoleInput' });
+
+export type MemberRecord = z.infer<typeof memberType.schema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type AddMemberInput = z.infer<typeof addMemberInputSchema>;

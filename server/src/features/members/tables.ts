@@ -3,6 +3,9 @@ import { createInstantColumn, createRecordColumns } from '../../database/columns
 import { ROLES } from '../../records/member.js';
 import { users } from '../auth/tables.js';
 
+export const REMOVAL_REASONS = ['removed', 'left', 'accountDeleted'] as const;
+export type RemovalReason = (typeof REMOVAL_REASONS)[number];
+
 /** A user's role and profile on one site. Removal sets `removedAt` and keeps the row. */
 export const memberships = pgTable(
   'memberships',
@@ -15,6 +18,7 @@ export const memberships = pgTable(
     accessVersion: integer().notNull().default(1),
     joinedAt: createInstantColumn().notNull(),
     removedAt: createInstantColumn(),
+    removalReason: text({ enum: REMOVAL_REASONS }),
     name: text().notNull(),
     crew: text(),
     upperJob: text(),
