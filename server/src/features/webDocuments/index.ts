@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature.js';
+import { importWebDocumentsCommand } from './importCommand.js';
 import { webDocumentRoutes } from './routes.js';
 import { webDocumentType } from './schemas.js';
 
@@ -16,4 +17,5 @@ export type { DocumentSection, RiskRow } from './tables.js';
 export const webDocumentsFeature: Feature = {
   routes: webDocumentRoutes,
   recordTypes: [webDocumentType],
+  commands: [importWebDocumentsCommand],
 };
