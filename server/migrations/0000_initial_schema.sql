@@ -155,6 +155,31 @@ CREATE TABLE "sites" (
 	CONSTRAINT "sites_integrationKeyHash_unique" UNIQUE("integration_key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "stop_work_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"date" date NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"requester_name" text NOT NULL,
+	"description" text NOT NULL,
+	"location" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"response" text,
+	"responses" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"acknowledged_at" timestamp (3) with time zone,
+	"acknowledged_by_id" uuid,
+	"acknowledged_by_name" text,
+	"resolved_at" timestamp (3) with time zone,
+	"resolved_by_id" uuid,
+	"resolved_by_name" text,
+	CONSTRAINT "stop_work_requests_resolved_has_response" CHECK ("stop_work_requests"."status" <> 'resolved' or "stop_work_requests"."response" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "web_documents" (
 	"id" uuid NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -216,6 +241,9 @@ ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_inspector_
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_reinspection_of_id_machine_inspections_id_fk" FOREIGN KEY ("reinspection_of_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_cleared_by_id_machine_inspections_id_fk" FOREIGN KEY ("cleared_by_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_acknowledged_by_id_users_id_fk" FOREIGN KEY ("acknowledged_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_site_id_user_id_version_index" ON "alerts" USING btree ("site_id","user_id","version");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verification_codes_phone_sent_at_index" ON "verification_codes" USING btree ("phone","sent_at");--> statement-breakpoint
@@ -231,6 +259,9 @@ CREATE INDEX "machine_inspections_site_id_operator_user_id_version_index" ON "ma
 CREATE INDEX "machine_inspections_uncleared_index" ON "machine_inspections" USING btree ("site_id") WHERE "machine_inspections"."has_failure" and "machine_inspections"."cleared_by_id" is null;--> statement-breakpoint
 CREATE INDEX "memberships_site_id_version_index" ON "memberships" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
+CREATE INDEX "stop_work_requests_site_id_version_index" ON "stop_work_requests" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "stop_work_requests_site_id_date_index" ON "stop_work_requests" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "stop_work_requests_site_id_requester_id_index" ON "stop_work_requests" USING btree ("site_id","requester_id");--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_version_index" ON "web_documents" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_date_index" ON "web_documents" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_linked_work_plan_id_index" ON "web_documents" USING btree ("site_id","linked_work_plan_id");--> statement-breakpoint

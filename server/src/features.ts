@@ -9,6 +9,7 @@ import { invitesFeature } from './features/invites/index.js';
 import { listsFeature } from './features/lists/index.js';
 import { machineryFeature } from './features/machinery/index.js';
 import { membersFeature } from './features/members/index.js';
+import { stopWorkFeature } from './features/stopWork/index.js';
 import { webDocumentsFeature } from './features/webDocuments/index.js';
 
 export const features: Feature[] = [
@@ -20,6 +21,7 @@ export const features: Feature[] = [
   filesFeature,
   alertsFeature,
   escalationFeature,
+  stopWorkFeature,
   webDocumentsFeature,
   dailyWorksFeature,
   machineryFeature,

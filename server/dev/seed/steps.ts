@@ -3,12 +3,14 @@ import { seedDailyWorks } from './steps/dailyWorks.js';
 import { seedInvites } from './steps/invites.js';
 import { seedLists } from './steps/lists.js';
 import { seedMachinery } from './steps/machinery.js';
+import { seedStopWork } from './steps/stopWork.js';
 import { seedWebDocuments } from './steps/webDocuments.js';
 
 /** In dependency order. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedInvites,
   seedLists,
+  seedStopWork,
   seedWebDocuments,
   seedDailyWorks,
   seedMachinery,

@@ -1,0 +1,14 @@
+import type { Feature } from '../../feature.js';
+import { stopWorkRoutes } from './routes.js';
+import { stopWorkRequestType } from './schemas.js';
+import { repeatEscalationJob } from './service.js';
+
+export { stopWorkRequestType, type StopWorkRequest } from './schemas.js';
+export { createStopWorkRequest } from './service.js';
+export { acknowledgeRequest, resolveRequest } from './transitions.js';
+
+export const stopWorkFeature: Feature = {
+  routes: stopWorkRoutes,
+  recordTypes: [stopWorkRequestType],
+  jobs: [repeatEscalationJob],
+};
