@@ -1,4 +1,5 @@
 import type { Feature } from './feature.js';
+import { accountFeature } from './features/account/index.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { authFeature } from './features/auth/index.js';
 import { dailyWorksFeature } from './features/dailyWorks/index.js';
@@ -19,6 +20,7 @@ export const features: Feature[] = [
   invitesFeature,
   listsFeature,
   filesFeature,
+  accountFeature,
   alertsFeature,
   escalationFeature,
   stopWorkFeature,
