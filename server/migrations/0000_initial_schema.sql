@@ -80,6 +80,27 @@ CREATE TABLE "files" (
 	"uploaded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "findings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"date" date NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"hazard" text NOT NULL,
+	"location" text NOT NULL,
+	"measure" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"resolution" text,
+	"after_photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolver_id" uuid,
+	"resolver_name" text
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -236,6 +257,8 @@ CREATE TABLE "tombstones" (
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "findings" ADD CONSTRAINT "findings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "findings" ADD CONSTRAINT "findings_resolver_id_users_id_fk" FOREIGN KEY ("resolver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_operator_user_id_users_id_fk" FOREIGN KEY ("operator_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_inspector_id_users_id_fk" FOREIGN KEY ("inspector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_reinspection_of_id_machine_inspections_id_fk" FOREIGN KEY ("reinspection_of_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -251,6 +274,8 @@ CREATE INDEX "daily_works_site_id_version_index" ON "daily_works" USING btree ("
 CREATE INDEX "daily_works_site_id_date_index" ON "daily_works" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","owner_id");--> statement-breakpoint
 CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
+CREATE INDEX "findings_site_id_version_index" ON "findings" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "findings_site_id_date_index" ON "findings" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "invites_site_id_version_index" ON "invites" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "site_lists_site_id_version_index" ON "site_lists" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "machine_inspections_site_id_version_index" ON "machine_inspections" USING btree ("site_id","version");--> statement-breakpoint

@@ -2,9 +2,11 @@ import type { Feature } from './feature.js';
 import { accountFeature } from './features/account/index.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { authFeature } from './features/auth/index.js';
+import { credentialsFeature } from './features/credentials/index.js';
 import { dailyWorksFeature } from './features/dailyWorks/index.js';
 import { escalationFeature } from './features/escalation/index.js';
 import { filesFeature } from './features/files/index.js';
+import { findingsFeature } from './features/findings/index.js';
 import { healthFeature } from './features/health/index.js';
 import { invitesFeature } from './features/invites/index.js';
 import { listsFeature } from './features/lists/index.js';
@@ -20,6 +22,7 @@ export const features: Feature[] = [
   invitesFeature,
   listsFeature,
   filesFeature,
+  credentialsFeature,
   accountFeature,
   alertsFeature,
   escalationFeature,
@@ -27,4 +30,5 @@ export const features: Feature[] = [
   webDocumentsFeature,
   dailyWorksFeature,
   machineryFeature,
+  findingsFeature,
 ];

@@ -1,5 +1,7 @@
 import type { SeedContext } from './context.js';
+import { seedCredentials } from './steps/credentials.js';
 import { seedDailyWorks } from './steps/dailyWorks.js';
+import { seedFindings } from './steps/findings.js';
 import { seedInvites } from './steps/invites.js';
 import { seedLists } from './steps/lists.js';
 import { seedMachinery } from './steps/machinery.js';
@@ -10,8 +12,10 @@ import { seedWebDocuments } from './steps/webDocuments.js';
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedInvites,
   seedLists,
+  seedCredentials,
   seedStopWork,
   seedWebDocuments,
   seedDailyWorks,
   seedMachinery,
+  seedFindings,
 ];

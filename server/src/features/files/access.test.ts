@@ -76,7 +76,10 @@ describe('a download link', () => {
   ])("ends at its member's %s", async (_title, fields) => {
     const { admin, path } = await createLink();
 
-    await server.database.update(memberships).set(fields).where(eq(memberships.id, admin.membershipId));
+    await server.database
+      .update(memberships)
+      .set(fields)
+      .where(eq(memberships.id, admin.membershipId));
 
     await server.anonymous.get(path).expect(410);
   });

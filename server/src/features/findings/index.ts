@@ -1,0 +1,5 @@
+import type { Feature } from '../../feature.js';
+import { findingRoutes } from './routes.js';
+import { findingType } from './schemas.js';
+
+export const findingsFeature: Feature = { routes: findingRoutes, recordTypes: [findingType] };
