@@ -10,6 +10,83 @@ CREATE TABLE "alerts" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "attendance" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"worker_name" text NOT NULL,
+	"date" date NOT NULL,
+	"health_status" text,
+	"health_note" text,
+	"health_phrase_key" text,
+	"injured" boolean,
+	"injury_part" text,
+	"injury_note" text,
+	"injury_phrase_key" text,
+	"check_in_at" timestamp (3) with time zone NOT NULL,
+	"check_in_corrected_at" timestamp (3) with time zone NOT NULL,
+	"check_in_received_at" timestamp (3) with time zone NOT NULL,
+	"is_check_in_synced_late" boolean NOT NULL,
+	"is_check_in_clock_skewed" boolean NOT NULL,
+	"shift_started_at" timestamp (3) with time zone NOT NULL,
+	"check_out_at" timestamp (3) with time zone,
+	"check_out_corrected_at" timestamp (3) with time zone,
+	"check_out_received_at" timestamp (3) with time zone,
+	"is_check_out_synced_late" boolean DEFAULT false NOT NULL,
+	"is_check_out_clock_skewed" boolean DEFAULT false NOT NULL,
+	"history" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "attendance_userId_siteId_date_unique" UNIQUE("user_id","site_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "health_flags" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"worker_name" text NOT NULL,
+	"date" date NOT NULL,
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"note" text NOT NULL,
+	"phrase_key" text,
+	"injury_part" text,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"corrected_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"follow_up_note" text,
+	"follow_up_author_id" uuid,
+	"follow_up_author_name" text,
+	"follow_up_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "refused_scans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"worker_name" text NOT NULL,
+	"date" date NOT NULL,
+	"health_status" text,
+	"health_note" text,
+	"health_phrase_key" text,
+	"injured" boolean,
+	"injury_part" text,
+	"injury_note" text,
+	"injury_phrase_key" text,
+	"direction" text NOT NULL,
+	"reason" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"corrected_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"is_synced_late" boolean NOT NULL,
+	"is_clock_skewed" boolean NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"reviewer_id" uuid,
+	"reviewer_name" text,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -255,6 +332,11 @@ CREATE TABLE "tombstones" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_flags" ADD CONSTRAINT "health_flags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_flags" ADD CONSTRAINT "health_flags_follow_up_author_id_users_id_fk" FOREIGN KEY ("follow_up_author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refused_scans" ADD CONSTRAINT "refused_scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refused_scans" ADD CONSTRAINT "refused_scans_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "findings" ADD CONSTRAINT "findings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -268,6 +350,14 @@ ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_requester_id
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_acknowledged_by_id_users_id_fk" FOREIGN KEY ("acknowledged_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_site_id_user_id_version_index" ON "alerts" USING btree ("site_id","user_id","version");--> statement-breakpoint
+CREATE INDEX "attendance_site_id_version_index" ON "attendance" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "attendance_site_id_date_index" ON "attendance" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "health_flags_site_id_version_index" ON "health_flags" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "health_flags_site_id_date_index" ON "health_flags" USING btree ("site_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "health_flags_declaration_unique" ON "health_flags" USING btree ("user_id","site_id","date","kind","note",coalesce("injury_part", '')) WHERE "health_flags"."source" <> 'report';--> statement-breakpoint
+CREATE INDEX "refused_scans_site_id_version_index" ON "refused_scans" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "refused_scans_site_id_date_index" ON "refused_scans" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "refused_scans_site_id_user_id_index" ON "refused_scans" USING btree ("site_id","user_id") WHERE "refused_scans"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verification_codes_phone_sent_at_index" ON "verification_codes" USING btree ("phone","sent_at");--> statement-breakpoint
 CREATE INDEX "daily_works_site_id_version_index" ON "daily_works" USING btree ("site_id","version");--> statement-breakpoint

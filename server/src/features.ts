@@ -1,6 +1,7 @@
 import type { Feature } from './feature.js';
 import { accountFeature } from './features/account/index.js';
 import { alertsFeature } from './features/alerts/index.js';
+import { attendanceFeature } from './features/attendance/index.js';
 import { authFeature } from './features/auth/index.js';
 import { credentialsFeature } from './features/credentials/index.js';
 import { dailyWorksFeature } from './features/dailyWorks/index.js';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   accountFeature,
   alertsFeature,
   escalationFeature,
+  attendanceFeature,
   stopWorkFeature,
   webDocumentsFeature,
   dailyWorksFeature,

@@ -1,4 +1,5 @@
 import type { SeedContext } from './context.js';
+import { seedAttendance } from './steps/attendance.js';
 import { seedCredentials } from './steps/credentials.js';
 import { seedDailyWorks } from './steps/dailyWorks.js';
 import { seedFindings } from './steps/findings.js';
@@ -13,6 +14,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedInvites,
   seedLists,
   seedCredentials,
+  seedAttendance,
   seedStopWork,
   seedWebDocuments,
   seedDailyWorks,
