@@ -244,6 +244,39 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_userId_siteId_unique" UNIQUE("user_id","site_id")
 );
 --> statement-breakpoint
+CREATE TABLE "roll_call_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"roll_call_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"crew" text,
+	"is_expected" boolean NOT NULL,
+	"status" text DEFAULT 'unconfirmed' NOT NULL,
+	"marked_at" timestamp (3) with time zone,
+	"marked_by_id" uuid,
+	"marked_by_name" text,
+	"help_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "roll_call_entries_rollCallId_userId_unique" UNIQUE("roll_call_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "roll_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"start_ids" uuid[] NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"started_by_id" uuid NOT NULL,
+	"started_by_name" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"workers_alerted_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"ended_by_id" uuid,
+	"ended_by_name" text
+);
+--> statement-breakpoint
 CREATE TABLE "sites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -346,6 +379,11 @@ ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_inspector_
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_reinspection_of_id_machine_inspections_id_fk" FOREIGN KEY ("reinspection_of_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "machine_inspections" ADD CONSTRAINT "machine_inspections_cleared_by_id_machine_inspections_id_fk" FOREIGN KEY ("cleared_by_id") REFERENCES "public"."machine_inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_roll_call_id_roll_calls_id_fk" FOREIGN KEY ("roll_call_id") REFERENCES "public"."roll_calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_users_id_fk" FOREIGN KEY ("marked_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_ended_by_id_users_id_fk" FOREIGN KEY ("ended_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_acknowledged_by_id_users_id_fk" FOREIGN KEY ("acknowledged_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -374,6 +412,10 @@ CREATE INDEX "machine_inspections_site_id_operator_user_id_version_index" ON "ma
 CREATE INDEX "machine_inspections_uncleared_index" ON "machine_inspections" USING btree ("site_id") WHERE "machine_inspections"."has_failure" and "machine_inspections"."cleared_by_id" is null;--> statement-breakpoint
 CREATE INDEX "memberships_site_id_version_index" ON "memberships" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_site_id_version_index" ON "roll_call_entries" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_site_id_user_id_version_index" ON "roll_call_entries" USING btree ("site_id","user_id","version");--> statement-breakpoint
+CREATE INDEX "roll_calls_site_id_version_index" ON "roll_calls" USING btree ("site_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "roll_calls_one_open_per_site" ON "roll_calls" USING btree ("site_id") WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_version_index" ON "stop_work_requests" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_date_index" ON "stop_work_requests" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_requester_id_index" ON "stop_work_requests" USING btree ("site_id","requester_id");--> statement-breakpoint

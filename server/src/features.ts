@@ -13,6 +13,7 @@ import { invitesFeature } from './features/invites/index.js';
 import { listsFeature } from './features/lists/index.js';
 import { machineryFeature } from './features/machinery/index.js';
 import { membersFeature } from './features/members/index.js';
+import { rollCallFeature } from './features/rollCall/index.js';
 import { stopWorkFeature } from './features/stopWork/index.js';
 import { webDocumentsFeature } from './features/webDocuments/index.js';
 
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   alertsFeature,
   escalationFeature,
   attendanceFeature,
+  rollCallFeature,
   stopWorkFeature,
   webDocumentsFeature,
   dailyWorksFeature,

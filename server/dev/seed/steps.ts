@@ -6,6 +6,7 @@ import { seedFindings } from './steps/findings.js';
 import { seedInvites } from './steps/invites.js';
 import { seedLists } from './steps/lists.js';
 import { seedMachinery } from './steps/machinery.js';
+import { seedRollCall } from './steps/rollCall.js';
 import { seedStopWork } from './steps/stopWork.js';
 import { seedWebDocuments } from './steps/webDocuments.js';
 
@@ -15,6 +16,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedLists,
   seedCredentials,
   seedAttendance,
+  seedRollCall,
   seedStopWork,
   seedWebDocuments,
   seedDailyWorks,

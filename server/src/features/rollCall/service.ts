@@ -1,0 +1,119 @@
+import { duplicateId, notFound, ProblemError } from '../../http/problem.js';
+import type { MemberWrite } from '../../http/writeRoute.js';
+import { getRecord } from '../../records/recordQueries.js';
+import { alertAdministrators } from '../alerts/index.js';
+import { listOnSiteUserIds } from '../attendance/index.js';
+import { getActionTime, isStale } from './actionTime.js';
+import { notifyOfEnd, notifyOfStart } from './notifications.js';
+import {
+  findOpenRollCall,
+  findRollCallByStartId,
+  updateRollCall,
+  upsertEntries,
+} from './queries.js';
+import { rollCallType, type EndInput, type RollCall, type StartInput } from './schemas.js';
+import { rollCalls, type RollCallRow } from './tables.js';
+
+/** Current attendance says nothing about a stale action, which uses only the phone's list. */
+async function recordExpectedMembers(
+  write: MemberWrite,
+  rollCallId: string,
+  { occurredAt, expectedUserIds }: StartInput | EndInput,
+): Promise<void> {
+  const onSiteUserIds = isStale(getActionTime(write, occurredAt), write.now)
+    ? []
+    : await listOnSiteUserIds(write.transaction, write.siteId, write.now);
+  await upsertEntries(write, rollCallId, [...expectedUserIds, ...onSiteUserIds]);
+}
+
+function getEndFields(write: MemberWrite, deviceInstant: string): Partial<RollCallRow> {
+  return {
+    endedAt: getActionTime(write, deviceInstant),
+    endedById: write.actor.userId,
+    endedByName: write.actor.name,
+  };
+}
+
+async function insertRollCall(write: MemberWrite, input: StartInput): Promise<RollCallRow> {
+  const { transaction, siteId, version, now, actor } = write;
+  const [rollCall] = await transaction
+    .insert(rollCalls)
+    .values({
+      id: input.id,
+      siteId,
+      version,
+      kind: input.kind,
+      startIds: [input.id],
+      startedAt: getActionTime(write, input.occurredAt),
+      startedById: actor.userId,
+      startedByName: actor.name,
+      receivedAt: now,
+      ...(input.endedAt && getEndFields(write, input.endedAt)),
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!rollCall) {
+    throw new ProblemError(duplicateId);
+  }
+  return rollCall;
+}
+
+/** Alerts every member, unless they were already alerted to a roll call at least as serious. */
+async function alertMembers(
+  write: MemberWrite,
+  rollCall: RollCallRow,
+  requestedKind: RollCallRow['kind'],
+): Promise<void> {
+  const kind = rollCall.kind === 'real' ? 'real' : requestedKind;
+  if (!rollCall.workersAlertedAt || kind !== rollCall.kind) {
+    await updateRollCall(write, rollCall.id, { kind, workersAlertedAt: write.now });
+    await notifyOfStart(write, { id: rollCall.id, kind });
+  }
+}
+
+export async function endRollCall(write: MemberWrite, input: EndInput): Promise<RollCall> {
+  const rollCall = await findRollCallByStartId(write, input.rollCallId);
+  if (!rollCall) {
+    throw new ProblemError(notFound);
+  }
+  // An end that was queued before the latest alarm must not cancel that alarm.
+  const isSuperseded =
+    rollCall.startIds.length > 1 &&
+    getActionTime(write, input.occurredAt) < (rollCall.workersAlertedAt ?? rollCall.startedAt);
+  if (!rollCall.endedAt && !isSuperseded) {
+    await recordExpectedMembers(write, rollCall.id, input);
+    await updateRollCall(write, rollCall.id, getEndFields(write, input.occurredAt));
+    if (rollCall.workersAlertedAt) {
+      await notifyOfEnd(write, rollCall);
+    }
+  }
+  return getRecord(write.transaction, rollCallType, write.actor, rollCall.id);
+}
+
+/** Starts a roll call, or joins the open one. A start that has already ended never joins. */
+export async function startRollCall(write: MemberWrite, input: StartInput): Promise<RollCall> {
+  if (await findRollCallByStartId(write, input.id)) {
+    if (!input.endedAt) {
+      throw new ProblemError(duplicateId);
+    }
+    // The phone did not get the response to its start, and has since ended the roll call.
+    return endRollCall(write, { ...input, rollCallId: input.id, occurredAt: input.endedAt });
+  }
+  const openRollCall = input.endedAt ? undefined : await findOpenRollCall(write);
+  if (openRollCall) {
+    const startIds = [...openRollCall.startIds, input.id];
+    await updateRollCall(write, openRollCall.id, { startIds });
+  }
+  const rollCall = openRollCall ?? (await insertRollCall(write, input));
+  await recordExpectedMembers(write, rollCall.id, input);
+  if (input.endedAt || isStale(getActionTime(write, input.occurredAt), write.now)) {
+    await alertAdministrators(write, {
+      kind: 'rollCallReceivedLate',
+      recordId: rollCall.id,
+      parameters: { name: write.actor.name },
+    });
+  } else {
+    await alertMembers(write, rollCall, input.kind);
+  }
+  return getRecord(write.transaction, rollCallType, write.actor, rollCall.id);
+}
