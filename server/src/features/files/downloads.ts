@@ -1,14 +1,17 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { notFound, ProblemError } from '../../http/problem.js';
 import type { Member } from '../../records/member.js';
 import { allowAdministratorsAndOwner } from '../../records/recordType.js';
+import { createConcurrencyLimit } from '../../utils/concurrencyLimit.js';
 import { getThumbnailKey } from './objects.js';
 import { filePending, unsupportedFileType } from './problems.js';
 import type { FileSize } from './schemas.js';
 import { files, type StoredMimeType } from './tables.js';
+
+const MAX_CONCURRENT_READ_COUNT = 16;
 
 type FileDependencies = Pick<Dependencies, 'database' | 'fileStorage'>;
 
@@ -62,4 +65,31 @@ export async function readFileContent(
   return file?.storageKey
     ? buffer(await dependencies.fileStorage.openObject(getObjectKey(file.storageKey, size)))
     : undefined;
+}
+
+/** As `readFileContent` for many files, with one query. The result omits ids that have no bytes. */
+export async function readFileContents(
+  { database, fileStorage }: FileDependencies,
+  fileIds: string[],
+  size?: FileSize,
+): Promise<Map<string, Buffer>> {
+  const rows = await database
+    .select({ id: files.id, storageKey: files.storageKey })
+    .from(files)
+    .where(sql`${files.id} = any(${sql.param(fileIds)}::uuid[])`);
+  const runLimited = createConcurrencyLimit(MAX_CONCURRENT_READ_COUNT);
+  const contents = new Map<string, Buffer>();
+  await Promise.all(
+    rows.map(({ id, storageKey }) =>
+      runLimited(async () => {
+        if (storageKey) {
+          contents.set(
+            id,
+            await buffer(await fileStorage.openObject(getObjectKey(storageKey, size))),
+          );
+        }
+      }),
+    ),
+  );
+  return contents;
 }

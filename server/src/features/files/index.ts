@@ -5,7 +5,7 @@ import { fileRoutes } from './routes.js';
 
 export { claimFiles, eraseFiles, reserveFiles } from './claims.js';
 export { createDownloadLink, type Download } from './downloadLinks.js';
-export { readFileContent } from './downloads.js';
+export { readFileContent, readFileContents } from './downloads.js';
 export { fileProblems } from './problems.js';
 export {
   createPhotoIdsSchema,

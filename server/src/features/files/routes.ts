@@ -6,7 +6,7 @@ import type { Response } from 'express';
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { createConcurrencyLimit } from './concurrencyLimit.js';
+import { createConcurrencyLimit } from '../../utils/concurrencyLimit.js';
 import { createDownloadLink, openDownloadLink } from './downloadLinks.js';
 import { openFile } from './downloads.js';
 import { parseUpload } from './multipart.js';
