@@ -1,0 +1,16 @@
+import type { Feature } from '../../feature.js';
+import { readRoutes } from './readRoutes.js';
+import { documentNoteType, signatureRequestType, signedDocumentType } from './recordTypes.js';
+import { writeRoutes } from './writeRoutes.js';
+
+export type { ControlCheck, DocumentCopy, DocumentKind } from './content.js';
+export { createDraft, updateDraft } from './drafts.js';
+export { lockManually } from './locking.js';
+export { appendNote } from './notes.js';
+export { requestSignatures } from './requests.js';
+export { signDocument } from './signing.js';
+
+export const signedDocumentsFeature: Feature = {
+  routes: [...readRoutes, ...writeRoutes],
+  recordTypes: [signedDocumentType, signatureRequestType, documentNoteType],
+};
