@@ -93,6 +93,21 @@ export async function recordDeletion(
   }
 }
 
+/** Removes each record from the caches of its `userIds`, with one statement for any row count. */
+export async function recordDeletions(
+  write: SiteWrite,
+  deletions: { type: RecordType; recordId: string; userIds: string[] }[],
+): Promise<void> {
+  const rows = deletions.flatMap(({ type, recordId, userIds }) =>
+    [...new Set(userIds)].map(userId => ({ type: type.name, recordId, userId })),
+  );
+  await write.transaction.execute(sql`
+    insert into ${tombstones} (site_id, version, record_type, record_id, user_id)
+    select ${write.siteId}, ${write.version}, deletion.*
+    from json_to_recordset(${JSON.stringify(rows)}) deletion (type text, "recordId" uuid, "userId" uuid)`);
+  announceToUsers(write, rows.map(row => row.userId));
+}
+
 export async function recordAudit(write: SiteWrite, entry: AuditEntry): Promise<void> {
   await write.transaction
     .insert(auditLog)
