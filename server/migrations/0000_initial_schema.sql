@@ -277,6 +277,83 @@ CREATE TABLE "roll_calls" (
 	"ended_by_name" text
 );
 --> statement-breakpoint
+CREATE TABLE "document_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"doc_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signature_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"doc_id" uuid NOT NULL,
+	"doc_kind" text NOT NULL,
+	"doc_date" date NOT NULL,
+	"doc_title" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"user_name" text NOT NULL,
+	"crew" text,
+	"signer_role" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"is_late" boolean DEFAULT false NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"requested_by_name" text NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	CONSTRAINT "signature_requests_docId_userId_signerRole_unique" UNIQUE("doc_id","user_id","signer_role")
+);
+--> statement-breakpoint
+CREATE TABLE "signatures" (
+	"request_id" uuid PRIMARY KEY NOT NULL,
+	"file_id" uuid NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"content_sha256" text NOT NULL,
+	"witness_id" uuid,
+	"witness_name" text,
+	CONSTRAINT "signatures_fileId_unique" UNIQUE("file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signed_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"date" date NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"daily_work_id" uuid,
+	"protected_work_id" uuid,
+	"copy" jsonb NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"location" text DEFAULT '' NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"leader_id" uuid NOT NULL,
+	"leader_name" text NOT NULL,
+	"leader_organization" text DEFAULT '' NOT NULL,
+	"leader_position" text DEFAULT '' NOT NULL,
+	"key_risk_row_id" text,
+	"control_checks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"inspection_result" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"draft_attendee_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"content_sha256" text,
+	"requested_at" timestamp (3) with time zone,
+	"locked_at" timestamp (3) with time zone,
+	"locked_by_name" text,
+	CONSTRAINT "signed_documents_hash_unless_draft" CHECK (("signed_documents"."status" = 'draft') = ("signed_documents"."content_sha256" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "sites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -384,6 +461,15 @@ ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_user_id_users_
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_users_id_fk" FOREIGN KEY ("marked_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_ended_by_id_users_id_fk" FOREIGN KEY ("ended_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_notes" ADD CONSTRAINT "document_notes_doc_id_signed_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."signed_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_notes" ADD CONSTRAINT "document_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_doc_id_signed_documents_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."signed_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signature_requests" ADD CONSTRAINT "signature_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_request_id_signature_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."signature_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_witness_id_users_id_fk" FOREIGN KEY ("witness_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signed_documents" ADD CONSTRAINT "signed_documents_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signed_documents" ADD CONSTRAINT "signed_documents_protected_work_id_daily_works_id_fk" FOREIGN KEY ("protected_work_id") REFERENCES "public"."daily_works"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signed_documents" ADD CONSTRAINT "signed_documents_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_acknowledged_by_id_users_id_fk" FOREIGN KEY ("acknowledged_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +502,14 @@ CREATE INDEX "roll_call_entries_site_id_version_index" ON "roll_call_entries" US
 CREATE INDEX "roll_call_entries_site_id_user_id_version_index" ON "roll_call_entries" USING btree ("site_id","user_id","version");--> statement-breakpoint
 CREATE INDEX "roll_calls_site_id_version_index" ON "roll_calls" USING btree ("site_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_one_open_per_site" ON "roll_calls" USING btree ("site_id") WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "document_notes_site_id_version_index" ON "document_notes" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "document_notes_doc_id_index" ON "document_notes" USING btree ("doc_id");--> statement-breakpoint
+CREATE INDEX "signature_requests_site_id_version_index" ON "signature_requests" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "signature_requests_site_id_doc_date_index" ON "signature_requests" USING btree ("site_id","doc_date");--> statement-breakpoint
+CREATE INDEX "signature_requests_user_id_site_id_version_index" ON "signature_requests" USING btree ("user_id","site_id","version");--> statement-breakpoint
+CREATE INDEX "signed_documents_site_id_version_index" ON "signed_documents" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "signed_documents_site_id_date_index" ON "signed_documents" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "signed_documents_protected_work_id_index" ON "signed_documents" USING btree ("protected_work_id");--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_version_index" ON "stop_work_requests" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_date_index" ON "stop_work_requests" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_requester_id_index" ON "stop_work_requests" USING btree ("site_id","requester_id");--> statement-breakpoint

@@ -14,6 +14,7 @@ import { listsFeature } from './features/lists/index.js';
 import { machineryFeature } from './features/machinery/index.js';
 import { membersFeature } from './features/members/index.js';
 import { rollCallFeature } from './features/rollCall/index.js';
+import { signedDocumentsFeature } from './features/signedDocuments/index.js';
 import { stopWorkFeature } from './features/stopWork/index.js';
 import { webDocumentsFeature } from './features/webDocuments/index.js';
 
@@ -34,5 +35,6 @@ export const features: Feature[] = [
   webDocumentsFeature,
   dailyWorksFeature,
   machineryFeature,
+  signedDocumentsFeature,
   findingsFeature,
 ];

@@ -7,6 +7,7 @@ import { seedInvites } from './steps/invites.js';
 import { seedLists } from './steps/lists.js';
 import { seedMachinery } from './steps/machinery.js';
 import { seedRollCall } from './steps/rollCall.js';
+import { seedSignedDocuments } from './steps/signedDocuments.js';
 import { seedStopWork } from './steps/stopWork.js';
 import { seedWebDocuments } from './steps/webDocuments.js';
 
@@ -21,5 +22,6 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedWebDocuments,
   seedDailyWorks,
   seedMachinery,
+  seedSignedDocuments,
   seedFindings,
 ];

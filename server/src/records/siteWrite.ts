@@ -105,7 +105,10 @@ export async function recordDeletions(
     insert into ${tombstones} (site_id, version, record_type, record_id, user_id)
     select ${write.siteId}, ${write.version}, deletion.*
     from json_to_recordset(${JSON.stringify(rows)}) deletion (type text, "recordId" uuid, "userId" uuid)`);
-  announceToUsers(write, rows.map(row => row.userId));
+  announceToUsers(
+    write,
+    rows.map(row => row.userId),
+  );
 }
 
 export async function recordAudit(write: SiteWrite, entry: AuditEntry): Promise<void> {

@@ -5,13 +5,22 @@ import { announceToUsers, recordDeletions } from '../../records/siteWrite.js';
 import { listMemberUserIds } from '../members/index.js';
 import { lockIfFullySigned } from './locking.js';
 import { alreadySigned, attendeesRequired, documentLocked, tooManyAttendees } from './problems.js';
-import { getFrozenDocument, isPendingAttendeeOf, isRequestOfUsers, updateDocument } from './queries.js';
+import {
+  getFrozenDocument,
+  isPendingAttendeeOf,
+  isRequestOfUsers,
+  updateDocument,
+} from './queries.js';
 import { documentNoteType, signatureRequestType, signedDocumentType } from './recordTypes.js';
 import { alertSigners, insertRequests } from './requests.js';
 import { MAX_ATTENDEE_COUNT, type ChangeAttendeesInput } from './schemas.js';
 import { documentNotes, signatureRequests, type SignedDocumentRow } from './tables.js';
 
-async function addAttendees(write: MemberWrite, document: SignedDocumentRow, userIds: string[]): Promise<void> {
+async function addAttendees(
+  write: MemberWrite,
+  document: SignedDocumentRow,
+  userIds: string[],
+): Promise<void> {
   await insertRequests(write, document, 'attendee', userIds);
   await alertSigners(write, document, userIds);
   // A new version moves the existing notes past the new attendees' sync cursors.
@@ -21,7 +30,11 @@ async function addAttendees(write: MemberWrite, document: SignedDocumentRow, use
     .where(eq(documentNotes.docId, document.id));
 }
 
-async function removeAttendees(write: MemberWrite, document: SignedDocumentRow, userIds: string[]): Promise<void> {
+async function removeAttendees(
+  write: MemberWrite,
+  document: SignedDocumentRow,
+  userIds: string[],
+): Promise<void> {
   const { transaction, siteId } = write;
   const requests = await transaction
     .delete(signatureRequests)
@@ -32,7 +45,9 @@ async function removeAttendees(write: MemberWrite, document: SignedDocumentRow, 
     .from(documentNotes)
     .where(eq(documentNotes.docId, document.id));
   const adminIds = await listMemberUserIds(transaction, siteId, 'admin');
-  const formerViewerIds = userIds.filter(userId => userId !== document.leaderId && !adminIds.includes(userId));
+  const formerViewerIds = userIds.filter(
+    userId => userId !== document.leaderId && !adminIds.includes(userId),
+  );
   await recordDeletions(write, [
     ...requests.map(({ id, userId }) => ({
       type: signatureRequestType,
@@ -45,7 +60,11 @@ async function removeAttendees(write: MemberWrite, document: SignedDocumentRow, 
 }
 
 /** Ignores an added user who is an attendee and a removed one who is not, so it can be repeated. */
-export async function changeAttendees(write: MemberWrite, id: string, input: ChangeAttendeesInput): Promise<void> {
+export async function changeAttendees(
+  write: MemberWrite,
+  id: string,
+  input: ChangeAttendeesInput,
+): Promise<void> {
   const document = await getFrozenDocument(write, id);
   if (document.status === 'locked') {
     throw new ProblemError(documentLocked);
@@ -55,8 +74,12 @@ export async function changeAttendees(write: MemberWrite, id: string, input: Cha
     .from(signatureRequests)
     .where(and(eq(signatureRequests.docId, id), eq(signatureRequests.signerRole, 'attendee')));
   const statusByUserId = new Map(attendees.map(({ userId, status }) => [userId, status]));
-  const addedUserIds = [...new Set(input.addedUserIds)].filter(userId => !statusByUserId.has(userId));
-  const removedUserIds = [...new Set(input.removedUserIds)].filter(userId => statusByUserId.has(userId));
+  const addedUserIds = [...new Set(input.addedUserIds)].filter(
+    userId => !statusByUserId.has(userId),
+  );
+  const removedUserIds = [...new Set(input.removedUserIds)].filter(userId =>
+    statusByUserId.has(userId),
+  );
   if (removedUserIds.some(userId => statusByUserId.get(userId) === 'signed')) {
     throw new ProblemError(alreadySigned);
   }

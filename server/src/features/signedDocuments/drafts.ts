@@ -6,7 +6,7 @@ import { recordDeletion } from '../../records/siteWrite.js';
 import { getSiteDate } from '../../utils/siteTime.js';
 import { claimFiles } from '../files/index.js';
 import { getMemberships, listMemberUserIds } from '../members/index.js';
-import { isMeetingKind } from './content.js';
+import { isMeetingKind } from './kinds.js';
 import { notADraft, notDraftAuthor } from './problems.js';
 import { getDocument, getDraft, updateDocument } from './queries.js';
 import { signedDocumentType } from './recordTypes.js';
@@ -37,8 +37,14 @@ export async function createDraft(write: MemberWrite, input: CreateDraftInput): 
     .onConflictDoNothing()
     .returning({ id: signedDocuments.id });
   if (inserted.length === 0) {
-    const existing = getFirstRow(await transaction.select().from(signedDocuments).where(eq(signedDocuments.id, id)));
-    if (existing.siteId !== siteId || existing.authorId !== actor.userId || existing.kind !== kind) {
+    const existing = getFirstRow(
+      await transaction.select().from(signedDocuments).where(eq(signedDocuments.id, id)),
+    );
+    if (
+      existing.siteId !== siteId ||
+      existing.authorId !== actor.userId ||
+      existing.kind !== kind
+    ) {
       throw new ProblemError(duplicateId);
     }
   }
@@ -55,33 +61,49 @@ function assertKnownRiskRows(draft: SignedDocumentRow, input: UpdateDraftInput):
   }
 }
 
-export async function updateDraft(write: MemberWrite, id: string, input: UpdateDraftInput): Promise<void> {
+export async function updateDraft(
+  write: MemberWrite,
+  id: string,
+  input: UpdateDraftInput,
+): Promise<void> {
   const { version, attendeeIds, title, ...fields } = input;
   const draft = await getDraft(write, id, version);
   assertKnownRiskRows(draft, input);
-  const leader = getFirstRow(await getMemberships(write.transaction, write.siteId, [input.leaderId]));
+  const leader = getFirstRow(
+    await getMemberships(write.transaction, write.siteId, [input.leaderId]),
+  );
   await getMemberships(write.transaction, write.siteId, attendeeIds);
-  const photoIds = [...new Set(input.photoIds)];
-  await claimFiles(write, photoIds.filter(photoId => !draft.photoIds.includes(photoId)));
+  const addedPhotoIds = input.photoIds.filter(photoId => !draft.photoIds.includes(photoId));
+  await claimFiles(write, addedPhotoIds, 'image');
   const startsAt = input.startsAt ? new Date(input.startsAt) : null;
   await updateDocument(write, id, {
     ...fields,
-    ...(isMeetingKind(draft.kind) && { title, date: startsAt ? getSiteDate(startsAt) : draft.date }),
+    ...(isMeetingKind(draft.kind) && {
+      title,
+      date: startsAt ? getSiteDate(startsAt) : draft.date,
+    }),
     startsAt,
     endsAt: input.endsAt ? new Date(input.endsAt) : null,
-    photoIds,
     leaderName: leader.name,
     draftAttendeeIds: [...new Set(attendeeIds)],
   });
 }
 
 /** Copies the draft's source again. Answers about the earlier risk rows no longer apply. */
-export async function refreshDraftCopy(write: MemberWrite, id: string, version: number): Promise<void> {
+export async function refreshDraftCopy(
+  write: MemberWrite,
+  id: string,
+  version: number,
+): Promise<void> {
   const draft = await getDraft(write, id, version);
   if (isMeetingKind(draft.kind)) {
     return;
   }
-  const { copy, title } = await copySource(write, draft.kind, draft.dailyWorkId ?? draft.copy.sources[0]?.id);
+  const { copy, title } = await copySource(
+    write,
+    draft.kind,
+    draft.dailyWorkId ?? draft.copy.sources[0]?.id,
+  );
   await updateDocument(write, id, { copy, title, keyRiskRowId: null, controlChecks: [] });
 }
 

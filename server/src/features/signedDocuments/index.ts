@@ -3,10 +3,12 @@ import { readRoutes } from './readRoutes.js';
 import { documentNoteType, signatureRequestType, signedDocumentType } from './recordTypes.js';
 import { writeRoutes } from './writeRoutes.js';
 
-export type { ControlCheck, DocumentCopy, DocumentKind } from './content.js';
+export type { ControlCheck, DocumentCopy } from './content.js';
+export type { DocumentKind } from './kinds.js';
 export { createDraft, updateDraft } from './drafts.js';
-export { lockManually } from './locking.js';
 export { appendNote } from './notes.js';
+export { getDocument } from './queries.js';
+export type { UpdateDraftInput } from './schemas.js';
 export { requestSignatures } from './requests.js';
 export { signDocument } from './signing.js';
 

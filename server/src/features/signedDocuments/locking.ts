@@ -1,9 +1,18 @@
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { announceToUsers, recordAudit } from '../../records/siteWrite.js';
-import { getFrozenDocument, isPendingAttendeeOf, listSignerIds, updateDocument } from './queries.js';
+import {
+  getFrozenDocument,
+  isPendingAttendeeOf,
+  listSignerIds,
+  updateDocument,
+} from './queries.js';
 import { signatureRequests, type SignedDocumentRow } from './tables.js';
 
-async function lockDocument(write: MemberWrite, id: string, lockedByName: string | null): Promise<void> {
+async function lockDocument(
+  write: MemberWrite,
+  id: string,
+  lockedByName: string | null,
+): Promise<void> {
   await write.transaction
     .update(signatureRequests)
     .set({ isLate: true, version: write.version })
@@ -13,13 +22,20 @@ async function lockDocument(write: MemberWrite, id: string, lockedByName: string
 }
 
 /** Writes on one site are serialized, so exactly one of them finds no pending attendee. */
-export async function lockIfFullySigned(write: MemberWrite, document: SignedDocumentRow): Promise<void> {
+export async function lockIfFullySigned(
+  write: MemberWrite,
+  document: SignedDocumentRow,
+): Promise<void> {
   if (document.status !== 'signing') {
     return;
   }
   if ((await write.transaction.$count(signatureRequests, isPendingAttendeeOf(document.id))) === 0) {
     await lockDocument(write, document.id, null);
-    await recordAudit(write, { actorId: null, action: 'lockFullySignedDocument', recordId: document.id });
+    await recordAudit(write, {
+      actorId: null,
+      action: 'lockFullySignedDocument',
+      recordId: document.id,
+    });
   }
 }
 

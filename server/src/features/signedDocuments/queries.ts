@@ -16,7 +16,11 @@ export async function getDocument(write: SiteWrite, id: string): Promise<SignedD
 }
 
 /** Throws unless the document is a draft that is still at `version`. */
-export async function getDraft(write: SiteWrite, id: string, version: number): Promise<SignedDocumentRow> {
+export async function getDraft(
+  write: SiteWrite,
+  id: string,
+  version: number,
+): Promise<SignedDocumentRow> {
   const document = await getDocument(write, id);
   if (document.status !== 'draft') {
     throw new ProblemError(notADraft);

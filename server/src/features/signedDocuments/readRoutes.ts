@@ -18,7 +18,12 @@ export const readRoutes = [
     query: siteDateQuerySchema,
     response: createListSchema(signedDocumentType.schema),
     handle: ({ dependencies, caller, query }) =>
-      listRecords(dependencies.database, signedDocumentType, caller, eq(signedDocuments.date, query.date)),
+      listRecords(
+        dependencies.database,
+        signedDocumentType,
+        caller,
+        eq(signedDocuments.date, query.date),
+      ),
   }),
   defineRoute({
     ...documentRead,
@@ -36,7 +41,12 @@ export const readRoutes = [
     path: '/signed-documents/{id}/signature-requests',
     response: createListSchema(signatureRequestType.schema),
     handle: ({ dependencies, caller, params }) =>
-      listRecords(dependencies.database, signatureRequestType, caller, eq(signatureRequests.docId, params.id)),
+      listRecords(
+        dependencies.database,
+        signatureRequestType,
+        caller,
+        eq(signatureRequests.docId, params.id),
+      ),
   }),
   defineRoute({
     ...documentRead,
@@ -45,7 +55,12 @@ export const readRoutes = [
     path: '/signed-documents/{id}/notes',
     response: createListSchema(documentNoteType.schema),
     handle: ({ dependencies, caller, params }) =>
-      listRecords(dependencies.database, documentNoteType, caller, eq(documentNotes.docId, params.id)),
+      listRecords(
+        dependencies.database,
+        documentNoteType,
+        caller,
+        eq(documentNotes.docId, params.id),
+      ),
   }),
   defineRoute({
     ...memberRead,
@@ -55,7 +70,12 @@ export const readRoutes = [
     query: siteDateQuerySchema,
     response: createListSchema(signatureRequestType.schema),
     handle: ({ dependencies, caller, query }) =>
-      listRecords(dependencies.database, signatureRequestType, caller, eq(signatureRequests.docDate, query.date)),
+      listRecords(
+        dependencies.database,
+        signatureRequestType,
+        caller,
+        eq(signatureRequests.docDate, query.date),
+      ),
   }),
   defineRoute({
     ...memberRead,

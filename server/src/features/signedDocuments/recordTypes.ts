@@ -3,16 +3,19 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { dateSchema, instantSchema } from '../../http/schemas.js';
 import type { Member } from '../../records/member.js';
-import { allowAdministratorsAndOwner, defineRecordType, recordSchema } from '../../records/recordType.js';
 import {
-  controlCheckSchema,
+  allowAdministratorsAndOwner,
+  defineRecordType,
+  recordSchema,
+} from '../../records/recordType.js';
+import { controlCheckSchema, documentCopySchema } from './content.js';
+import {
   DOCUMENT_KINDS,
   DOCUMENT_STATUSES,
-  documentCopySchema,
   NOTE_KINDS,
   REQUEST_STATUSES,
   SIGNER_ROLES,
-} from './content.js';
+} from './kinds.js';
 import { documentNotes, signatureRequests, signatures, signedDocuments } from './tables.js';
 
 function allowAdministratorsAndSigners(member: Member, docId: PgColumn): SQL {

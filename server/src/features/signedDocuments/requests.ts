@@ -6,11 +6,11 @@ import { announceToUsers } from '../../records/siteWrite.js';
 import { alertUsers } from '../alerts/index.js';
 import { getMemberships } from '../members/index.js';
 import { memberships } from '../members/tables.js';
-import { isMeetingKind, type SignerRole } from './content.js';
+import { isMeetingKind, type SignerRole } from './kinds.js';
 import { computeContentSha256 } from './contentHash.js';
 import { attendeesRequired } from './problems.js';
 import { getDraft, updateDocument } from './queries.js';
-import { getDailyWork } from './sourceCopy.js';
+import { getSourceWork } from './sourceCopy.js';
 import { signatureRequests, type SignedDocumentRow } from './tables.js';
 
 const REQUIRED_MEETING_FIELDS = ['title', 'startsAt', 'endsAt', 'location', 'description'] as const;
@@ -55,12 +55,16 @@ async function assertReadyForSigning(write: MemberWrite, draft: SignedDocumentRo
     throw new ProblemError(attendeesRequired);
   }
   if (draft.dailyWorkId) {
-    await getDailyWork(write, draft.dailyWorkId);
+    await getSourceWork(write, draft.dailyWorkId);
   }
 }
 
 /** Freezes the draft's content and asks its attendees and its leader to sign. */
-export async function requestSignatures(write: MemberWrite, id: string, version: number): Promise<void> {
+export async function requestSignatures(
+  write: MemberWrite,
+  id: string,
+  version: number,
+): Promise<void> {
   const draft = await getDraft(write, id, version);
   await assertReadyForSigning(write, draft);
   const { leaderId, draftAttendeeIds } = draft;
@@ -77,6 +81,10 @@ export async function requestSignatures(write: MemberWrite, id: string, version:
   await insertRequests(write, draft, 'attendee', draftAttendeeIds);
   await insertRequests(write, draft, 'leader', [leaderId]);
   const isLedByActor = leaderId === write.actor.userId;
-  await alertSigners(write, draft, isLedByActor ? draftAttendeeIds : [...draftAttendeeIds, leaderId]);
+  await alertSigners(
+    write,
+    draft,
+    isLedByActor ? draftAttendeeIds : [...draftAttendeeIds, leaderId],
+  );
   write.auditDetails = { contentSha256, attendeeCount: draftAttendeeIds.length };
 }

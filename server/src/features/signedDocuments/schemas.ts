@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema, siteQuerySchema } from '../../http/schemas.js';
 import { DAY_MS } from '../../utils/siteTime.js';
-import { DOCUMENT_KINDS, NOTE_KINDS, SIGNER_ROLES } from './content.js';
+import { createPhotoIdsSchema } from '../files/index.js';
+import { DOCUMENT_KINDS, NOTE_KINDS, SIGNER_ROLES } from './kinds.js';
 
 export const MAX_ATTENDEE_COUNT = 2000;
-const MAX_PHOTO_COUNT = 5;
 /** The ministry form has three rows for the pre-work check. */
 const MAX_CONTROL_CHECK_COUNT = 3;
 
 const userIdsSchema = z.array(idSchema).max(MAX_ATTENDEE_COUNT);
-const riskRowIdSchema = createTextSchema(1, 40);
+const riskRowIdSchema = createTextSchema(1, 120);
 
 export const createDraftInputSchema = z
   .object({
@@ -57,10 +57,13 @@ export const updateDraftInputSchema = versionInputSchema
       .max(MAX_CONTROL_CHECK_COUNT),
     inspectionResult: createTextSchema(0, 1000),
     notes: createTextSchema(0, 2000),
-    photoIds: z.array(idSchema).max(MAX_PHOTO_COUNT),
+    photoIds: createPhotoIdsSchema(0),
     attendeeIds: userIdsSchema,
   })
-  .refine(hasValidDuration, { path: ['endsAt'], message: 'Expected within 24 hours after startsAt' })
+  .refine(hasValidDuration, {
+    path: ['endsAt'],
+    message: 'Expected within 24 hours after startsAt',
+  })
   .meta({ id: 'UpdateSignedDocumentInput' });
 export type UpdateDraftInput = z.output<typeof updateDraftInputSchema>;
 

@@ -4,7 +4,12 @@ import type { MemberWrite } from '../../http/writeRoute.js';
 import { announceToUsers } from '../../records/siteWrite.js';
 import { claimFiles } from '../files/index.js';
 import { lockIfFullySigned } from './locking.js';
-import { alreadySigned, contentMismatch, signatureImageReused, signatureNotRequested } from './problems.js';
+import {
+  alreadySigned,
+  contentMismatch,
+  signatureImageReused,
+  signatureNotRequested,
+} from './problems.js';
 import { getDocument } from './queries.js';
 import type { SignDocumentInput } from './schemas.js';
 import { signatureRequests, signatures } from './tables.js';
@@ -34,7 +39,11 @@ async function getPendingRequest(
 }
 
 /** Stores a signature, with the actor as its witness if the signer is another member. Returns the request's id. */
-export async function signDocument(write: MemberWrite, docId: string, input: SignDocumentInput): Promise<string> {
+export async function signDocument(
+  write: MemberWrite,
+  docId: string,
+  input: SignDocumentInput,
+): Promise<string> {
   const { transaction, version, now, actor } = write;
   const { signerId, fileId, contentSha256 } = input;
   const isWitnessed = signerId !== actor.userId;
@@ -46,7 +55,7 @@ export async function signDocument(write: MemberWrite, docId: string, input: Sig
   if (contentSha256 !== document.contentSha256) {
     throw new ProblemError(contentMismatch);
   }
-  await claimFiles(write, [fileId]);
+  await claimFiles(write, [fileId], 'image');
   const inserted = await transaction
     .insert(signatures)
     .values({

@@ -1,17 +1,26 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createInstantColumn, createRecordColumns } from '../../database/columns.js';
 import { users } from '../auth/tables.js';
 import { dailyWorks } from '../dailyWorks/tables.js';
+import type { ControlCheck, DocumentCopy } from './content.js';
 import {
   DOCUMENT_KINDS,
   DOCUMENT_STATUSES,
   NOTE_KINDS,
   REQUEST_STATUSES,
   SIGNER_ROLES,
-  type ControlCheck,
-  type DocumentCopy,
-} from './content.js';
+} from './kinds.js';
 
 /** Holds no signing progress, because each change of a row sends its `copy` to every attendee. */
 export const signedDocuments = pgTable(

@@ -16,10 +16,22 @@ import * as schemas from './schemas.js';
 import { signDocument } from './signing.js';
 import { signedDocuments } from './tables.js';
 
-const documentWrite = { method: 'post', access: 'admin', siteOf: signedDocuments, params: idParamsSchema } as const;
-const documentChange = { ...documentWrite, status: 200, response: signedDocumentType.schema } as const;
+const documentWrite = {
+  method: 'post',
+  access: 'admin',
+  siteOf: signedDocuments,
+  params: idParamsSchema,
+} as const;
+const documentChange = {
+  ...documentWrite,
+  status: 200,
+  response: signedDocumentType.schema,
+} as const;
 
-function getDocumentRecord(write: MemberWrite, id: string): Promise<z.output<typeof signedDocumentType.schema>> {
+function getDocumentRecord(
+  write: MemberWrite,
+  id: string,
+): Promise<z.output<typeof signedDocumentType.schema>> {
   return getRecord(write.transaction, signedDocumentType, write.actor, id);
 }
 
@@ -80,7 +92,12 @@ export const writeRoutes = [
     summary: "Freezes a draft's content and alerts its attendees",
     path: '/signed-documents/{id}/request-signatures',
     body: schemas.versionInputSchema,
-    problems: [problems.notADraft, problems.attendeesRequired, problems.sourceUnavailable, unknownMember],
+    problems: [
+      problems.notADraft,
+      problems.attendeesRequired,
+      problems.sourceUnavailable,
+      unknownMember,
+    ],
     async handle(write, { params, body }) {
       await requestSignatures(write, params.id, body.version);
       return getDocumentRecord(write, params.id);
@@ -92,7 +109,14 @@ export const writeRoutes = [
     summary: 'Adds attendees and removes unsigned ones during signing',
     path: '/signed-documents/{id}/attendees',
     body: schemas.changeAttendeesInputSchema,
-    problems: [problems.documentIsDraft, problems.documentLocked, problems.alreadySigned, problems.attendeesRequired, problems.tooManyAttendees, unknownMember],
+    problems: [
+      problems.documentIsDraft,
+      problems.documentLocked,
+      problems.alreadySigned,
+      problems.attendeesRequired,
+      problems.tooManyAttendees,
+      unknownMember,
+    ],
     async handle(write, { params, body }) {
       await changeAttendees(write, params.id, body);
       return getDocumentRecord(write, params.id);
@@ -141,7 +165,13 @@ export const writeRoutes = [
     body: schemas.signDocumentInputSchema,
     status: 201,
     response: signatureRequestType.schema,
-    problems: [problems.signatureNotRequested, problems.alreadySigned, problems.contentMismatch, problems.signatureImageReused, ...fileProblems],
+    problems: [
+      problems.signatureNotRequested,
+      problems.alreadySigned,
+      problems.contentMismatch,
+      problems.signatureImageReused,
+      ...fileProblems,
+    ],
     async handle(write, { params, body }) {
       const requestId = await signDocument(write, params.id, body);
       return getRecord(write.transaction, signatureRequestType, write.actor, requestId);

@@ -1,0 +1,100 @@
+import { and, eq } from 'drizzle-orm';
+import { createFieldError, ProblemError } from '../../http/problem.js';
+import type { SiteWrite } from '../../records/siteWrite.js';
+import { getSiteDate } from '../../utils/siteTime.js';
+import type { DailyWorkRow } from '../dailyWorks/index.js';
+import { dailyWorks } from '../dailyWorks/tables.js';
+import {
+  findWebDocument,
+  listLinkedRiskAssessments,
+  type WebDocumentRow,
+} from '../webDocuments/index.js';
+import type { DocumentCopy } from './content.js';
+import { isMeetingKind, type DocumentKind } from './kinds.js';
+import { sourceUnavailable } from './problems.js';
+
+interface SourceFields {
+  copy: DocumentCopy;
+  title: string;
+  date: string;
+  dailyWorkId?: string;
+  description?: string;
+  location?: string;
+}
+
+function copyWebDocuments(documents: WebDocumentRow[]): DocumentCopy {
+  return {
+    workType: null,
+    detailType: null,
+    sources: documents.map(({ id, kind, title, version }) => ({ id, kind, title, version })),
+    trainingContent: documents[0]?.trainingContent ?? '',
+    sections: [],
+    // A row's id is unique within its web document only.
+    riskRows: documents.flatMap((document, sourceIndex) =>
+      document.riskRows.map(row => ({ ...row, id: `${sourceIndex}:${row.id}` })),
+    ),
+  };
+}
+
+/** Throws `source_unavailable` for a work that was deleted or belongs to another site. */
+export async function getSourceWork(write: SiteWrite, id: string): Promise<DailyWorkRow> {
+  const [work] = await write.transaction
+    .select()
+    .from(dailyWorks)
+    .where(and(eq(dailyWorks.siteId, write.siteId), eq(dailyWorks.id, id)));
+  if (!work) {
+    throw new ProblemError(sourceUnavailable);
+  }
+  return work;
+}
+
+/** A work whose plan was deleted on the web still gets a log, without training content. */
+async function copyDailyWork(write: SiteWrite, id: string): Promise<SourceFields> {
+  const { transaction, siteId } = write;
+  const { date, workType, detailType, location, workPlanId, workPlanTitle } = await getSourceWork(
+    write,
+    id,
+  );
+  const plan = await findWebDocument(transaction, siteId, workPlanId);
+  const assessments = await listLinkedRiskAssessments(transaction, siteId, workPlanId);
+  return {
+    copy: {
+      ...copyWebDocuments(plan ? [plan, ...assessments] : assessments),
+      trainingContent: plan?.trainingContent ?? '',
+      workType,
+      detailType,
+    },
+    title: detailType,
+    date,
+    dailyWorkId: id,
+    description: workPlanTitle,
+    location,
+  };
+}
+
+async function copyRiskAssessment(write: SiteWrite, id: string): Promise<SourceFields> {
+  const assessment = await findWebDocument(write.transaction, write.siteId, id);
+  if (assessment?.kind !== 'riskAssessment') {
+    throw new ProblemError(sourceUnavailable);
+  }
+  return {
+    copy: { ...copyWebDocuments([assessment]), sections: assessment.sections },
+    title: assessment.title,
+    date: getSiteDate(write.now),
+  };
+}
+
+/** Returns the fields that a new document of `kind` takes from its source. */
+export async function copySource(
+  write: SiteWrite,
+  kind: DocumentKind,
+  sourceId: string | undefined,
+): Promise<SourceFields> {
+  if (isMeetingKind(kind)) {
+    return { copy: copyWebDocuments([]), title: '', date: getSiteDate(write.now) };
+  }
+  if (!sourceId) {
+    throw createFieldError('sourceId', `Required for kind ${kind}`);
+  }
+  return kind === 'tbm' ? copyDailyWork(write, sourceId) : copyRiskAssessment(write, sourceId);
+}
