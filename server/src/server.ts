@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import { createApp } from './app.js';
 import { connectDatabase } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
@@ -12,6 +11,7 @@ import {
 } from './gateways/postgresPushGateway.js';
 import { createSocketHub } from './gateways/socketHub.js';
 import { findIdentity } from './http/authorization.js';
+import { drainServer } from './http/drainServer.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createChangeAnnouncer } from './records/changeAnnouncer.js';
 import { jobs } from './registry.js';
@@ -71,7 +71,7 @@ export async function startServer({
     async stop() {
       socketHub.close();
       await Promise.all([
-        promisify(httpServer.close.bind(httpServer))(),
+        drainServer(httpServer),
         jobRunner.stop(),
         unsubscribe(),
       ]);
