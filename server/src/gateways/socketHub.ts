@@ -7,6 +7,7 @@ const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const MAX_MESSAGE_BYTES = 1024;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
+const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 interface Connection {
   socket: WebSocket;
@@ -34,13 +35,17 @@ export function createSocketHub(
 
   /** Closes the socket and returns undefined unless `token` is valid. */
   async function authenticateSocket(socket: WebSocket, token: string): Promise<string | undefined> {
-    const userId = await findUserId(token).catch((error: unknown) => {
+    try {
+      const userId = await findUserId(token);
+      if (!userId) {
+        socket.close(UNAUTHENTICATED_CLOSE_CODE);
+      }
+      return userId;
+    } catch (error) {
       logger.warn({ error }, 'Socket authentication failed');
-    });
-    if (!userId) {
-      socket.close(UNAUTHENTICATED_CLOSE_CODE);
+      socket.close(INTERNAL_ERROR_CLOSE_CODE);
+      return undefined;
     }
-    return userId ?? undefined;
   }
 
   async function registerSocket(socket: WebSocket, token: string): Promise<void> {
