@@ -1,29 +1,77 @@
 import { z } from 'zod';
 import { StartupError } from './startupError.js';
 
-const requiredText = z.string({ error: 'is required' }).min(1, 'is required');
+const requiredTextSchema = z.string({ error: 'is required' });
 
-export const databaseConfigSchema = z.object({ DATABASE_URL: requiredText });
+function createIntegerSchema(defaultValue: number, maximum: number): z.ZodType<number> {
+  const error = `must be an integer from 0 to ${maximum}`;
+  return z.coerce
+    .number({ error })
+    .int(error)
+    .min(0, error)
+    .max(maximum, error)
+    .default(defaultValue);
+}
 
-export const serverConfigSchema = databaseConfigSchema.extend({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  FILE_DIRECTORY: requiredText,
-  KANNEL_URL: z.url({ protocol: /^https?$/, error: 'must be an HTTP or HTTPS URL' }),
-  KANNEL_USERNAME: requiredText,
-  KANNEL_PASSWORD: requiredText,
-  SMS_SENDER: requiredText,
-  SMS_APP_HASH: z.string().length(11).optional(),
-  UNKNOWN_PHONE_DAILY_LIMIT: z.coerce.number().int().min(0).default(2000),
+const httpUrlSchema = requiredTextSchema.pipe(
+  z.url({ protocol: /^https?$/, error: 'must be an HTTP or HTTPS URL' }),
+);
+
+export const databaseConfigSchema = z.object({
+  // Not parsed as a URL: the form for a Unix socket, `postgres://user@/database?host=…`, has no host.
+  DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
-/** Throws a `StartupError` with one line per missing or invalid variable. */
-export function parseConfig<Config>(schema: z.ZodType<Config>, environment: object): Config {
-  const result = schema.safeParse(environment);
+const storageConfigSchema = z.discriminatedUnion(
+  'FILE_STORAGE',
+  [
+    z.object({
+      FILE_STORAGE: z.literal('directory').optional(),
+      FILE_DIRECTORY: requiredTextSchema,
+    }),
+    z.object({
+      FILE_STORAGE: z.literal('s3'),
+      S3_ENDPOINT: httpUrlSchema,
+      S3_REGION: z.string().default('us-east-1'),
+      S3_BUCKET: requiredTextSchema,
+      S3_ACCESS_KEY_ID: requiredTextSchema,
+      S3_SECRET_ACCESS_KEY: requiredTextSchema,
+    }),
+  ],
+  { error: 'must be directory or s3' },
+);
+
+export type StorageConfig = z.infer<typeof storageConfigSchema>;
+
+export const serverConfigSchema = databaseConfigSchema
+  .extend({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: createIntegerSchema(3000, 65_535),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
+      .default('info'),
+    TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10),
+    KANNEL_URL: httpUrlSchema,
+    KANNEL_USERNAME: requiredTextSchema,
+    KANNEL_PASSWORD: requiredTextSchema,
+    SMS_SENDER: requiredTextSchema,
+    SMS_APP_HASH: z.string().length(11, 'must have 11 characters').optional(),
+    UNKNOWN_PHONE_DAILY_LIMIT: createIntegerSchema(2000, 1_000_000),
+  })
+  .and(storageConfigSchema);
+
+/**
+ * Throws a `StartupError` with one line per missing or invalid variable. An empty variable counts
+ * as unset, because that is how an environment file leaves a value out.
+ */
+export function parseConfig<Config>(
+  schema: z.ZodType<Config>,
+  environment: NodeJS.ProcessEnv,
+): Config {
+  const variables = Object.entries(environment).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
-    const lines = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
+    const lines = result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`);
     throw new StartupError(lines.join('\n'));
   }
   return result.data;

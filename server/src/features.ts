@@ -12,6 +12,7 @@ import { healthFeature } from './features/health/index.js';
 import { invitesFeature } from './features/invites/index.js';
 import { listsFeature } from './features/lists/index.js';
 import { machineryFeature } from './features/machinery/index.js';
+import { maintenanceFeature } from './features/maintenance/index.js';
 import { membersFeature } from './features/members/index.js';
 import { rollCallFeature } from './features/rollCall/index.js';
 import { signedDocumentsFeature } from './features/signedDocuments/index.js';
@@ -37,4 +38,5 @@ export const features: Feature[] = [
   machineryFeature,
   signedDocumentsFeature,
   findingsFeature,
+  maintenanceFeature,
 ];

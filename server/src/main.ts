@@ -1,11 +1,26 @@
-import { parseConfig, serverConfigSchema } from './config.js';
+import { parseConfig, serverConfigSchema, type StorageConfig } from './config.js';
 import { systemClock } from './dependencies.js';
 import { generateRandomCode } from './features/auth/index.js';
 import { createDirectoryFileStorage } from './gateways/directoryFileStorage.js';
+import type { FileStorage } from './gateways/fileStorage.js';
 import { createKannelSmsGateway } from './gateways/kannelSmsGateway.js';
+import { createS3FileStorage } from './gateways/s3FileStorage.js';
 import { createLogger } from './logger.js';
 import { startServer, stopOnSignal } from './server.js';
 import { exitWithError } from './startupError.js';
+
+function createFileStorage(config: StorageConfig): FileStorage {
+  if (config.FILE_STORAGE !== 's3') {
+    return createDirectoryFileStorage(config.FILE_DIRECTORY);
+  }
+  return createS3FileStorage({
+    endpoint: config.S3_ENDPOINT,
+    region: config.S3_REGION,
+    bucket: config.S3_BUCKET,
+    accessKeyId: config.S3_ACCESS_KEY_ID,
+    secretAccessKey: config.S3_SECRET_ACCESS_KEY,
+  });
+}
 
 async function main(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
@@ -17,7 +32,7 @@ async function main(): Promise<void> {
     logger,
     clock: systemClock,
     generateVerificationCode: generateRandomCode,
-    fileStorage: createDirectoryFileStorage(config.FILE_DIRECTORY),
+    fileStorage: createFileStorage(config),
     smsGateway: createKannelSmsGateway({
       url: config.KANNEL_URL,
       username: config.KANNEL_USERNAME,

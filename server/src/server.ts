@@ -70,11 +70,7 @@ export async function startServer({
     dependencies,
     async stop() {
       socketHub.close();
-      await Promise.all([
-        drainServer(httpServer),
-        jobRunner.stop(),
-        unsubscribe(),
-      ]);
+      await Promise.all([drainServer(httpServer), jobRunner.stop(), unsubscribe()]);
       await changeAnnouncer.flushInvalidations();
       await database.$client.end();
     },

@@ -3,6 +3,14 @@ import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStorage } from './fileStorage.js';
 
+/** Makes new entries survive a power failure. Windows cannot flush a directory. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform !== 'win32') {
+    const handle = await open(directory);
+    await handle.sync().finally(() => handle.close());
+  }
+}
+
 export function createDirectoryFileStorage(rootDirectory: string): FileStorage {
   return {
     async writeObject(key, content) {
@@ -12,6 +20,7 @@ export function createDirectoryFileStorage(rootDirectory: string): FileStorage {
       await mkdir(path.dirname(filePath), { recursive: true });
       await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
       await rename(temporaryPath, filePath);
+      await flushDirectory(path.dirname(filePath));
     },
     async openObject(key) {
       const handle = await open(path.join(rootDirectory, key));

@@ -1,0 +1,41 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { buffer, text } from 'node:stream/consumers';
+import { expect, it } from 'vitest';
+
+const generateKey = () => `${randomUUID()}/${randomUUID()}`;
+
+/** Declares the tests that every `FileStorage` must pass. */
+export function testFileStorageContract(createStorage) {
+  it('returns the bytes of a 10 MB object unchanged', async () => {
+    const storage = createStorage();
+    const key = generateKey();
+    const content = randomBytes(10 * 1024 * 1024);
+
+    await storage.writeObject(key, content);
+
+    expect(content.equals(await buffer(await storage.openObject(key)))).toBe(true);
+  });
+
+  it('accepts concurrent writes of one object', async () => {
+    const storage = createStorage();
+    const key = generateKey();
+
+    await Promise.all([1, 2, 3].map(() => storage.writeObject(key, Buffer.from('photo'))));
+
+    expect(await text(await storage.openObject(key))).toBe('photo');
+  });
+
+  it('rejects a read of a deleted object', async () => {
+    const storage = createStorage();
+    const key = generateKey();
+    await storage.writeObject(key, Buffer.from('photo'));
+
+    await storage.deleteObject(key);
+
+    await expect(storage.openObject(key)).rejects.toThrow();
+  });
+
+  it('accepts the deletion of an object that does not exist', async () => {
+    await expect(createStorage().deleteObject(generateKey())).resolves.toBeUndefined();
+  });
+}
