@@ -14,6 +14,7 @@ import { listsFeature } from './features/lists/index.js';
 import { machineryFeature } from './features/machinery/index.js';
 import { maintenanceFeature } from './features/maintenance/index.js';
 import { membersFeature } from './features/members/index.js';
+import { reportsFeature } from './features/reports/index.js';
 import { rollCallFeature } from './features/rollCall/index.js';
 import { signedDocumentsFeature } from './features/signedDocuments/index.js';
 import { stopWorkFeature } from './features/stopWork/index.js';
@@ -38,5 +39,6 @@ export const features: Feature[] = [
   machineryFeature,
   signedDocumentsFeature,
   findingsFeature,
+  reportsFeature,
   maintenanceFeature,
 ];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { readFeed, readRecords } from '../../../test/client.js';
+import { createSigningLog, createTbmDraft } from '../../../test/signedDocuments.js';
 import { useTestServer } from '../../../test/testServer.js';
 import {
   buildDailyWork,
@@ -113,6 +114,21 @@ describe('editing and deletion', () => {
     await admin.delete(`/daily-works/${id}`).expect(204);
 
     expect((await readFeed(worker, cursor)).deletions).toMatchObject([{ type: 'dailyWork', id }]);
+  });
+
+  it('refuses to delete a work whose TBM log is in signing', async () => {
+    const { admin, work } = await createSigningLog(server);
+
+    const { body } = await admin.delete(`/daily-works/${work.id}`).expect(409);
+
+    expect(body.code).toBe('work_has_tbm_log');
+  });
+
+  it('deletes a work whose TBM log is a draft', async () => {
+    const site = await server.createSite();
+    const { work } = await createTbmDraft(site);
+
+    await site.admin.delete(`/daily-works/${work.id}`).expect(204);
   });
 
   it("hides a work from another site's administrator", async () => {

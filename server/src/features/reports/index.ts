@@ -1,0 +1,9 @@
+import type { Feature } from '../../feature.js';
+import { reportRoutes } from './routes.js';
+
+export { createDocumentSection } from './documentSection.js';
+export { createFieldRow, createTable, createText } from './pdf/elements.js';
+export { renderPdf, type PdfSection } from './pdf/renderPdf.js';
+export { loadDocumentReports } from './reportData.js';
+
+export const reportsFeature: Feature = { routes: reportRoutes };

@@ -1,0 +1,18 @@
+import { openSync } from 'fontkit';
+import { expect, it } from 'vitest';
+import { fonts, splitIntoFontRuns } from './fonts.js';
+
+it.each([
+  '김민수 똠 ㎥ ※ ■ □ →',
+  '王秀英 张强 金哲洙',
+  'Nguyễn Đức Hường',
+  'Иван Ёлкин Өлзий',
+  'a\tb',
+])('selects a font with a glyph for each character of %s', text => {
+  const missingCharacters = splitIntoFontRuns(text).flatMap(run => {
+    const font = openSync(fonts[run.font].normal);
+    return [...run.text].filter(character => !font.hasGlyphForCodePoint(character.codePointAt(0)));
+  });
+
+  expect(missingCharacters).toEqual([]);
+});
