@@ -42,7 +42,8 @@ beforeAll(async () => {
   );
   const client = createS3Client(options);
   await waitUntil(() => client.send(new CreateBucketCommand({ Bucket: options.bucket })));
-  await waitUntil(() => createS3FileStorage(options).writeObject('existing', content));
+  // The first object of this size waits about 20 s for SeaweedFS to create its volumes.
+  await createS3FileStorage(options).writeObject('existing', Buffer.alloc(1_000_000));
 });
 
 testFileStorageContract(() => createS3FileStorage(options));
