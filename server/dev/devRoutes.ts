@@ -1,8 +1,11 @@
 import { z } from 'zod';
+import { listQrPayloads } from '../src/features/attendance/qrPayloads.js';
 import { phoneSchema, signInUser } from '../src/features/auth/index.js';
 import { createSite } from '../src/features/sites/index.js';
 import { defineRoute } from '../src/http/route.js';
+import { siteQuerySchema } from '../src/http/schemas.js';
 import { generateSecret } from '../src/utils/secrets.js';
+import { addMilliseconds, MINUTE_MS } from '../src/utils/siteTime.js';
 import { insertMembers, type MemberFields } from './factories.js';
 
 /** Routes for the preview's panel and the end-to-end tests. Only the dev server mounts them. */
@@ -40,6 +43,20 @@ export const devRoutes = [
         integrationKey,
         members: await insertMembers(dependencies, siteId, body.members),
       };
+    },
+  }),
+  defineRoute({
+    name: 'getDevQrPayload',
+    summary: 'Returns the QR payload that a site showed ageMinutes ago',
+    method: 'get',
+    path: '/dev/qr-payload',
+    access: 'public',
+    query: siteQuerySchema.extend({ ageMinutes: z.coerce.number() }),
+    status: 200,
+    response: z.unknown(),
+    async handle({ dependencies: { database, clock }, query }) {
+      const instant = addMilliseconds(clock.now(), -query.ageMinutes * MINUTE_MS);
+      return (await listQrPayloads(database, query.siteId, instant)).items[0];
     },
   }),
 ];

@@ -1,0 +1,26 @@
+import { seededUsers } from '../support/api';
+import { captureScreens, expect } from '../support/phone';
+
+captureScreens('admin home and alerts', async openPhone => {
+  const phone = await openPhone(seededUsers.admin);
+  await phone.saveScreenshot('home-admin');
+  await phone.pressButton(phone.t('alerts:title'));
+  await phone.saveScreenshot('alerts');
+});
+
+captureScreens('worker home, online and offline', async openPhone => {
+  const phone = await openPhone(seededUsers.absentWorker);
+  await phone.saveScreenshot('home-worker');
+  await phone.updateSettings({ isAirplaneMode: true });
+  await expect(phone.getText(phone.t('offlineSince', { time: '' }).split('·')[0])).toBeVisible();
+  await phone.saveScreenshot('home-worker-offline');
+});
+
+captureScreens('empty site', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await phone.saveScreenshot('home-admin-empty');
+  await phone.updateSettings({ areNotificationsDenied: true });
+  await phone.pressButton(phone.t('alerts:title'));
+  await expect(phone.getText(phone.t('alerts:denied'))).toBeVisible();
+  await phone.saveScreenshot('alerts-empty-denied');
+});

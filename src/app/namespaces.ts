@@ -1,0 +1,12 @@
+import { alertsTranslations } from '../features/alerts/i18n';
+import { homeTranslations } from '../features/home/i18n';
+import { queueTranslations } from '../features/queue/i18n';
+import { commonTranslations } from '../shared/i18n/locales';
+
+/** One i18next namespace per feature. */
+export const namespaces = {
+  common: commonTranslations,
+  alerts: alertsTranslations,
+  home: homeTranslations,
+  queue: queueTranslations,
+};

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Slot } from '../../../shared/feature/Slot';
+import { useSite } from '../../../shared/session/SessionContext';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { spacing } from '../../../shared/theme';
+import { formatDate } from '../../../shared/utils/siteTime';
+import { HomeFrame } from './HomeFrame';
+
+export function AdminHome(): ReactNode {
+  // Re-renders the date when the language changes.
+  useTranslation();
+  const { siteName } = useSite();
+  const today = useToday();
+  const summary = (
+    <>
+      <Slot name="adminSummary" />
+      <View style={styles.counts}>
+        <Slot name="adminCounts" />
+      </View>
+    </>
+  );
+  return (
+    <HomeFrame
+      overline={formatDate(today, 'long')}
+      title={siteName}
+      settingsIcon="settings"
+      summary={summary}
+    >
+      <Slot name="adminBanners" />
+      <Slot name="adminSections" />
+      <View style={styles.tiles}>
+        <Slot name="adminTiles" />
+      </View>
+    </HomeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

@@ -1,0 +1,5 @@
+export const en = {
+  settings: 'Settings',
+  greeting: '{{name}}',
+  anonymousGreeting: 'Welcome',
+};

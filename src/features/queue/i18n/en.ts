@@ -1,0 +1,16 @@
+export const en = {
+  subtitle: 'Saved on this phone',
+  unknownWrite: 'Record',
+  waiting: 'Waiting to send',
+  uploadProgress: 'files {{uploadedCount}}/{{fileCount}}',
+  sendNow: 'Send now',
+  correct: 'Correct and resend',
+  correctHelp: 'What you entered is kept. Correct it, or dismiss it.',
+  resend: 'Send again',
+  resendHelp: 'Send it again, or tell an administrator and dismiss it.',
+  dismiss: 'Dismiss',
+  dismissTitle: 'Dismiss this record?',
+  dismissMessage: 'It is removed from this phone, with its photos.',
+  emptyTitle: 'Everything is sent',
+  emptyMessage: 'Records made without signal wait here.',
+};

@@ -1,0 +1,19 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const zh: Translation<typeof en> = {
+  subtitle: '保存在本机的记录',
+  unknownWrite: '记录',
+  waiting: '等待发送',
+  uploadProgress: '文件 {{uploadedCount}}/{{fileCount}}',
+  sendNow: '立即发送',
+  correct: '修改后重发',
+  correctHelp: '您输入的内容已保留，可修改或移除。',
+  resend: '重新发送',
+  resendHelp: '请重新发送，或告知管理员后移除。',
+  dismiss: '移除',
+  dismissTitle: '移除这条记录？',
+  dismissMessage: '记录及其照片将从本机删除。',
+  emptyTitle: '全部已发送',
+  emptyMessage: '无信号时创建的记录会在这里等待。',
+};

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../theme';
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: string;
+  /** An `IconBadge` or an `Avatar`. */
+  leading?: ReactNode;
+  /** A `Pill` or a compact `Button`. */
+  trailing?: ReactNode;
+}
+
+/** The layout of a row with no padding, for use inside a `Card`. */
+export function RowContent({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+}: RowContentProps): ReactNode {
+  return (
+    <View style={styles.content}>
+      {leading}
+      <View style={styles.text}>
+        <ThemedText variant="rowTitle" color={titleColor}>
+          {title}
+        </ThemedText>
+        {subtitle ? <ThemedText variant="secondary">{subtitle}</ThemedText> : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+/** A row of a `RowGroup`. One that can be pressed shows a chevron unless it has `trailing`. */
+export function Row({
+  onPress,
+  trailing,
+  ...content
+}: RowContentProps & { onPress?(): void }): ReactNode {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} trailing={trailing} />
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <RowContent {...content} trailing={trailing ?? <Icon name="chevron-right" />} />
+    </Touchable>
+  );
+}
+
+/** A card of rows. Each row draws its top border, and the card clips the first one. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.group}>
+      <View style={styles.rows}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+  trailing: { maxWidth: '45%' },
+  row: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  group: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  rows: { marginTop: -1 },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  action?: { label: string; icon?: IconName; onPress(): void };
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: Props): ReactNode {
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <ThemedText
+          variant="rowTitle"
+          color={colors.textSecondary}
+          role="heading"
+          style={styles.title}
+        >
+          {title}
+        </ThemedText>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            {action.icon && <Icon name={action.icon} size={16} color={colors.action} />}
+            <ThemedText variant="rowTitle" color={colors.action}>
+              {action.label}
+            </ThemedText>
+          </Touchable>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 2,
+    paddingTop: spacing.xs,
+  },
+  title: { flex: 1 },
+  // The negative margin keeps the 48-point target from making the header taller.
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    marginVertical: -spacing.md,
+  },
+});

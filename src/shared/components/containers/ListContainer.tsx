@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { LoadState } from '../../sync/useRecords';
+import { spacing } from '../../theme';
+import { LoadingState } from '../LoadingState';
+import { contentStyle, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useRefreshControl } from './useRefreshControl';
+
+interface Props<Item> extends ScreenFrameProps {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  /** Return a memoized component for a long list. */
+  renderItem(item: Item, index: number): ReactElement;
+  loadState: LoadState;
+  /** A `StateMessage`. */
+  emptyState: ReactElement;
+  /** Search and filters, fixed above the list. */
+  toolbar?: ReactNode;
+  /** Content that scrolls with the list. */
+  listHeader?: ReactNode;
+  listFooter?: ReactNode;
+}
+
+/** A virtualized list screen with its loading, failed, empty and offline states. */
+export function ListContainer<Item>({
+  items,
+  getKey,
+  renderItem,
+  loadState,
+  emptyState,
+  toolbar,
+  listHeader,
+  listFooter,
+  ...frame
+}: Props<Item>): ReactNode {
+  const refreshControl = useRefreshControl(loadState);
+  return (
+    <ScreenFrame {...frame}>
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      <FlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ListHeaderComponent={listHeader ? <View style={styles.group}>{listHeader}</View> : null}
+        ListFooterComponent={listFooter ? <View style={styles.group}>{listFooter}</View> : null}
+        ListEmptyComponent={
+          loadState.isLoaded ? emptyState : <LoadingState loadState={loadState} />
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={[contentStyle, toolbar ? styles.underToolbar : null]}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        initialNumToRender={8}
+        windowSize={7}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  underToolbar: { paddingTop: spacing.xs },
+  group: { gap: spacing.md },
+});

@@ -1,0 +1,3 @@
+export { colors, gradients, tones, type Tone } from './colors';
+export { radius, spacing, targetSize } from './metrics';
+export { typography, type TextVariant } from './typography';
