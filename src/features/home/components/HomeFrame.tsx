@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,12 +37,15 @@ export function HomeFrame({
   const { t } = useTranslation('home');
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const feedState = useFeedState();
   const refreshControl = useRefreshControl(feedState);
   return (
     <PageFrame footer={footer}>
       <ScrollView
         refreshControl={refreshControl}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y !== 0)}
+        scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -70,7 +73,7 @@ export function HomeFrame({
           {feedState.isLoaded ? children : <LoadingState loadState={feedState} />}
         </View>
       </ScrollView>
-      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </PageFrame>
   );
 }

@@ -28,7 +28,7 @@ export const en = {
   pendingSync: 'Pending sync',
   pendingSyncHelp: 'Saved on this phone. It is sent as soon as there is signal.',
   notAccepted: 'Not accepted',
-  offlineSince: 'No connection · updated {{time}}',
+  offlineSince: 'No connection · last update: {{time}}',
   retryAfterSeconds: 'Too many attempts. Try again in {{seconds}} s.',
   retryAfterMinutes: 'Too many attempts. Try again in {{minutes}} min.',
   datePatterns: {
