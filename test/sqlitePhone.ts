@@ -21,7 +21,9 @@ export async function waitUntil(condition) {
 export class SqlitePhone {
   readonly directory = mkdtempSync(path.join(tmpdir(), 'musahi-phone-'));
   readonly signInResult = createSignInResult();
-  device = createFakeDevice(options => new SQLiteAdapter({ ...options, dbName: path.join(this.directory, options.dbName) }));
+  device = createFakeDevice(
+    options => new SQLiteAdapter({ ...options, dbName: path.join(this.directory, options.dbName) }),
+  );
   session = new Session(this.device);
 
   get api() {
@@ -51,7 +53,11 @@ export class SqlitePhone {
   }
 
   enqueueWrite(routePath, options = {}) {
-    return this.services.queue.enqueue(SITE_ID, routePath, { recordType: 'attendance', body: { siteId: SITE_ID }, ...options });
+    return this.services.queue.enqueue(SITE_ID, routePath, {
+      recordType: 'attendance',
+      body: { siteId: SITE_ID },
+      ...options,
+    });
   }
 
   getRecords(type) {

@@ -9,7 +9,14 @@ const server = useTestServer();
 
 function createRequestBody(siteId) {
   const occurredAt = server.clock.now().toISOString();
-  return { id: randomUUID(), siteId, occurredAt, description: 'Guardrail removed', location: '5F', photoIds: [] };
+  return {
+    id: randomUUID(),
+    siteId,
+    occurredAt,
+    description: 'Guardrail removed',
+    location: '5F',
+    photoIds: [],
+  };
 }
 
 function sendRequest(member, body, key) {
@@ -62,5 +69,7 @@ it('writes one audit entry with the actor and the record', async () => {
 });
 
 it('refuses to delete from the audit log', async () => {
-  await expect(server.database.delete(auditLog)).rejects.toMatchObject({ cause: { code: '23001' } });
+  await expect(server.database.delete(auditLog)).rejects.toMatchObject({
+    cause: { code: '23001' },
+  });
 });

@@ -36,7 +36,10 @@ it('is signed out when the token cannot be read', async () => {
 
 it('restores the selected site', async () => {
   const otherSite = { siteId: 'other-site', siteName: 'Pangyo', role: 'admin' };
-  await phone.signIn({ ...phone.signInResult, memberships: [...phone.signInResult.memberships, otherSite] });
+  await phone.signIn({
+    ...phone.signInResult,
+    memberships: [...phone.signInResult.memberships, otherSite],
+  });
   await phone.session.selectSite(otherSite.siteId);
 
   await phone.restartApp();

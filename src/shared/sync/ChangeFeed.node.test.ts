@@ -61,7 +61,15 @@ it('follows hasMore to the last page', async () => {
   const newMember = phone.api.saveRecord('member', { name: 'Li Wei' });
   phone.api.setHandler('GET /sync', (request, respondByDefault) => {
     phone.api.setHandler('GET /sync');
-    return { status: 200, data: { ...respondByDefault().data, records: {}, cursor: request.query.cursor, hasMore: true } };
+    return {
+      status: 200,
+      data: {
+        ...respondByDefault().data,
+        records: {},
+        cursor: request.query.cursor,
+        hasMore: true,
+      },
+    };
   });
 
   await phone.pullFeed();
@@ -74,7 +82,10 @@ it('replaces the cache with older versions after a 410', async () => {
   phone.api.setHandler('GET /sync', (request, respondByDefault) =>
     request.query.cursor
       ? createProblemResponse(410, 'cursor_expired')
-      : { status: 200, data: { ...respondByDefault().data, records: { member: [restoredMember] } } },
+      : {
+          status: 200,
+          data: { ...respondByDefault().data, records: { member: [restoredMember] } },
+        },
   );
 
   await phone.pullFeed();
@@ -123,7 +134,9 @@ it('leaves a draft untouched', async () => {
   await phone.pullFeed();
   await phone.restartApp();
 
-  expect(phone.services.drafts.observeDraft('finding').getValue()).toEqual({ hazard: 'Open floor' });
+  expect(phone.services.drafts.observeDraft('finding').getValue()).toEqual({
+    hazard: 'Open floor',
+  });
 });
 
 it('clears the cache at sign-out', async () => {

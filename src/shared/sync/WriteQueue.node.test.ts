@@ -141,7 +141,10 @@ describe('a refused write', () => {
   });
 
   it('is removed by its correction', async () => {
-    await enqueueOffline(CHECK_IN, { body: { healthNote: 'Corrected' }, replacesId: phone.writes[0].id });
+    await enqueueOffline(CHECK_IN, {
+      body: { healthNote: 'Corrected' },
+      replacesId: phone.writes[0].id,
+    });
 
     expect(phone.writes).toMatchObject([{ body: { healthNote: 'Corrected' } }]);
   });
@@ -155,7 +158,10 @@ describe('a refused write', () => {
 
 describe('restarts and sessions', () => {
   it('sends a write on launch after the app was killed during its send', async () => {
-    phone.api.setHandler(`POST ${CHECK_IN}`, (_request, respondByDefault) => respondByDefault() && createPendingResponse());
+    phone.api.setHandler(
+      `POST ${CHECK_IN}`,
+      (_request, respondByDefault) => respondByDefault() && createPendingResponse(),
+    );
     await phone.enqueueWrite(CHECK_IN);
     await waitUntil(() => phone.api.createdRecords.length > 0);
     phone.api.setHandler(`POST ${CHECK_IN}`);
@@ -176,7 +182,9 @@ describe('restarts and sessions', () => {
     phone.services.queue.retryNow();
     await phone.waitUntilQueueIsEmpty();
 
-    expect(phone.api.getRequests(`POST ${CHECK_IN}`).at(-1).headers.Authorization).toBe('Bearer new-token');
+    expect(phone.api.getRequests(`POST ${CHECK_IN}`).at(-1).headers.Authorization).toBe(
+      'Bearer new-token',
+    );
   });
 
   it('keeps unsent writes across a sign-out', async () => {
@@ -203,13 +211,18 @@ describe('restarts and sessions', () => {
 
 describe('files', () => {
   it('uploads files before their record', async () => {
-    await enqueueAndWait(FINDINGS, { files: [phone.device.fileStore.addPhoto(), phone.device.fileStore.addPhoto()] });
+    await enqueueAndWait(FINDINGS, {
+      files: [phone.device.fileStore.addPhoto(), phone.device.fileStore.addPhoto()],
+    });
 
     expect(getWriteRoutes()).toEqual(['POST /files', 'POST /files', `POST ${FINDINGS}`]);
   });
 
   it("uploads an urgent write's files after its record", async () => {
-    await phone.enqueueWrite(STOP_WORK, { isUrgent: true, files: [phone.device.fileStore.addPhoto()] });
+    await phone.enqueueWrite(STOP_WORK, {
+      isUrgent: true,
+      files: [phone.device.fileStore.addPhoto()],
+    });
     await phone.waitUntilQueueIsEmpty();
 
     expect(getWriteRoutes()).toEqual([`POST ${STOP_WORK}`, 'POST /files']);
@@ -247,7 +260,12 @@ describe('files', () => {
 
     await enqueueAndWait(FINDINGS, { files: [phone.device.fileStore.addPhoto()] });
 
-    expect(getWriteRoutes()).toEqual(['POST /files', `POST ${FINDINGS}`, 'POST /files', `POST ${FINDINGS}`]);
+    expect(getWriteRoutes()).toEqual([
+      'POST /files',
+      `POST ${FINDINGS}`,
+      'POST /files',
+      `POST ${FINDINGS}`,
+    ]);
   });
 
   it('refuses only the write whose file is missing', async () => {

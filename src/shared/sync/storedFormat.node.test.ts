@@ -23,7 +23,9 @@ let phone;
 
 beforeEach(async () => {
   phone = new SqlitePhone();
-  new Sqlite(path.join(phone.directory, `outbox_${phone.signInResult.user.id}.db`)).exec(OUTBOX_VERSION_1).close();
+  new Sqlite(path.join(phone.directory, `outbox_${phone.signInResult.user.id}.db`))
+    .exec(OUTBOX_VERSION_1)
+    .close();
   await phone.signIn();
 });
 
@@ -38,5 +40,7 @@ it('sends a write that version 1 of the outbox stored', async () => {
 });
 
 it('reads a draft that version 1 of the outbox stored', () => {
-  expect(phone.services.drafts.observeDraft('example').getValue()).toEqual({ hazard: 'Open floor' });
+  expect(phone.services.drafts.observeDraft('example').getValue()).toEqual({
+    hazard: 'Open floor',
+  });
 });

@@ -18,10 +18,16 @@ function combineColors(textColors, backgrounds) {
 
 const pairs = [
   ...Object.values(tones).map(({ text, fill }) => [text, fill]),
-  ...combineColors([colors.text, colors.textSecondary, colors.action], [colors.page, colors.card, colors.inset]),
+  ...combineColors(
+    [colors.text, colors.textSecondary, colors.action],
+    [colors.page, colors.card, colors.inset],
+  ),
   ...combineColors([colors.placeholder, colors.danger], [colors.page, colors.card]),
   ...combineColors([colors.onDark], [colors.danger, colors.pass, ...gradients.signIn.stops]),
-  ...combineColors([colors.onDarkSecondary, colors.onDarkDanger, colors.onDarkWarning], gradients.header.stops),
+  ...combineColors(
+    [colors.onDarkSecondary, colors.onDarkDanger, colors.onDarkWarning],
+    gradients.header.stops,
+  ),
 ];
 
 it.each(pairs)('gives %s on %s a contrast of at least 4.5', (text, background) => {

@@ -16,7 +16,10 @@ const server = useTestServer();
 /** Inserts `rowCount` alerts for `member` under one version. */
 function insertAlerts(member, rowCount = 1) {
   return runSiteWrite(server.dependencies, member.siteId, write =>
-    alertUsers(write, Array(rowCount).fill(member.userId), { kind: 'example', recordId: randomUUID() }),
+    alertUsers(write, Array(rowCount).fill(member.userId), {
+      kind: 'example',
+      recordId: randomUUID(),
+    }),
   );
 }
 
@@ -28,7 +31,12 @@ it('returns nothing when nothing changed', async () => {
   const { worker } = await server.createSite();
   const { cursor } = await readFeed(worker);
 
-  expect(await readFeed(worker, cursor)).toMatchObject({ records: {}, deletions: [], cursor });
+  expect(await readFeed(worker, cursor)).toEqual({
+    records: {},
+    deletions: [],
+    cursor,
+    hasMore: false,
+  });
 });
 
 it('returns only the rows that changed after the cursor', async () => {
@@ -57,8 +65,10 @@ it('misses no row while writers commit concurrently', async () => {
   const received = [];
   let isWriting = true;
 
-  const writes = Promise.all(Array.from({ length: 100 }, () => insertAlerts(worker))).finally(() => (isWriting = false));
-  for (let isLastRead = false; !isLastRead; ) {
+  const writes = Promise.all(Array.from({ length: 100 }, () => insertAlerts(worker))).finally(
+    () => (isWriting = false),
+  );
+  for (let isLastRead = false; !isLastRead;) {
     isLastRead = !isWriting;
     const feed = await readFeed(worker, cursor);
     received.push(...(feed.records.alert ?? []));
@@ -97,7 +107,9 @@ it('delivers a deletion only to the users that it names', async () => {
   const { cursor } = await readFeed(worker);
   const id = randomUUID();
 
-  await runSiteWrite(server.dependencies, siteId, write => recordDeletion(write, alertType, id, [worker.userId]));
+  await runSiteWrite(server.dependencies, siteId, write =>
+    recordDeletion(write, alertType, id, [worker.userId]),
+  );
 
   expect((await readFeed(worker, cursor)).deletions).toMatchObject([{ type: 'alert', id }]);
   expect((await readFeed(otherWorker, cursor)).deletions).toEqual([]);
@@ -107,7 +119,10 @@ it("answers 410 after the site's epoch is replaced", async () => {
   const { siteId, worker } = await server.createSite();
   const { cursor } = await readFeed(worker);
 
-  await server.database.update(siteCounters).set({ epoch: randomUUID() }).where(eq(siteCounters.siteId, siteId));
+  await server.database
+    .update(siteCounters)
+    .set({ epoch: randomUUID() })
+    .where(eq(siteCounters.siteId, siteId));
 
   await worker.get('/sync', { siteId, cursor }).expect(410);
 });
