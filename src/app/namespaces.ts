@@ -1,12 +1,16 @@
 import { alertsTranslations } from '../features/alerts/i18n';
+import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
 import { homeTranslations } from '../features/home/i18n';
 import { queueTranslations } from '../features/queue/i18n';
+import { webDocumentsTranslations } from '../features/webDocuments/i18n';
 import { commonTranslations } from '../shared/i18n/locales';
 
 /** One i18next namespace per feature. */
 export const namespaces = {
   common: commonTranslations,
   alerts: alertsTranslations,
+  dailyWorks: dailyWorksTranslations,
   home: homeTranslations,
   queue: queueTranslations,
+  webDocuments: webDocumentsTranslations,
 };

@@ -48,6 +48,11 @@ export class RecordCache {
     return this.getCollection(siteId, type).recordsById.get(id) as RecordOf<Type> | undefined;
   }
 
+  /** True after the feed has delivered the record's deletion, until the next snapshot. */
+  isDeleted(siteId: string, type: RecordType, id: string): boolean {
+    return this.table.getValue(getEntryKey({ siteId, type, id }))?.record === null;
+  }
+
   saveRecords<Type extends RecordType>(type: Type, records: RecordOf<Type>[]): Promise<void> {
     return this.mergeEntries(records.map(record => toCacheEntry(type, record)));
   }

@@ -1,0 +1,1 @@
+export { useDailyWorks } from './viewmodels/useDailyWorks';

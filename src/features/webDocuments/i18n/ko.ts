@@ -1,0 +1,35 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '문서',
+  subtitle: '웹에서 작성 · 읽기 전용',
+  todayTitle: '오늘의 문서',
+  seeAll: '전체 보기',
+  kinds: {
+    workPlan: '작업계획서',
+    riskAssessment: '위험성평가',
+  },
+  search: '제목, 위험요인 검색',
+  validOn: '{{date}}에 유효한 문서',
+  allDates: '모든 날짜',
+  emptyTitle: '아직 웹에서 온 문서가 없습니다',
+  emptyMessage: '웹에서 작성한 작업계획서와 위험성평가가 여기에 표시됩니다.',
+  checkAgain: '다시 확인',
+  noneOnDateTitle: '이 날짜의 문서가 없습니다',
+  noneOnDateMessage: '다른 날짜를 선택하세요.',
+  noneToday: '오늘의 문서가 없습니다',
+  olderHint: '더 오래된 문서는 위에서 날짜를 선택하세요.',
+  unavailableTitle: '더 이상 볼 수 없는 문서입니다',
+  unavailableMessage: '웹에서 삭제되었습니다. 서명한 기록에는 사본이 남아 있습니다.',
+  riskCounts: '위험요인 {{hazardCount}}건 · 높음 {{highCount}}건',
+  updated: '{{time}} 수정',
+  trainingContent: '교육 내용',
+  linkedDocuments: '연결된 문서',
+  hazards: '위험요인과 대책',
+  allRows: '전체 {{rowCount}}',
+  highRows: '위험 높음 {{rowCount}}',
+  levelScale: '위험도: 1이 가장 낮고 5가 가장 높습니다',
+  level: '위험도 5단계 중 {{level}}',
+  key: '중점',
+};

@@ -1,0 +1,35 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Tài liệu',
+  subtitle: 'Từ web · chỉ đọc',
+  todayTitle: 'Tài liệu hôm nay',
+  seeAll: 'Xem tất cả',
+  kinds: {
+    workPlan: 'Kế hoạch thi công',
+    riskAssessment: 'Đánh giá rủi ro',
+  },
+  search: 'Tìm tiêu đề hoặc mối nguy',
+  validOn: 'Hiệu lực ngày {{date}}',
+  allDates: 'Mọi ngày',
+  emptyTitle: 'Chưa có tài liệu nào từ web',
+  emptyMessage: 'Kế hoạch thi công và đánh giá rủi ro soạn trên web sẽ hiện ở đây.',
+  checkAgain: 'Kiểm tra lại',
+  noneOnDateTitle: 'Không có tài liệu cho ngày này',
+  noneOnDateMessage: 'Hãy chọn ngày khác.',
+  noneToday: 'Hôm nay không có tài liệu',
+  olderHint: 'Để xem tài liệu cũ hơn, hãy chọn ngày ở phía trên.',
+  unavailableTitle: 'Tài liệu không còn nữa',
+  unavailableMessage: 'Tài liệu đã bị xóa trên web. Hồ sơ đã ký vẫn giữ bản sao.',
+  riskCounts: '{{hazardCount}} mối nguy · {{highCount}} mức cao',
+  updated: 'Cập nhật {{time}}',
+  trainingContent: 'Nội dung huấn luyện',
+  linkedDocuments: 'Tài liệu liên quan',
+  hazards: 'Mối nguy và biện pháp',
+  allRows: 'Tất cả {{rowCount}}',
+  highRows: 'Rủi ro cao {{rowCount}}',
+  levelScale: 'Mức rủi ro: 1 thấp nhất, 5 cao nhất',
+  level: 'Mức rủi ro {{level}} trên 5',
+  key: 'Trọng điểm',
+};

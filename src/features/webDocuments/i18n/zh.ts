@@ -1,0 +1,35 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const zh: Translation<typeof en> = {
+  title: '文件',
+  subtitle: '来自网页端 · 只读',
+  todayTitle: '今日文件',
+  seeAll: '查看全部',
+  kinds: {
+    workPlan: '作业计划书',
+    riskAssessment: '风险评估',
+  },
+  search: '搜索标题或危险因素',
+  validOn: '{{date}}有效的文件',
+  allDates: '全部日期',
+  emptyTitle: '还没有来自网页端的文件',
+  emptyMessage: '在网页端编写的作业计划书和风险评估会显示在这里。',
+  checkAgain: '重新查看',
+  noneOnDateTitle: '该日期没有文件',
+  noneOnDateMessage: '请选择其他日期。',
+  noneToday: '今天没有文件',
+  olderHint: '查看更早的文件，请在上方选择日期。',
+  unavailableTitle: '该文件已不可用',
+  unavailableMessage: '已在网页端删除。已签名的记录保留有副本。',
+  riskCounts: '危险因素 {{hazardCount}} 项 · 高 {{highCount}} 项',
+  updated: '更新于 {{time}}',
+  trainingContent: '教育内容',
+  linkedDocuments: '关联文件',
+  hazards: '危险因素与对策',
+  allRows: '全部 {{rowCount}}',
+  highRows: '高风险 {{rowCount}}',
+  levelScale: '风险等级：1 最低，5 最高',
+  level: '风险等级 {{level}}，共 5 级',
+  key: '重点',
+};

@@ -1,0 +1,53 @@
+import { groupBy, sortBy } from '../../../shared/utils/collections';
+import { toSearchKey } from '../../../shared/utils/text';
+import { isValidOn, sortDocuments, type DocumentKind, type WebDocument } from './documents';
+
+export interface DocumentFilter {
+  searchText: string;
+  kind: DocumentKind | null;
+  /** Only documents that are valid on this date. */
+  date: string | null;
+}
+
+export interface DocumentListItem {
+  document: WebDocument;
+  /** Set on the first document of each date. */
+  headingDate?: string;
+}
+
+const searchKeys = new WeakMap<WebDocument, string>();
+
+function getSearchKey(document: WebDocument): string {
+  const searchKey =
+    searchKeys.get(document) ??
+    [document.title, ...document.riskRows.map(row => row.hazard)].map(toSearchKey).join('\n');
+  searchKeys.set(document, searchKey);
+  return searchKey;
+}
+
+/** Today's documents come first, whatever their first date; the others follow, newest first. */
+export function buildDocumentList(
+  documents: readonly WebDocument[],
+  { searchText, kind, date }: DocumentFilter,
+  today: string,
+): DocumentListItem[] {
+  const words = searchText.split(/\s+/).filter(Boolean).map(toSearchKey);
+  const matches = documents.filter(
+    document =>
+      (!kind || document.kind === kind) &&
+      (!date || isValidOn(document, date)) &&
+      words.every(word => getSearchKey(document).includes(word)),
+  );
+  const groups = groupBy(
+    matches,
+    document => date ?? (isValidOn(document, today) ? today : document.date),
+  );
+  const newestFirst = sortBy([...groups], ([groupDate]) => groupDate, 'desc');
+  return sortBy(newestFirst, ([groupDate]) => Number(groupDate !== today)).flatMap(
+    ([groupDate, group]) =>
+      sortDocuments(group).map((document, index) => ({
+        document,
+        headingDate: index === 0 ? groupDate : undefined,
+      })),
+  );
+}
