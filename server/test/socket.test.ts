@@ -86,6 +86,20 @@ it("keeps the socket of the user's other phone after a sign-out", async () => {
   await otherSocket.waitForMessage(await pushInvalidation(instance, [worker.userId]));
 });
 
+it("stops delivering a site's messages to a removed member", async () => {
+  const instance = await startInstance(server);
+  const { siteId, admin, worker } = await server.createSite();
+  const { changeAnnouncer } = instance.dependencies;
+  await admin.post(`/members/${worker.membershipId}/remove`).expect(200);
+  const socket = await openAuthenticatedSocket(instance, worker.token);
+
+  changeAnnouncer.announceChange(siteId, { includesEveryMember: true, userIds: new Set() });
+  await changeAnnouncer.flushInvalidations();
+  await socket.waitForMessage(await pushInvalidation(instance, [worker.userId]));
+
+  expect(socket.messages).not.toContainEqual({ type: 'invalidation', siteId });
+});
+
 it('delivers messages again after PostgreSQL ends the subscription', async () => {
   const instance = await startInstance(server);
   const { worker } = await server.createSite();
