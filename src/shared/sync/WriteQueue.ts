@@ -30,7 +30,7 @@ interface WriteQueueOptions {
 
 export type NewWrite<Path extends QueuedPath> = RequestInput<'post', Path> &
   WriteOptions & {
-    /** A refused write that this one corrects. It is removed in the same transaction. */
+    /** A write that this one supersedes. It takes that write's position, in one transaction. */
     replacesId?: string;
   };
 
@@ -64,8 +64,10 @@ export class WriteQueue {
     const createdAt = this.options.clock.now().toISOString();
     const outcome = new Promise<WriteOutcome>(resolve => this.outcomeListeners.set(id, resolve));
     await this.replaceWrite(replacesId, () => {
+      const writes = this.readWrites();
       const sequenceNumber =
-        Math.max(0, ...this.readWrites().map(write => write.sequenceNumber)) + 1;
+        writes.find(write => write.id === replacesId)?.sequenceNumber ??
+        Math.max(0, ...writes.map(write => write.sequenceNumber)) + 1;
       return { ...fields, id, siteId, path, files, uploadedFileIds: [], sequenceNumber, createdAt };
     });
     // A new write is a reason to try the earlier ones too: it may be waiting behind them.
