@@ -78,7 +78,6 @@ export async function endRollCall(write: MemberWrite, input: EndInput): Promise<
   }
   // An end that was queued before the latest alarm must not cancel that alarm.
   const isSuperseded =
-    rollCall.startIds.length > 1 &&
     getActionTime(write, input.occurredAt) < (rollCall.workersAlertedAt ?? rollCall.startedAt);
   if (!rollCall.endedAt && !isSuperseded) {
     await recordExpectedMembers(write, rollCall.id, input);
@@ -90,21 +89,29 @@ export async function endRollCall(write: MemberWrite, input: EndInput): Promise<
   return getRecord(write.transaction, rollCallType, write.actor, rollCall.id);
 }
 
-/** Starts a roll call, or joins the open one. A start that has already ended never joins. */
+/** A start that has already ended never joins, because it would end another's roll call. */
+async function joinOrInsertRollCall(write: MemberWrite, input: StartInput): Promise<RollCallRow> {
+  const openRollCall = input.endedAt ? undefined : await findOpenRollCall(write);
+  if (!openRollCall) {
+    return insertRollCall(write, input);
+  }
+  await updateRollCall(write, openRollCall.id, { startIds: [...openRollCall.startIds, input.id] });
+  return openRollCall;
+}
+
+/**
+ * Starts a roll call, or joins the open one. A phone sends a known `id` again to raise the alarm,
+ * or with `endedAt` when it ended the roll call before it had the response to its start.
+ */
 export async function startRollCall(write: MemberWrite, input: StartInput): Promise<RollCall> {
-  if (await findRollCallByStartId(write, input.id)) {
-    if (!input.endedAt) {
-      throw new ProblemError(duplicateId);
-    }
-    // The phone did not get the response to its start, and has since ended the roll call.
+  const knownRollCall = await findRollCallByStartId(write, input.id);
+  if (knownRollCall?.endedAt) {
+    return getRecord(write.transaction, rollCallType, write.actor, knownRollCall.id);
+  }
+  if (knownRollCall && input.endedAt) {
     return endRollCall(write, { ...input, rollCallId: input.id, occurredAt: input.endedAt });
   }
-  const openRollCall = input.endedAt ? undefined : await findOpenRollCall(write);
-  if (openRollCall) {
-    const startIds = [...openRollCall.startIds, input.id];
-    await updateRollCall(write, openRollCall.id, { startIds });
-  }
-  const rollCall = openRollCall ?? (await insertRollCall(write, input));
+  const rollCall = knownRollCall ?? (await joinOrInsertRollCall(write, input));
   await recordExpectedMembers(write, rollCall.id, input);
   if (input.endedAt || isStale(getActionTime(write, input.occurredAt), write.now)) {
     await alertAdministrators(write, {

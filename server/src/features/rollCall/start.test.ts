@@ -88,6 +88,21 @@ it('ends a received roll call when its start is sent again with endedAt', async 
   expect(await readRecords(admin, 'rollCall')).toMatchObject([{ id, endedByName: 'Lee Sujin' }]);
 });
 
+it('does not reopen a roll call when its start arrives after its ended copy', async () => {
+  const { admin, worker } = await server.createSite();
+  const { id } = await startRollCall(admin, { endedAt: server.clock.now() });
+
+  expect(await startRollCall(admin, { id })).toMatchObject({ endedByName: 'Lee Sujin' });
+  expect(server.pushGateway.getAlertKindsTo(worker.userId)).toEqual([]);
+});
+
+it('turns a drill into a real roll call when its start is sent again as real', async () => {
+  const { admin } = await server.createSite();
+  const { id } = await startRollCall(admin, { kind: 'drill' });
+
+  expect(await startRollCall(admin, { id, kind: 'real' })).toMatchObject({ id, kind: 'real' });
+});
+
 describe('a second start', () => {
   it('joins the open roll call with no second alert', async () => {
     const { admin, worker } = await server.createSite();
