@@ -10,6 +10,7 @@ const server = useTestServer();
 describe.each([
   ['the file', (member, id) => member.get(`/files/${id}`)],
   ['the thumbnail', (member, id) => member.get(`/files/${id}`, { size: 'thumbnail' })],
+  ['the type', (member, id) => member.get(`/files/${id}/type`)],
   ['a link', (member, id) => member.post(`/files/${id}/links`)],
 ])('a request for %s', (_title, sendRequest) => {
   it('succeeds for an administrator of the site', async () => {

@@ -28,12 +28,11 @@ function getObjectKey(storageKey: string, size: FileSize): string {
 }
 
 /** Throws `not_found` unless `member` owns the file or administers its site. */
-export async function openFile(
+export async function getReadableFile(
   dependencies: FileDependencies,
   member: Member,
   fileId: string,
-  size?: FileSize,
-): Promise<{ mime: StoredMimeType; stream: Readable }> {
+): Promise<{ mime: StoredMimeType; storageKey: string }> {
   const file = await findFile(
     dependencies,
     and(
@@ -45,6 +44,16 @@ export async function openFile(
   if (!file?.storageKey) {
     throw new ProblemError(file ? filePending : notFound);
   }
+  return { mime: file.mime, storageKey: file.storageKey };
+}
+
+export async function openFile(
+  dependencies: FileDependencies,
+  member: Member,
+  fileId: string,
+  size?: FileSize,
+): Promise<{ mime: StoredMimeType; stream: Readable }> {
+  const file = await getReadableFile(dependencies, member, fileId);
   if (size === 'thumbnail' && file.mime !== 'image/jpeg') {
     throw new ProblemError(unsupportedFileType);
   }

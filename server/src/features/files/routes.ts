@@ -8,7 +8,7 @@ import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { createConcurrencyLimit } from '../../utils/concurrencyLimit.js';
 import { createDownloadLink, openDownloadLink } from './downloadLinks.js';
-import { openFile } from './downloads.js';
+import { getReadableFile, openFile } from './downloads.js';
 import { parseUpload } from './multipart.js';
 import {
   fileDamaged,
@@ -68,6 +68,21 @@ export const fileRoutes = [
       const { mime, stream } = await openFile(dependencies, caller, params.id, query.size);
       await sendStream(response, mime, stream);
     },
+  }),
+  defineRoute({
+    name: 'getFileType',
+    summary: "Returns a file's media type, or says that its upload is pending",
+    method: 'get',
+    path: '/files/{id}/type',
+    access: 'member',
+    siteOf: files,
+    params: idParamsSchema,
+    status: 200,
+    response: fileRefSchema.pick({ mime: true }),
+    problems: [filePending],
+    handle: async ({ dependencies, caller, params }) => ({
+      mime: (await getReadableFile(dependencies, caller, params.id)).mime,
+    }),
   }),
   defineRoute({
     name: 'createFileLink',
