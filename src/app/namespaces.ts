@@ -1,5 +1,7 @@
 import { alertsTranslations } from '../features/alerts/i18n';
+import { credentialsTranslations } from '../features/credentials/i18n';
 import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
+import { filesTranslations } from '../features/files/i18n';
 import { homeTranslations } from '../features/home/i18n';
 import { queueTranslations } from '../features/queue/i18n';
 import { webDocumentsTranslations } from '../features/webDocuments/i18n';
@@ -9,7 +11,9 @@ import { commonTranslations } from '../shared/i18n/locales';
 export const namespaces = {
   common: commonTranslations,
   alerts: alertsTranslations,
+  credentials: credentialsTranslations,
   dailyWorks: dailyWorksTranslations,
+  files: filesTranslations,
   home: homeTranslations,
   queue: queueTranslations,
   webDocuments: webDocumentsTranslations,

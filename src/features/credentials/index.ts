@@ -1,0 +1,2 @@
+export { LicenseNotice } from './components/LicenseNotice';
+export { getLicenseStatus, type LicenseStatus } from './services/licenseStatus';

@@ -1,0 +1,47 @@
+export const en = {
+  photos: 'Photos',
+  photoNumber: 'Photo {{number}}',
+  removeFile: 'Remove {{name}}',
+  addPhoto: 'Add a photo',
+  addDocument: 'Add a photo or PDF',
+  replaceDocument: 'Replace',
+  documentHint: 'A photo or PDF of up to 10 MB.',
+  remaining: 'You can add {{remainingCount}} more.',
+  photoLimit: 'You can add up to {{maxCount}} photos.',
+  photoRequired: 'Add at least one photo',
+  pickFailed: 'The file could not be added. Try another, or free some storage.',
+  cameraDenied: 'The camera is off for Musahi.',
+  turnOn: 'Turn on',
+  sources: {
+    camera: {
+      title: 'Take a photo',
+      subtitle: 'Open the camera',
+    },
+    gallery: {
+      title: 'Choose from gallery',
+      subtitle: 'Photos on this phone',
+    },
+    pdf: {
+      title: 'Choose a PDF',
+      subtitle: 'Files on this phone',
+    },
+  },
+  states: {
+    pending: 'On its way',
+    unavailable: 'Not loaded',
+    missing: 'Missing',
+    pdf: 'PDF',
+  },
+  previous: 'Previous photo',
+  next: 'Next photo',
+  errors: {
+    file_too_large: 'The file is over 10 MB. Choose a smaller one.',
+    image_too_large: 'The photo’s resolution is too high. Choose a smaller one.',
+    unsupported_file_type: 'This kind of file cannot be used. Choose a photo or a PDF.',
+    file_empty: 'The file is empty. Choose another.',
+    file_damaged: 'The file is damaged or incomplete. Choose another.',
+    file_not_found: 'A photo or file did not reach the server. Add it again.',
+    file_pending: 'The photo has not arrived yet.',
+    link_expired: 'The link has expired. Open the file again.',
+  },
+};
