@@ -2,6 +2,7 @@ import { alertsTranslations } from '../features/alerts/i18n';
 import { credentialsTranslations } from '../features/credentials/i18n';
 import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
 import { filesTranslations } from '../features/files/i18n';
+import { findingsTranslations } from '../features/findings/i18n';
 import { homeTranslations } from '../features/home/i18n';
 import { queueTranslations } from '../features/queue/i18n';
 import { webDocumentsTranslations } from '../features/webDocuments/i18n';
@@ -14,6 +15,7 @@ export const namespaces = {
   credentials: credentialsTranslations,
   dailyWorks: dailyWorksTranslations,
   files: filesTranslations,
+  findings: findingsTranslations,
   home: homeTranslations,
   queue: queueTranslations,
   webDocuments: webDocumentsTranslations,

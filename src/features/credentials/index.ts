@@ -1,2 +1,12 @@
+import type { Feature } from '../../shared/feature/feature';
+import { MemberCredentials, OwnCredentials } from './components/CredentialsSection';
+import './routes';
+import { CredentialFormScreen } from './screens/CredentialFormScreen';
+
 export { LicenseNotice } from './components/LicenseNotice';
 export { getLicenseStatus, type LicenseStatus } from './services/licenseStatus';
+
+export const credentialsFeature: Feature = {
+  screens: [{ name: 'CredentialForm', component: CredentialFormScreen, access: 'member' }],
+  slots: { profileSections: [OwnCredentials], memberSections: [MemberCredentials] },
+};

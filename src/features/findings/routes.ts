@@ -13,6 +13,6 @@ declare module '../../shared/navigation/routes' {
     Findings: undefined;
     FindingForm: FindingFormParams | undefined;
     FindingDetail: { findingId: string };
-    FindingResolution: { findingId: string; writeId?: string };
+    FindingResolution: { findingId: string };
   }
 }

@@ -11,7 +11,6 @@ export const en = {
   expiryOutOfRange: 'Choose a year from 2000 to 2199',
   privacy: 'Only you and the site’s administrators see this.',
   validThrough: 'Valid through {{date}}',
-  open: 'Open {{name}}',
   add: 'Add {{name}}',
   edit: 'Edit {{name}}',
   onFile: 'On file',

@@ -14,7 +14,6 @@ export const ko: Translation<typeof en> = {
   expiryOutOfRange: '2000년부터 2199년 사이로 고르세요',
   privacy: '본인과 현장 관리자만 볼 수 있어요.',
   validThrough: '{{date}}까지 유효',
-  open: '{{name}} 열기',
   add: '{{name}} 등록',
   edit: '{{name}} 수정',
   onFile: '등록됨',

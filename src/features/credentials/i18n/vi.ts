@@ -14,7 +14,6 @@ export const vi: Translation<typeof en> = {
   expiryOutOfRange: 'Hãy chọn năm từ 2000 đến 2199',
   privacy: 'Chỉ bạn và quản lý công trường xem được.',
   validThrough: 'Có hiệu lực đến {{date}}',
-  open: 'Mở {{name}}',
   add: 'Thêm {{name}}',
   edit: 'Sửa {{name}}',
   onFile: 'Đã có',

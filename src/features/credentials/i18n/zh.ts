@@ -14,7 +14,6 @@ export const zh: Translation<typeof en> = {
   expiryOutOfRange: '请选择 2000 至 2199 年之间的日期',
   privacy: '仅您本人和现场管理员可见。',
   validThrough: '有效期至 {{date}}',
-  open: '打开{{name}}',
   add: '添加{{name}}',
   edit: '编辑{{name}}',
   onFile: '已登记',

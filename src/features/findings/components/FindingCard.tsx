@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../shared/components/Card';
+import { Pill } from '../../../shared/components/Pill';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { spacing } from '../../../shared/theme';
+import { formatDateTime } from '../../../shared/utils/siteTime';
+import { FileImage } from '../../files';
+import type { FindingItem } from '../services/findingItems';
+import { LocationLine } from './LocationLine';
+import { STATUS_APPEARANCE, StatusPill } from './StatusPill';
+
+export const FindingCard = memo(function FindingCardContent({
+  finding,
+  today,
+}: {
+  finding: FindingItem;
+  today: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { id, hazard, location, status, createdAt, queuedWrite, photoIds } = finding;
+  return (
+    <Card
+      stripTone={STATUS_APPEARANCE[status].tone}
+      onPress={() => navigation.navigate('FindingDetail', { findingId: id })}
+    >
+      <View style={styles.row}>
+        {photoIds[0] && <FileImage fileId={photoIds[0]} />}
+        <View style={styles.text}>
+          <ThemedText variant="rowTitle" numberOfLines={2}>
+            {hazard}
+          </ThemedText>
+          <LocationLine location={location} numberOfLines={1} />
+          <View style={styles.footer}>
+            <StatusPill status={status} />
+            <ThemedText variant="secondary">{formatDateTime(createdAt, today)}</ThemedText>
+          </View>
+        </View>
+      </View>
+      {queuedWrite?.refusalCode && (
+        <Pill isStrip tone="danger" icon="alert-circle" label={t('notAccepted')} />
+      )}
+      {queuedWrite && !queuedWrite.refusalCode && (
+        <Pill isStrip tone="neutral" icon="cloud-off" label={t('pendingSync')} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginTop: 'auto',
+  },
+});

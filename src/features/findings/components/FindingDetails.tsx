@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../shared/components/Card';
+import { DetailItem } from '../../../shared/components/DetailItem';
+import { IconBadge } from '../../../shared/components/IconBadge';
+import { Notice } from '../../../shared/components/Notice';
+import { RowContent } from '../../../shared/components/Row';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { translateErrorCode } from '../../../shared/i18n/errorMessages';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { formatDateTime } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
+import { PhotoStrip } from '../../files';
+import type { FindingItem } from '../services/findingItems';
+import { LocationLine } from './LocationLine';
+
+export function FindingDetails({ finding }: { finding: FindingItem }): ReactNode {
+  const { t } = useTranslation(['findings', 'common']);
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const refusalCode = finding.queuedWrite?.refusalCode;
+  return (
+    <>
+      {refusalCode && (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          text={translateErrorCode(refusalCode)}
+          action={{ label: t('common:view'), onPress: () => navigation.navigate('Queue') }}
+        />
+      )}
+      <Card>
+        <ThemedText variant="header">{finding.hazard}</ThemedText>
+        <LocationLine location={finding.location} />
+        <PhotoStrip fileIds={finding.photoIds} />
+        {finding.measure ? <DetailItem label={t('measure')} value={finding.measure} /> : null}
+      </Card>
+      {finding.resolvedAt && (
+        <Card stripTone="success">
+          <RowContent
+            title={t('statuses.resolved')}
+            subtitle={joinDetails(formatDateTime(finding.resolvedAt, today), finding.resolverName)}
+            leading={<IconBadge icon="check" tone="success" />}
+          />
+          {finding.resolution ? (
+            <DetailItem label={t('resolution')} value={finding.resolution} />
+          ) : null}
+          <PhotoStrip fileIds={finding.afterPhotoIds} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { formatDateTime } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
+import { FindingDetails } from '../components/FindingDetails';
+import { StatusPill } from '../components/StatusPill';
+import { useFindingDetailViewModel } from '../viewmodels/useFindingDetailViewModel';
+
+export function FindingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'FindingDetail'>): ReactNode {
+  const { t } = useTranslation(['findings', 'common']);
+  const { findingId } = route.params;
+  const { finding, ...model } = useFindingDetailViewModel(findingId);
+  const today = useToday();
+  return (
+    <>
+      <DetailContainer
+        title={t('finding')}
+        subtitle={
+          finding && joinDetails(formatDateTime(finding.createdAt, today), finding.authorName)
+        }
+        headerActions={finding && <StatusPill status={finding.status} />}
+        loadState={model.loadState}
+        emptyState={
+          <StateMessage
+            icon="slash"
+            tone="neutral"
+            title={t('goneTitle')}
+            message={t('goneMessage')}
+          />
+        }
+        footer={
+          model.canResolve && (
+            <Button
+              label={t('resolve')}
+              icon="check"
+              onPress={() => navigation.navigate('FindingResolution', { findingId })}
+            />
+          )
+        }
+      >
+        {finding && (
+          <>
+            <FindingDetails finding={finding} />
+            {model.canDelete && (
+              <Button
+                label={t('common:delete')}
+                icon="trash-2"
+                variant="dangerLink"
+                onPress={() => model.setIsDeleting(true)}
+              />
+            )}
+          </>
+        )}
+      </DetailContainer>
+      {model.isDeleting && (
+        <ConfirmDialog
+          icon="trash-2"
+          tone="danger"
+          title={t('deleteTitle')}
+          message={t('deleteMessage')}
+          confirmLabel={t('common:delete')}
+          onConfirm={model.deleteFinding}
+          onClose={() => model.setIsDeleting(false)}
+        />
+      )}
+    </>
+  );
+}
