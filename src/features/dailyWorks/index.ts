@@ -1,1 +1,15 @@
+import './routes';
+import type { Feature } from '../../shared/feature/feature';
+import { TodayWorks } from './components/TodayWorks';
+import { DailyWorkFormScreen } from './screens/DailyWorkFormScreen';
+import { DailyWorksScreen } from './screens/DailyWorksScreen';
+
 export { useDailyWorks } from './viewmodels/useDailyWorks';
+
+export const dailyWorksFeature: Feature = {
+  screens: [
+    { name: 'DailyWorks', component: DailyWorksScreen, access: 'admin' },
+    { name: 'DailyWorkForm', component: DailyWorkFormScreen, access: 'admin' },
+  ],
+  slots: { adminSections: [TodayWorks] },
+};

@@ -156,6 +156,14 @@ describe('repeating the previous work day', () => {
     expect(items).toMatchObject([{ date: TEST_DATE, location: 'Friday' }]);
   });
 
+  it('includes the last work day before a long break in a first sync', async () => {
+    const { admin, plan } = await createSiteWithPlan();
+    await registerWork(admin, plan.id, { date: addDays(TEST_DATE, -10) });
+    const work = await registerWork(admin, plan.id, { date: addDays(TEST_DATE, -9) });
+
+    expect(await readRecords(admin, 'dailyWork')).toEqual([work]);
+  });
+
   it('skips a work whose plan has expired', async () => {
     const yesterday = addDays(TEST_DATE, -1);
     const { admin, plan } = await createSiteWithPlan({ validUntil: yesterday });

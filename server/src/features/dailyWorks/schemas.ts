@@ -1,4 +1,4 @@
-import { gte } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import {
   createListSchema,
@@ -25,7 +25,10 @@ export const dailyWorkType = defineRecordType({
     })
     .meta({ id: 'DailyWork' }),
   isVisibleTo: allowEveryMember,
-  isInSnapshot: firstDate => gte(dailyWorks.date, firstDate),
+  // One earlier work day is included, so that the app can offer to repeat it after a long break.
+  isInSnapshot: (firstDate, { siteId }) => sql`${dailyWorks.date} >= (
+    select coalesce(max(${dailyWorks.date}), ${firstDate}) from ${dailyWorks}
+    where ${dailyWorks.siteId} = ${siteId} and ${dailyWorks.date} <= ${firstDate})`,
 });
 
 const editableFieldsSchema = z.object({

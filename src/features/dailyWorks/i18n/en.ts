@@ -9,7 +9,6 @@ export const en = {
   backToToday: 'Back to today',
   add: 'Add a work',
   editTitle: 'Edit work',
-  editWork: 'Edit {{name}}',
   repeat: 'Repeat {{date}} ({{workCount}})',
   repeated: 'Works added: {{addedCount}}',
   repeatedWithSkipped:

@@ -12,7 +12,6 @@ export const ko: Translation<typeof en> = {
   backToToday: '오늘로 돌아가기',
   add: '작업 추가',
   editTitle: '작업 수정',
-  editWork: '{{name}} 수정',
   repeat: '{{date}} 작업 {{workCount}}건 불러오기',
   repeated: '작업 {{addedCount}}건을 추가했습니다',
   repeatedWithSkipped:

@@ -12,7 +12,6 @@ export const vi: Translation<typeof en> = {
   backToToday: 'Về hôm nay',
   add: 'Thêm công việc',
   editTitle: 'Sửa công việc',
-  editWork: 'Sửa {{name}}',
   repeat: 'Lặp lại {{date}} ({{workCount}})',
   repeated: 'Đã thêm {{addedCount}} công việc',
   repeatedWithSkipped: 'Đã thêm {{addedCount}}. Bỏ qua {{skippedCount}} vì kế hoạch hết hiệu lực',

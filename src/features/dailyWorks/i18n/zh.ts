@@ -12,7 +12,6 @@ export const zh: Translation<typeof en> = {
   backToToday: '回到今天',
   add: '添加作业',
   editTitle: '编辑作业',
-  editWork: '编辑{{name}}',
   repeat: '沿用{{date}}的 {{workCount}} 项作业',
   repeated: '已添加 {{addedCount}} 项作业',
   repeatedWithSkipped: '已添加 {{addedCount}} 项，{{skippedCount}} 项因无有效计划书未添加',

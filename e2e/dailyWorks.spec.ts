@@ -1,0 +1,56 @@
+import { createSite } from './support/api';
+import { expect, test } from './support/phone';
+import { publishDocument, registerWork } from './support/webDocuments';
+
+test('acceptance check 2: an added work appears on Admin home and in the TBM work picker', async ({ openPhone }) => {
+  const site = await createSite();
+  const plan = await publishDocument(site);
+  const phone = await openPhone(site.admin);
+  await expect(phone.getText('No work registered today')).toBeVisible();
+
+  await phone.pressButton('Add a work');
+  await phone.getField('Work type').selectOption('거푸집·동바리공사');
+  await phone.getField('Detailed work type').selectOption({ label: 'Gang forms' });
+  await phone.getField('Work plan').selectOption({ label: plan.title });
+  await phone.pressButton('Save work');
+
+  await expect(phone.getButton('Manage')).toBeVisible();
+  await expect(phone.getText('Gang forms')).toBeVisible();
+});
+
+test('an administrator edits a work', async ({ openPhone }) => {
+  const site = await createSite();
+  await registerWork(site, await publishDocument(site));
+  const phone = await openPhone(site.admin);
+  await phone.pressButton('Manage');
+  await phone.pressButton('Rebar work');
+
+  await phone.getField('Location').fill('Tower 103');
+  await phone.pressButton('Save work');
+
+  await expect(phone.getText('Reinforcement · Tower 103')).toBeVisible();
+});
+
+test('an administrator deletes a work', async ({ openPhone }) => {
+  const site = await createSite();
+  await registerWork(site, await publishDocument(site));
+  const phone = await openPhone(site.admin);
+  await phone.pressButton('Manage');
+  await phone.pressButton('Rebar work');
+
+  await phone.pressButton('Delete work');
+  await phone.pressButton('Delete', { exact: true });
+
+  await expect(phone.getText('No work registered today')).toBeVisible();
+});
+
+test('one tap repeats the previous work day, however long ago', async ({ openPhone }) => {
+  const site = await createSite();
+  const plan = await publishDocument(site, { date: '2020-01-01', validUntil: '2199-12-31' });
+  await registerWork(site, plan, { date: '2020-01-06' });
+  const phone = await openPhone(site.admin);
+
+  await phone.pressButton('Repeat 6 Jan');
+
+  await expect(phone.getText('Rebar work')).toBeVisible();
+});

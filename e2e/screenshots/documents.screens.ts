@@ -1,0 +1,53 @@
+import { createSite, seededUsers } from '../support/api';
+import { captureScreens, expect } from '../support/phone';
+import { deleteDocument, publishDocument, registerWork } from '../support/webDocuments';
+
+captureScreens('web documents', async openPhone => {
+  const phone = await openPhone(seededUsers.absentWorker);
+  await phone.getButton('터파기 위험성평가').scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('documents-home');
+  await phone.pressButton(phone.t('webDocuments:seeAll'));
+  await phone.saveScreenshot('documents-list');
+  await phone.pressButton('철근 조립 작업계획서');
+  await phone.saveScreenshot('documents-plan');
+  await phone.pressButton('철근 조립 위험성평가');
+  await phone.saveScreenshot('documents-assessment');
+});
+
+captureScreens('daily work', async openPhone => {
+  const phone = await openPhone(seededUsers.admin);
+  await phone.saveScreenshot('works-home');
+  await phone.pressButton(phone.t('dailyWorks:manage'));
+  await phone.saveScreenshot('works-list');
+  await phone.pressButton('· 102동 5층');
+  await phone.saveScreenshot('works-edit');
+  await phone.pressButton(phone.t('dailyWorks:delete'));
+  await phone.saveScreenshot('works-delete');
+});
+
+captureScreens('no documents', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await phone.pressButton(phone.t('webDocuments:title'));
+  await phone.saveScreenshot('documents-empty');
+  await phone.pressButton(phone.t('back'));
+  await phone.pressButton(phone.t('dailyWorks:add'));
+  await phone.pressButton(phone.t('dailyWorks:save'));
+  await phone.saveScreenshot('works-form-invalid');
+});
+
+captureScreens('repeated work with a deleted plan', async openPhone => {
+  const site = await createSite();
+  const plan = await publishDocument(site, { date: '2020-01-01', validUntil: '2199-12-31' });
+  await registerWork(site, plan, { date: '2020-01-06' });
+  const phone = await openPhone(site.admin);
+  await phone.saveScreenshot('works-home-empty');
+  await phone.pressButton(phone.t('dailyWorks:manage'));
+  await phone.saveScreenshot('works-empty');
+  await registerWork(site, plan);
+  await phone.pressButton(plan.title);
+  await deleteDocument(site, plan);
+  await expect(phone.getText(phone.t('webDocuments:unavailableMessage'))).toBeVisible();
+  await phone.saveScreenshot('documents-unavailable');
+  await phone.pressButton(phone.t('back'));
+  await phone.saveScreenshot('works-plan-unavailable');
+});
