@@ -2,7 +2,9 @@ import { createSite } from './support/api';
 import { expect, test } from './support/phone';
 import { publishDocument, registerWork } from './support/webDocuments';
 
-test('acceptance check 2: an added work appears on Admin home and in the TBM work picker', async ({ openPhone }) => {
+test('acceptance check 2: an added work appears on Admin home and in the TBM work picker', async ({
+  openPhone,
+}) => {
   const site = await createSite();
   const plan = await publishDocument(site);
   const phone = await openPhone(site.admin);
@@ -50,7 +52,7 @@ test('one tap repeats the previous work day, however long ago', async ({ openPho
   await registerWork(site, plan, { date: '2020-01-06' });
   const phone = await openPhone(site.admin);
 
-  await phone.pressButton('Repeat 6 Jan');
+  await phone.pressButton('Repeat work of 6 Jan');
 
   await expect(phone.getText('Rebar work')).toBeVisible();
 });

@@ -2,7 +2,9 @@ import { createSite } from './support/api';
 import { expect, test } from './support/phone';
 import { deleteDocument, publishDocument, registerWork } from './support/webDocuments';
 
-test('acceptance check 11: the viewer of a site with no documents shows the empty state', async ({ openPhone }) => {
+test('acceptance check 11: the viewer of a site with no documents shows the empty state', async ({
+  openPhone,
+}) => {
   const site = await createSite();
   const phone = await openPhone(site.worker);
 
@@ -23,7 +25,9 @@ test('a worker reads a risk assessment in airplane mode', async ({ openPhone }) 
   await expect(phone.getText('Clip on first')).toBeVisible();
 });
 
-test('a plan deleted while the phone is offline is unavailable after sync', async ({ openPhone }) => {
+test('a plan deleted while the phone is offline is unavailable after sync', async ({
+  openPhone,
+}) => {
   const site = await createSite();
   const plan = await publishDocument(site);
   await registerWork(site, plan);

@@ -1,5 +1,6 @@
 import { alertsFeature } from '../features/alerts';
 import { credentialsFeature } from '../features/credentials';
+import { dailyWorksFeature } from '../features/dailyWorks';
 import { findingsFeature } from '../features/findings';
 import { homeFeature } from '../features/home';
 import { queueFeature } from '../features/queue';
@@ -13,5 +14,6 @@ export const features: Feature[] = [
   queueFeature,
   homeFeature,
   webDocumentsFeature,
+  dailyWorksFeature,
   findingsFeature,
 ];

@@ -39,9 +39,12 @@ it('names the missing fields and sends nothing', async () => {
 it('repeats the previous work day in one tap and reports the skipped works', async () => {
   const { api } = await renderWithWorks(createDailyWorkFields(plan, { date: '2027-01-08' }));
   const items = [{ ...work, siteId: SITE_ID, version: 9 }];
-  api.setHandler('POST /daily-works/repeat', () => ({ status: 200, data: { items, skippedCount: 2 } }));
+  api.setHandler('POST /daily-works/repeat', () => ({
+    status: 200,
+    data: { items, skippedCount: 2 },
+  }));
 
-  await pressButton('Repeat 8 Jan (1)');
+  await pressButton('Repeat work of 8 Jan (1)');
 
   expect(await screen.findByText('Rebar work')).toBeOnTheScreen();
   expect(await screen.findByText(/no valid plan: 2/)).toBeOnTheScreen();
@@ -89,7 +92,9 @@ it('saves the typed text on the latest version after a conflict', async () => {
 
 it('explains why a work with a signed TBM log stays', async () => {
   const { api } = await renderWithWorks(work);
-  api.setHandler(`DELETE /daily-works/${work.id}`, () => createProblemResponse(409, 'work_has_tbm_log'));
+  api.setHandler(`DELETE /daily-works/${work.id}`, () =>
+    createProblemResponse(409, 'work_has_tbm_log'),
+  );
   await openEditor();
   await pressButton('Delete work');
 

@@ -9,7 +9,7 @@ export const en = {
   backToToday: 'Back to today',
   add: 'Add a work',
   editTitle: 'Edit work',
-  repeat: 'Repeat {{date}} ({{workCount}})',
+  repeat: 'Repeat work of {{date}} ({{workCount}})',
   repeated: 'Works added: {{addedCount}}',
   repeatedWithSkipped:
     'Works added: {{addedCount}}. Left out, with no valid plan: {{skippedCount}}',

@@ -11,7 +11,12 @@ import { useToday } from '../../../shared/sync/useServerTime';
 import { createId } from '../../../shared/utils/ids';
 import { useSiteList } from '../../lists';
 import { useWorkPlans } from '../../webDocuments';
-import { createWorkFormValues, getPlanOptions, validateWorkForm, type WorkFormValues } from '../services/workForm';
+import {
+  createWorkFormValues,
+  getPlanOptions,
+  validateWorkForm,
+  type WorkFormValues,
+} from '../services/workForm';
 import type { DailyWork } from '../services/works';
 
 export interface DailyWorkFormViewModel {
@@ -59,7 +64,9 @@ export function useDailyWorkFormViewModel(dailyWorkId?: string): DailyWorkFormVi
       } catch (error) {
         if (getErrorCode(error) === 'stale_version') {
           await feed.pullSite(siteId);
-          form.updateValues({ version: cache.getRecord(siteId, 'dailyWork', id)?.version ?? values.version });
+          form.updateValues({
+            version: cache.getRecord(siteId, 'dailyWork', id)?.version ?? values.version,
+          });
         }
         throw error;
       }

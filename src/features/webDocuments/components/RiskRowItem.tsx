@@ -35,6 +35,7 @@ export const RiskRowItem = memo(function RiskRowItem({
 }: Props): ReactNode {
   const { t } = useTranslation('webDocuments');
   const { text, fill } = getLevelColors(level);
+  const paragraphs = maxControlLineCount ? [control] : control.split('\n');
   return (
     <View style={[styles.item, styles[variant], style]}>
       <View
@@ -54,11 +55,16 @@ export const RiskRowItem = memo(function RiskRowItem({
           </ThemedText>
           {isKey && <Pill tone="danger" label={t('key')} />}
         </View>
-        {control ? (
-          <ThemedText variant="secondary" numberOfLines={maxControlLineCount}>
-            {control}
+        {paragraphs.filter(Boolean).map((paragraph, index) => (
+          <ThemedText
+            key={index}
+            variant="secondary"
+            numberOfLines={maxControlLineCount}
+            style={index > 0 && styles.nextParagraph}
+          >
+            {paragraph}
           </ThemedText>
-        ) : null}
+        ))}
       </View>
     </View>
   );
@@ -85,5 +91,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: spacing.xs },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  nextParagraph: { marginTop: spacing.xs },
   hazard: { flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ export const en = {
   unavailableTitle: 'Document no longer available',
   unavailableMessage: 'It was deleted on the web. Signed records keep their own copy.',
   riskCounts: 'Hazards {{hazardCount}} · High {{highCount}}',
-  updated: 'Updated {{time}}',
+  updated: 'Updated: {{time}}',
   trainingContent: 'Training content',
   linkedDocuments: 'Linked documents',
   hazards: 'Hazards and controls',

@@ -23,7 +23,7 @@ export const vi: Translation<typeof en> = {
   unavailableTitle: 'Tài liệu không còn nữa',
   unavailableMessage: 'Tài liệu đã bị xóa trên web. Hồ sơ đã ký vẫn giữ bản sao.',
   riskCounts: '{{hazardCount}} mối nguy · {{highCount}} mức cao',
-  updated: 'Cập nhật {{time}}',
+  updated: 'Cập nhật: {{time}}',
   trainingContent: 'Nội dung huấn luyện',
   linkedDocuments: 'Tài liệu liên quan',
   hazards: 'Mối nguy và biện pháp',
