@@ -4,6 +4,7 @@ import { dailyWorksFeature } from '../features/dailyWorks';
 import { findingsFeature } from '../features/findings';
 import { homeFeature } from '../features/home';
 import { queueFeature } from '../features/queue';
+import { reportsFeature } from '../features/reports';
 import { webDocumentsFeature } from '../features/webDocuments';
 import type { Feature } from '../shared/feature/feature';
 
@@ -16,4 +17,5 @@ export const features: Feature[] = [
   webDocumentsFeature,
   dailyWorksFeature,
   findingsFeature,
+  reportsFeature,
 ];

@@ -5,6 +5,7 @@ import { filesTranslations } from '../features/files/i18n';
 import { findingsTranslations } from '../features/findings/i18n';
 import { homeTranslations } from '../features/home/i18n';
 import { queueTranslations } from '../features/queue/i18n';
+import { reportsTranslations } from '../features/reports/i18n';
 import { webDocumentsTranslations } from '../features/webDocuments/i18n';
 import { commonTranslations } from '../shared/i18n/locales';
 
@@ -18,5 +19,6 @@ export const namespaces = {
   findings: findingsTranslations,
   home: homeTranslations,
   queue: queueTranslations,
+  reports: reportsTranslations,
   webDocuments: webDocumentsTranslations,
 };
