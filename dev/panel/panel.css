@@ -18,16 +18,17 @@ main {
 iframe {
   width: 390px;
   height: min(844px, 100vh - 72px);
+  padding-top: 20px;
   border: 12px solid #0f172a;
   border-radius: 44px;
-  background: #2563eb;
+  background: #0f1e35;
 }
 
 aside {
   display: flex;
   flex-direction: column;
   gap: 6px;
-  width: 300px;
+  width: 340px;
 }
 
 h1,
