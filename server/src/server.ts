@@ -10,7 +10,7 @@ import {
   subscribeToPushMessages,
 } from './gateways/postgresPushGateway.js';
 import { createSocketHub } from './gateways/socketHub.js';
-import { findIdentity } from './http/authorization.js';
+import { findIdentity } from './http/identity.js';
 import { drainServer } from './http/drainServer.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createChangeAnnouncer } from './records/changeAnnouncer.js';

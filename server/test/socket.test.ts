@@ -42,7 +42,7 @@ it('closes a socket whose first message is over the size limit', async () => {
 it('does not report a database failure as an invalid token', async () => {
   const instance = await startInstance(server);
   const { worker } = await server.createSite();
-  vi.spyOn(instance.dependencies.database, 'select').mockImplementation(() => {
+  vi.spyOn(instance.dependencies.database, 'execute').mockImplementation(() => {
     throw new Error('connection lost');
   });
 

@@ -1,58 +1,15 @@
-import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.js';
-import { sessions } from '../features/auth/tables.js';
-import { memberships } from '../features/members/tables.js';
 import { sites } from '../features/sites/tables.js';
-import type { Member } from '../records/member.js';
 import { computeSha256 } from '../utils/secrets.js';
+import { findIdentity, type Identity } from './identity.js';
 import { forbidden, notAMember, notFound, ProblemError, unauthenticated } from './problem.js';
-import type { Access, Callers, Route, SignedInUser } from './route.js';
+import type { Access, Callers, Route } from './route.js';
 import { idSchema, parseInput } from './schemas.js';
-
-interface Identity {
-  user: SignedInUser;
-  member: Member | null;
-}
 
 function getBearerToken(request: Request): string {
   return /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
-}
-
-/** Reads the session and its membership of `siteId` in one query. */
-export async function findIdentity(
-  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
-  token: string,
-  siteId: SQL = sql`null`,
-): Promise<Identity | undefined> {
-  const [row] = await database
-    .select({
-      user: { userId: sessions.userId, sessionId: sessions.id },
-      membership: {
-        membershipId: memberships.id,
-        siteId: memberships.siteId,
-        role: memberships.role,
-        name: memberships.name,
-        accessVersion: memberships.accessVersion,
-        healthConsentAt: memberships.healthConsentAt,
-      },
-    })
-    .from(sessions)
-    .leftJoin(
-      memberships,
-      and(
-        eq(memberships.userId, sessions.userId),
-        eq(memberships.siteId, siteId),
-        isNull(memberships.removedAt),
-      ),
-    )
-    .where(and(eq(sessions.tokenHash, computeSha256(token)), gt(sessions.expiresAt, clock.now())));
-  if (!row?.membership) {
-    return row && { user: row.user, member: null };
-  }
-  const { healthConsentAt, ...membership } = row.membership;
-  const member = { ...membership, userId: row.user.userId, hasHealthConsent: !!healthConsentAt };
-  return { user: row.user, member };
 }
 
 export async function authenticateUser(

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Request } from 'express';
+import { defineBatchedQuery } from '../database/batchedQuery.js';
 import type { SiteWrite } from '../records/siteWrite.js';
 import { idempotencyKeys } from '../records/tables.js';
 import { computeSha256 } from '../utils/secrets.js';
@@ -7,6 +8,23 @@ import { idempotencyKeyReused, ProblemError, type Problem } from './problem.js';
 import { idSchema, parseInput } from './schemas.js';
 
 export type Outcome<Result> = { result: Result } | { problem: Problem };
+
+type StoredOutcome = typeof idempotencyKeys.$inferSelect;
+
+const findStoredOutcome = defineBatchedQuery<string, StoredOutcome | undefined>(
+  async (transaction, keys) => {
+    const rows = await transaction
+      .select()
+      .from(idempotencyKeys)
+      .where(inArray(idempotencyKeys.key, keys));
+    return keys.map(key => rows.find(row => row.key === key));
+  },
+);
+
+const storeOutcome = defineBatchedQuery<StoredOutcome, void>(async (transaction, rows) => {
+  await transaction.insert(idempotencyKeys).values([...rows]);
+  return rows.map(() => undefined);
+});
 
 /**
  * Returns the stored outcome of a replayed `Idempotency-Key`, or executes the write and stores its
@@ -24,10 +42,7 @@ export async function runOncePerKey<Result>(
   }
   const key = `${userId}:${header}`;
   const requestHash = computeSha256(JSON.stringify([request.method, request.url, request.body]));
-  const [stored] = await transaction
-    .select()
-    .from(idempotencyKeys)
-    .where(eq(idempotencyKeys.key, key));
+  const stored = await findStoredOutcome(transaction, key);
   if (stored) {
     if (stored.requestHash !== requestHash) {
       throw new ProblemError(idempotencyKeyReused);
@@ -35,6 +50,6 @@ export async function runOncePerKey<Result>(
     return stored.outcome as Outcome<Result>;
   }
   const outcome = await executeWrite();
-  await transaction.insert(idempotencyKeys).values({ key, requestHash, outcome, createdAt: now });
+  await storeOutcome(transaction, { key, requestHash, outcome, createdAt: now });
   return outcome;
 }

@@ -1,4 +1,5 @@
 import type { Request } from 'express';
+import { createGroupCommitter, type RunGroupedWrite } from '../records/groupCommit.js';
 import type { Member } from '../records/member.js';
 import {
   announceToUsers,
@@ -35,6 +36,8 @@ interface WriteRouteDefinition<Params, Query, Body, Result> extends RouteDeclara
 > {
   /** Default: true. */
   isAudited?: boolean;
+  /** Concurrent requests share a transaction; see `createGroupCommitter` for what that requires. */
+  usesGroupCommit?: boolean;
   handle(
     write: MemberWrite,
     input: { params: Params; query: Query; body: Body },
@@ -63,8 +66,13 @@ function findRecordId(...candidates: unknown[]): string | undefined {
 export function defineWriteRoute<Params, Query, Body, Result = void>({
   handle,
   isAudited = true,
+  usesGroupCommit = false,
   ...declaration
 }: WriteRouteDefinition<Params, Query, Body, Result>): Route {
+  const runWrite: RunGroupedWrite = usesGroupCommit
+    ? createGroupCommitter()
+    : (dependencies, { siteId }, callback) => runSiteWrite(dependencies, siteId, callback);
+
   return defineRoute<SiteAccess, Params, Query, Body, Result>({
     ...declaration,
     isIdempotent: true,
@@ -87,7 +95,7 @@ export function defineWriteRoute<Params, Query, Body, Result = void>({
         return isRefused ? { problem: result.problem } : { result };
       }
 
-      const outcome = await runSiteWrite(dependencies, caller.siteId, write =>
+      const outcome = await runWrite(dependencies, caller, write =>
         runOncePerKey(write, caller.userId, request, () => executeHandler(write)),
       );
       if ('problem' in outcome) {

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { defineBatchedQuery } from '../database/batchedQuery.js';
 import type { Queryable } from '../database/connection.js';
 import { getFirstRow } from '../database/rows.js';
 import type { Dependencies } from '../dependencies.js';
@@ -111,8 +112,17 @@ export async function recordDeletions(
   );
 }
 
-export async function recordAudit(write: SiteWrite, entry: AuditEntry): Promise<void> {
-  await write.transaction
-    .insert(auditLog)
-    .values({ ...entry, siteId: write.siteId, createdAt: write.now });
+const insertAuditEntry = defineBatchedQuery<typeof auditLog.$inferInsert, void>(
+  async (transaction, entries) => {
+    await transaction.insert(auditLog).values([...entries]);
+    return entries.map(() => undefined);
+  },
+);
+
+export function recordAudit(write: SiteWrite, entry: AuditEntry): Promise<void> {
+  return insertAuditEntry(write.transaction, {
+    ...entry,
+    siteId: write.siteId,
+    createdAt: write.now,
+  });
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, isNull, lte, notExists, gt, sql } from 'drizzle-orm';
 import type { SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { defineBatchedQuery } from '../../database/batchedQuery.js';
 import type { Queryable } from '../../database/connection.js';
 import { getFirstRow } from '../../database/rows.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
@@ -16,7 +17,7 @@ type NewAttendance = Omit<typeof attendance.$inferInsert, 'siteId' | 'version'>;
 
 /** Writes a row and reads it as a record in one round trip: the CTE shadows the table's name. */
 async function executeReturningRecords(
-  { transaction }: SiteWrite,
+  transaction: Queryable,
   statement: SQLWrapper,
 ): Promise<Attendance[]> {
   const { rows } = await transaction.execute<{ record: Attendance }>(
@@ -25,17 +26,26 @@ async function executeReturningRecords(
   return rows.map(row => row.record);
 }
 
+const insertRow = defineBatchedQuery<typeof attendance.$inferInsert, Attendance | undefined>(
+  async (transaction, rows) => {
+    const statement = transaction
+      .insert(attendance)
+      .values([...rows])
+      .onConflictDoNothing()
+      .returning();
+    const records = await executeReturningRecords(transaction, statement);
+    return rows.map(row =>
+      records.find(record => record.userId === row.userId && record.date === row.date),
+    );
+  },
+);
+
 /** Returns undefined if the id, or the worker's record for that date, exists already. */
-export async function insertAttendance(
-  write: SiteWrite,
+export function insertAttendance(
+  { transaction, siteId, version }: SiteWrite,
   values: NewAttendance,
 ): Promise<Attendance | undefined> {
-  const statement = write.transaction
-    .insert(attendance)
-    .values({ ...values, siteId: write.siteId, version: write.version })
-    .onConflictDoNothing()
-    .returning();
-  return (await executeReturningRecords(write, statement))[0];
+  return insertRow(transaction, { ...values, siteId, version });
 }
 
 export async function updateAttendance(
@@ -48,7 +58,7 @@ export async function updateAttendance(
     .set({ ...values, version: write.version })
     .where(eq(attendance.id, id))
     .returning();
-  return getFirstRow(await executeReturningRecords(write, statement));
+  return getFirstRow(await executeReturningRecords(write.transaction, statement));
 }
 
 export async function findAttendanceOnDate(

@@ -1,9 +1,7 @@
-import { and, eq, exists, lte, type SQL } from 'drizzle-orm';
-import { getFirstRow } from '../../database/rows.js';
+import { and, eq, lte } from 'drizzle-orm';
 import { duplicateId, ProblemError, type Problem } from '../../http/problem.js';
 import { CommittedRefusal, type MemberWrite } from '../../http/writeRoute.js';
 import { getSiteDate } from '../../utils/siteTime.js';
-import { sites } from '../sites/tables.js';
 import { getHealthAnswer, getInjuryAnswer, mergeInjuryAnswers } from './answers.js';
 import {
   evaluateScan,
@@ -19,7 +17,6 @@ import {
   invalidSiteCode,
   notCheckedIn,
 } from './problems.js';
-import type { QrKey } from './qrPayloads.js';
 import {
   findAttendanceOnDate,
   findShiftAt,
@@ -27,6 +24,7 @@ import {
   updateAttendance,
 } from './queries.js';
 import type { Attendance } from './recordTypes.js';
+import { getScanContext, type ScanContext } from './scanContext.js';
 import type { AnswerInput, CheckInInput, CheckOutInput } from './schemas.js';
 import { refusedScans, type RefusedScanRow } from './tables.js';
 import type { RefusalReason } from './values.js';
@@ -36,36 +34,6 @@ interface Scan {
   date: string;
   times: EventTimes;
   answer: AnswerInput;
-}
-
-interface ScanContext extends QrKey {
-  hasOpenRefusals: boolean;
-}
-
-function isOpenRefusalOfActor({ siteId, actor }: MemberWrite): SQL | undefined {
-  return and(
-    eq(refusedScans.siteId, siteId),
-    eq(refusedScans.userId, actor.userId),
-    eq(refusedScans.status, 'open'),
-  );
-}
-
-/** One query, so that an ordinary check-in needs only this and its insert. */
-async function getScanContext(write: MemberWrite): Promise<ScanContext> {
-  const openRefusals = write.transaction
-    .select({ id: refusedScans.id })
-    .from(refusedScans)
-    .where(isOpenRefusalOfActor(write));
-  return getFirstRow(
-    await write.transaction
-      .select({
-        siteId: sites.id,
-        qrSecret: sites.qrSecret,
-        hasOpenRefusals: exists(openRefusals).mapWith(Boolean),
-      })
-      .from(sites)
-      .where(eq(sites.id, write.siteId)),
-  );
 }
 
 /** Commits a review item. Its answer is stored and flagged only with the worker's consent. */
@@ -94,7 +62,9 @@ async function completeScan(write: MemberWrite, context: ScanContext, scan: Scan
       .set({ status: 'superseded', closedAt: write.now, version: write.version })
       .where(
         and(
-          isOpenRefusalOfActor(write),
+          eq(refusedScans.siteId, write.siteId),
+          eq(refusedScans.userId, write.actor.userId),
+          eq(refusedScans.status, 'open'),
           eq(refusedScans.date, scan.date),
           lte(refusedScans.correctedAt, scan.times.correctedAt),
         ),
@@ -120,7 +90,7 @@ export async function checkIn(
   write: MemberWrite,
   input: CheckInInput,
 ): Promise<Attendance | CommittedRefusal> {
-  const context = await getScanContext(write);
+  const context = await getScanContext(write.transaction, write.actor);
   const { isValid, times } = evaluateScan(write, context, input);
   const date = getSiteDate(times.correctedAt);
   const scan: Scan = { direction: 'checkIn', date, times, answer: getHealthAnswer(input) };
@@ -147,7 +117,7 @@ export async function checkOut(
   write: MemberWrite,
   input: CheckOutInput,
 ): Promise<Attendance | CommittedRefusal> {
-  const context = await getScanContext(write);
+  const context = await getScanContext(write.transaction, write.actor);
   const { isValid, times } = evaluateScan(write, context, input);
   const shift = await findShiftAt(write, write.actor.userId, times.correctedAt);
   const date = shift?.date ?? getSiteDate(times.correctedAt);

@@ -16,6 +16,7 @@ export const workerRoutes = [
     status: 201,
     response: attendanceType.schema,
     problems: [problems.invalidSiteCode, problems.alreadyCheckedIn, problems.healthConsentRequired],
+    usesGroupCommit: true,
     handle: (write, { body }) => checkIn(write, body),
   }),
   defineWriteRoute({
@@ -33,6 +34,7 @@ export const workerRoutes = [
       problems.alreadyCheckedOut,
       problems.healthConsentRequired,
     ],
+    usesGroupCommit: true,
     handle: (write, { body }) => checkOut(write, body),
   }),
   defineWriteRoute({
