@@ -1,16 +1,26 @@
 import { alertsFeature } from '../features/alerts';
+import { authFeature } from '../features/auth';
 import { credentialsFeature } from '../features/credentials';
 import { dailyWorksFeature } from '../features/dailyWorks';
 import { findingsFeature } from '../features/findings';
 import { homeFeature } from '../features/home';
+import { invitesFeature } from '../features/invites';
+import { membersFeature } from '../features/members';
+import { profileFeature } from '../features/profile';
 import { queueFeature } from '../features/queue';
 import { reportsFeature } from '../features/reports';
+import { settingsFeature } from '../features/settings';
 import { webDocumentsFeature } from '../features/webDocuments';
 import type { Feature } from '../shared/feature/feature';
 
 /** The components of a slot render in this order. */
 export const features: Feature[] = [
+  authFeature,
+  membersFeature,
+  invitesFeature,
   credentialsFeature,
+  profileFeature,
+  settingsFeature,
   alertsFeature,
   queueFeature,
   homeFeature,

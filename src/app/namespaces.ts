@@ -1,11 +1,16 @@
 import { alertsTranslations } from '../features/alerts/i18n';
+import { authTranslations } from '../features/auth/i18n';
 import { credentialsTranslations } from '../features/credentials/i18n';
 import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
 import { filesTranslations } from '../features/files/i18n';
 import { findingsTranslations } from '../features/findings/i18n';
 import { homeTranslations } from '../features/home/i18n';
+import { invitesTranslations } from '../features/invites/i18n';
+import { membersTranslations } from '../features/members/i18n';
+import { profileTranslations } from '../features/profile/i18n';
 import { queueTranslations } from '../features/queue/i18n';
 import { reportsTranslations } from '../features/reports/i18n';
+import { settingsTranslations } from '../features/settings/i18n';
 import { webDocumentsTranslations } from '../features/webDocuments/i18n';
 import { commonTranslations } from '../shared/i18n/locales';
 
@@ -13,12 +18,17 @@ import { commonTranslations } from '../shared/i18n/locales';
 export const namespaces = {
   common: commonTranslations,
   alerts: alertsTranslations,
+  auth: authTranslations,
   credentials: credentialsTranslations,
   dailyWorks: dailyWorksTranslations,
   files: filesTranslations,
   findings: findingsTranslations,
   home: homeTranslations,
+  invites: invitesTranslations,
+  members: membersTranslations,
+  profile: profileTranslations,
   queue: queueTranslations,
   reports: reportsTranslations,
+  settings: settingsTranslations,
   webDocuments: webDocumentsTranslations,
 };

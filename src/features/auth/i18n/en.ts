@@ -1,0 +1,27 @@
+export const en = {
+  language: 'Language',
+  phoneTitle: 'Sign in',
+  phone: 'Mobile number',
+  phoneHelp: 'We text you a 6-digit code. There is no password.',
+  invalidPhone: 'Enter a Korean mobile number: 010 and 8 digits',
+  sendCode: 'Send code',
+  sessionEnded: 'You were signed out. Sign in again to send any unsent records.',
+  codeTitle: 'Enter the code',
+  code: 'Verification code',
+  sentTo: 'Sent to {{phone}}',
+  changePhone: 'Change',
+  codeHelp: 'The code fills in when the message arrives.',
+  incompleteCode: 'Enter all 6 digits',
+  expiresIn: 'Expires in {{time}}',
+  expired: 'Code expired',
+  resend: 'Resend',
+  resendInSeconds: 'Resend in {{seconds}} s',
+  resendInMinutes: 'Resend in {{minutes}} min',
+  errors: {
+    wrong_code: 'That code is wrong. Check the message.',
+    code_expired: 'That code has expired. Ask for a new one.',
+    too_many_attempts: 'Too many wrong codes. Ask for a new one.',
+    sms_unavailable:
+      'Text messages cannot be sent right now. Try again soon, or ask an administrator to check you in.',
+  },
+};

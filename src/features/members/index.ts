@@ -1,0 +1,17 @@
+import type { Feature } from '../../shared/feature/feature';
+import { MembersRow, MembersTile } from './components/MemberLinks';
+import './routes';
+import { AddMemberScreen } from './screens/AddMemberScreen';
+import { EditMemberScreen } from './screens/EditMemberScreen';
+import { MemberDetailScreen } from './screens/MemberDetailScreen';
+import { MembersScreen } from './screens/MembersScreen';
+
+export const membersFeature: Feature = {
+  screens: [
+    { name: 'Members', component: MembersScreen, access: 'admin' },
+    { name: 'MemberDetail', component: MemberDetailScreen, access: 'admin' },
+    { name: 'AddMember', component: AddMemberScreen, access: 'admin' },
+    { name: 'EditMember', component: EditMemberScreen, access: 'admin' },
+  ],
+  slots: { settingsRows: [MembersRow], adminTiles: [MembersTile] },
+};

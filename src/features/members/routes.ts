@@ -1,0 +1,10 @@
+import '../../shared/navigation/routes';
+
+declare module '../../shared/navigation/routes' {
+  interface RouteParams {
+    Members: undefined;
+    MemberDetail: { userId: string };
+    AddMember: undefined;
+    EditMember: { userId: string };
+  }
+}

@@ -1,0 +1,7 @@
+import '../../shared/navigation/routes';
+
+declare module '../../shared/navigation/routes' {
+  interface RouteParams {
+    Sites: undefined;
+  }
+}
