@@ -1,4 +1,5 @@
 import { alertsFeature } from '../features/alerts';
+import { attendanceFeature } from '../features/attendance';
 import { authFeature } from '../features/auth';
 import { credentialsFeature } from '../features/credentials';
 import { dailyWorksFeature } from '../features/dailyWorks';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   alertsFeature,
   queueFeature,
   homeFeature,
+  attendanceFeature,
   webDocumentsFeature,
   dailyWorksFeature,
   findingsFeature,

@@ -1,4 +1,5 @@
 import { alertsTranslations } from '../features/alerts/i18n';
+import { attendanceTranslations } from '../features/attendance/i18n';
 import { authTranslations } from '../features/auth/i18n';
 import { credentialsTranslations } from '../features/credentials/i18n';
 import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
@@ -18,6 +19,7 @@ import { commonTranslations } from '../shared/i18n/locales';
 export const namespaces = {
   common: commonTranslations,
   alerts: alertsTranslations,
+  attendance: attendanceTranslations,
   auth: authTranslations,
   credentials: credentialsTranslations,
   dailyWorks: dailyWorksTranslations,

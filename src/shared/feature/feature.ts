@@ -32,6 +32,8 @@ export interface SlotProps {
   workerSummary: object;
   workerBanners: object;
   workerSections: object;
+  /** Links that stay below the day's signatures and documents. */
+  workerLinks: object;
   workerFooter: object;
   /** `Row`s in a `RowGroup`. */
   settingsRows: object;

@@ -52,5 +52,5 @@ export async function listQrPayloads(
       validFrom: new Date(window * QR_WINDOW_MS).toISOString(),
     };
   });
-  return { items, serverTime: now.toISOString() };
+  return { items };
 }

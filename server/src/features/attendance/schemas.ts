@@ -110,8 +110,6 @@ export const followUpInputSchema = z
 export const qrPayloadListSchema = z
   .object({
     items: z.array(z.object({ payload: z.string(), validFrom: instantSchema })),
-    /** Lets the phone select the current payload whatever its own clock says. */
-    serverTime: instantSchema,
   })
   .meta({ id: 'QrPayloadList' });
 

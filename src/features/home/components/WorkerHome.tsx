@@ -24,6 +24,7 @@ export function WorkerHome(): ReactNode {
     >
       <Slot name="workerBanners" />
       <Slot name="workerSections" />
+      <Slot name="workerLinks" />
     </HomeFrame>
   );
 }

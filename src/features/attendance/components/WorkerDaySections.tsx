@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../shared/components/Avatar';
+import { Card } from '../../../shared/components/Card';
+import { Pill } from '../../../shared/components/Pill';
+import { RowContent } from '../../../shared/components/Row';
+import { Section } from '../../../shared/components/Section';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { sortBy } from '../../../shared/utils/collections';
+import { joinDetails } from '../../../shared/utils/text';
+import { LicenseNotice } from '../../credentials';
+import { useListLabel } from '../../lists';
+import { STATUS_TONES } from '../services/descriptions';
+import type { WorkerDay } from '../services/workerDay';
+import type { WorkerDayViewModel } from '../viewmodels/useWorkerDayViewModel';
+import { FlagCard } from './FlagCard';
+import { HistorySection } from './HistorySection';
+import { RecordCard } from './RecordCard';
+import { RefusedScanCard } from './RefusedScanCard';
+
+interface Props {
+  day: WorkerDay;
+  date: string;
+  viewModel: WorkerDayViewModel;
+}
+
+export function WorkerDaySections({
+  day,
+  date,
+  viewModel: { isAdmin, today, openEntry },
+}: Props): ReactNode {
+  const { t } = useTranslation('attendance');
+  const navigation = useStackNavigation();
+  const getJobLabel = useListLabel('jobs');
+  const { member, name, status, record, flags, scans } = day;
+  const getTime = (event: { correctedAt: string }): number => Date.parse(event.correctedAt);
+  return (
+    <>
+      <Card>
+        <RowContent
+          title={name || t('board.unnamed')}
+          subtitle={joinDetails(member.lowerJob && getJobLabel(member.lowerJob), member.crew)}
+          leading={<Avatar name={name} />}
+          trailing={<Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
+        />
+        <LicenseNotice member={member} today={date} />
+      </Card>
+      {sortBy(flags, getTime, 'desc').map(flag => (
+        <FlagCard
+          key={flag.id}
+          flag={flag}
+          onFollowUp={
+            isAdmin ? () => navigation.navigate('HealthFollowUp', { flagId: flag.id }) : undefined
+          }
+        />
+      ))}
+      {record && (
+        <Section
+          title={t('day.recordTitle')}
+          action={
+            isAdmin
+              ? {
+                  label: t('entry.correct'),
+                  icon: 'edit-2',
+                  onPress: () => openEntry('correction'),
+                }
+              : undefined
+          }
+        >
+          <RecordCard record={record} date={date} />
+        </Section>
+      )}
+      {scans.length > 0 && (
+        <Section title={t('review.title')}>
+          {sortBy(scans, getTime).map(scan => (
+            <RefusedScanCard key={scan.id} scan={scan} />
+          ))}
+        </Section>
+      )}
+      {record && record.history.length > 0 && <HistorySection record={record} today={today} />}
+      {!record && scans.length === 0 && (
+        <StateMessage
+          icon="clock"
+          tone="neutral"
+          title={t('day.noRecordTitle')}
+          message={t('day.noRecordHelp')}
+        />
+      )}
+    </>
+  );
+}

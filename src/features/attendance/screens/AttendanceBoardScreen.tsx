@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { DateButton } from '../../../shared/components/DateButton';
+import { HeaderButton } from '../../../shared/components/HeaderButton';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { formatDate } from '../../../shared/utils/siteTime';
+import { BoardRow } from '../components/BoardRow';
+import { BoardToolbar, CrewFilter } from '../components/BoardToolbar';
+import { ReviewNotice } from '../components/ReviewNotice';
+import { NO_CRITERIA, useBoardViewModel } from '../viewmodels/useBoardViewModel';
+
+export function AttendanceBoardScreen({
+  navigation,
+  route,
+}: ScreenProps<'AttendanceBoard'>): ReactNode {
+  const { t } = useTranslation(['attendance', 'common']);
+  const viewModel = useBoardViewModel(route.params?.filter);
+  const { date, today, loadState } = viewModel;
+  const isLive = date === today && !loadState.errorCode;
+  const emptyState = viewModel.hasWorkers ? (
+    <StateMessage
+      icon="search"
+      tone="neutral"
+      title={t('common:noMatchesTitle')}
+      message={t('common:noMatchesMessage')}
+    >
+      <Button
+        label={t('board.clearFilters')}
+        variant="secondary"
+        onPress={() => viewModel.updateCriteria(NO_CRITERIA)}
+      />
+    </StateMessage>
+  ) : (
+    <StateMessage icon="users" title={t('board.emptyTitle')} message={t('board.emptyHelp')} />
+  );
+  return (
+    <ListContainer
+      title={t('board.title')}
+      subtitle={isLive ? t('board.live', { date: formatDate(date) }) : formatDate(date)}
+      headerActions={
+        <>
+          <DateButton date={date} maximumDate={today} onChange={viewModel.selectDate} />
+          <HeaderButton
+            icon="maximize"
+            label={t('siteCode.title')}
+            onPress={() => navigation.navigate('SiteCode')}
+          />
+        </>
+      }
+      toolbar={<BoardToolbar {...viewModel} />}
+      listHeader={
+        (viewModel.crews.length > 0 || viewModel.hasOpenScans) && (
+          <>
+            {viewModel.crews.length > 0 && <CrewFilter {...viewModel} />}
+            <ReviewNotice />
+          </>
+        )
+      }
+      items={viewModel.days}
+      getKey={day => day.member.id}
+      renderItem={day => <BoardRow day={day} date={date} onPress={viewModel.openWorkerDay} />}
+      loadState={loadState}
+      emptyState={emptyState}
+    />
+  );
+}

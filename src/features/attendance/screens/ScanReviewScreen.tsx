@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { Section } from '../../../shared/components/Section';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useFeedState } from '../../../shared/sync/useRecords';
+import { formatDate } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
+import { RefusedScanCard } from '../components/RefusedScanCard';
+import { useOpenScanGroups, type ScanGroup } from '../viewmodels/useScanReview';
+
+export function ScanReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNode {
+  const { t } = useTranslation(['attendance', 'common']);
+  const renderGroup = ({ userId, workerName, date, scans }: ScanGroup): ReactElement => (
+    <Section
+      title={joinDetails(workerName, formatDate(date))}
+      action={{
+        label: t('common:view'),
+        onPress: () => navigation.navigate('WorkerDay', { userId, date }),
+      }}
+    >
+      {scans.map(scan => (
+        <RefusedScanCard key={scan.id} scan={scan} />
+      ))}
+    </Section>
+  );
+  return (
+    <ListContainer
+      title={t('review.title')}
+      items={useOpenScanGroups()}
+      getKey={group => `${group.userId} ${group.date}`}
+      renderItem={renderGroup}
+      loadState={useFeedState()}
+      emptyState={
+        <StateMessage
+          icon="check-circle"
+          tone="success"
+          title={t('review.emptyTitle')}
+          message={t('review.emptyHelp')}
+        />
+      }
+    />
+  );
+}

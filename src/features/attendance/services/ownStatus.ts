@@ -1,0 +1,77 @@
+import type { QueuedWriteOf } from '../../../shared/sync/queuedWrite';
+import { sortBy } from '../../../shared/utils/collections';
+import { addDays, getSiteDate } from '../../../shared/utils/siteTime';
+import { isCheckInInReview, isShiftOpen } from './shifts';
+import type { Attendance, AttendanceStatus, RefusedScan } from './types';
+
+type Shift = Pick<Attendance, 'date' | 'checkInAt' | 'shiftStartedAt' | 'checkOutAt'>;
+export type QueuedScan =
+  QueuedWriteOf<'/attendance/check-in'> | QueuedWriteOf<'/attendance/check-out'>;
+
+interface OwnAttendance {
+  records: readonly Attendance[];
+  scans: readonly RefusedScan[];
+  queuedScans: QueuedScan[];
+  now: Date;
+  /** The server's clock minus the phone's. */
+  clockOffsetMs: number;
+}
+
+export interface OwnStatus {
+  status: Exclude<AttendanceStatus, 'noCheckOut'>;
+  /** Today's shift, or one that began yesterday and is open or ended today. */
+  shift?: Shift & Partial<Pick<Attendance, 'healthStatus'>>;
+  hasScanInReview: boolean;
+  /** `again` follows a check-out on the same date, and goes to an administrator for review. */
+  checkInOffer?: 'first' | 'again';
+  canCheckOut: boolean;
+  /** Yesterday's date, if its record stayed open. */
+  missedCheckOutDate?: string;
+}
+
+/** Returns the shifts, oldest first, as they will be once the server accepts `pendingScans`. */
+function applyPendingScans(
+  { records, clockOffsetMs }: OwnAttendance,
+  pendingScans: QueuedScan[],
+): Shift[] {
+  const shifts: Shift[] = sortBy(records, record => record.date);
+  for (const { body } of sortBy(pendingScans, write => write.sequenceNumber)) {
+    const scannedAt = new Date(Date.parse(body.occurredAt) + clockOffsetMs);
+    const date = getSiteDate(scannedAt);
+    const latest = shifts.at(-1);
+    if ('injured' in body) {
+      if (latest && isShiftOpen(latest, scannedAt)) {
+        shifts[shifts.length - 1] = { ...latest, checkOutAt: body.occurredAt };
+      }
+    } else if (!latest || latest.date < date || (latest.date === date && latest.checkOutAt)) {
+      const shiftStartedAt = scannedAt.toISOString();
+      shifts.push({ ...body, date, shiftStartedAt, checkInAt: body.occurredAt, checkOutAt: null });
+    }
+  }
+  return shifts;
+}
+
+export function getOwnStatus(attendance: OwnAttendance): OwnStatus {
+  const { scans, queuedScans, now } = attendance;
+  const today = getSiteDate(now);
+  const pendingScans = queuedScans.filter(write => !write.refusalCode);
+  const latest = applyPendingScans(attendance, pendingScans).at(-1);
+  const isOnSite = !!latest && isShiftOpen(latest, now);
+  const isToday = latest?.date === today;
+  const hasLeftToday =
+    !!latest?.checkOutAt && (isToday || getSiteDate(latest.checkOutAt) === today);
+  const isInReview = scans.some(scan => isCheckInInReview(scan, now));
+  const restingStatus = hasLeftToday ? 'left' : 'notArrived';
+  const isMissed = !!latest && !latest.checkOutAt && !isOnSite && latest.date >= addDays(today, -1);
+  const repeatOffer = isOnSite ? undefined : 'again';
+  return {
+    status: isOnSite ? 'onSite' : isInReview ? 'inReview' : restingStatus,
+    shift: isOnSite || hasLeftToday ? latest : undefined,
+    hasScanInReview:
+      isInReview ||
+      scans.some(scan => scan.status === 'open' && getSiteDate(scan.correctedAt) === today),
+    checkInOffer: isToday ? repeatOffer : 'first',
+    canCheckOut: isOnSite || isInReview,
+    missedCheckOutDate: isMissed ? latest.date : undefined,
+  };
+}

@@ -1,0 +1,62 @@
+import i18next from 'i18next';
+import type { AlertPresenter, Feature } from '../../../shared/feature/feature';
+import { getSiteDate } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
+import {
+  describeFlag,
+  describeHealthAnswer,
+  describeInjuryAnswer,
+  describeNote,
+} from './descriptions';
+
+/** One text for both kinds, because a lock screen must not tell an illness from an injury. */
+const healthAlertPresenter: AlertPresenter = {
+  icon: 'flag',
+  tone: 'danger',
+  isUrgent: true,
+  describeAlert: ({ parameters }) => ({
+    title: i18next.t('attendance:alerts.title'),
+    body: i18next.t('attendance:alerts.body', { workerName: parameters.workerName }),
+  }),
+  getDestination: ({ parameters, createdAt }) => ({
+    name: 'WorkerDay',
+    params: { userId: parameters.userId ?? '', date: parameters.date ?? getSiteDate(createdAt) },
+  }),
+};
+
+export const alertPresenters = {
+  abnormalHealth: healthAlertPresenter,
+  injury: healthAlertPresenter,
+};
+
+export const queuedWritePresenters: Feature['queuedWrites'] = {
+  '/attendance/check-in': {
+    icon: 'log-in',
+    describeWrite: ({ body }) => ({
+      title: i18next.t('attendance:direction.checkIn'),
+      detail: describeHealthAnswer(body),
+    }),
+    getCorrectionDestination: ({ id, refusalCode }) =>
+      refusalCode === 'invalid_site_code'
+        ? { name: 'CheckIn', params: { replacesId: id } }
+        : undefined,
+  },
+  '/attendance/check-out': {
+    icon: 'log-out',
+    describeWrite: ({ body }) => ({
+      title: i18next.t('attendance:direction.checkOut'),
+      detail: describeInjuryAnswer(body),
+    }),
+    getCorrectionDestination: ({ id, refusalCode }) =>
+      refusalCode === 'invalid_site_code'
+        ? { name: 'CheckOut', params: { replacesId: id } }
+        : undefined,
+  },
+  '/health-flags': {
+    icon: 'thermometer',
+    describeWrite: ({ body: { kind, injuryPart = null, note, phraseKey } }) => ({
+      title: i18next.t('attendance:report.queueTitle'),
+      detail: joinDetails(describeFlag({ kind, injuryPart }), describeNote(note, phraseKey)),
+    }),
+  },
+};

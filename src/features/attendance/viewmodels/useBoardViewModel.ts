@@ -1,0 +1,77 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useRecords, type LoadState } from '../../../shared/sync/useRecords';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { toSearchKey } from '../../../shared/utils/text';
+import { matchesFilter, matchesSearch, sortBoard, type BoardFilter } from '../services/board';
+import type { WorkerDay } from '../services/workerDay';
+import { useBoard, useDateLoadState } from './useAttendanceData';
+
+const PERMANENT_FILTERS: BoardFilter[] = ['all', 'flagged', 'onSite', 'notArrived', 'left'];
+const FILTERS: BoardFilter[] = [...PERMANENT_FILTERS, 'inReview', 'noCheckOut'];
+
+interface BoardCriteria {
+  searchText: string;
+  filter: BoardFilter;
+  crew: string | null;
+}
+
+export const NO_CRITERIA: BoardCriteria = { searchText: '', filter: 'all', crew: null };
+
+export interface BoardViewModel {
+  date: string;
+  today: string;
+  days: WorkerDay[];
+  hasWorkers: boolean;
+  hasOpenScans: boolean;
+  loadState: LoadState;
+  criteria: BoardCriteria;
+  filterCounts: { filter: BoardFilter; count: number }[];
+  crews: string[];
+  updateCriteria(changes: Partial<BoardCriteria>): void;
+  selectDate(date: string): void;
+  openWorkerDay(userId: string): void;
+}
+
+export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardViewModel {
+  const navigation = useStackNavigation();
+  const today = useToday();
+  // Null follows today across midnight.
+  const [pastDate, setPastDate] = useState<string | null>(null);
+  const [criteria, setCriteria] = useState({ ...NO_CRITERIA, filter: initialFilter });
+  const date = pastDate ?? today;
+  const loadState = useDateLoadState(date);
+  const allDays = useBoard(date);
+  const sortedDays = useMemo(() => sortBoard(allDays, date), [allDays, date]);
+
+  const searchKey = toSearchKey(criteria.searchText);
+  // Before a date is loaded, every worker would wrongly read as not arrived.
+  const searchedDays = (loadState.isLoaded ? sortedDays : []).filter(
+    day => (!criteria.crew || day.member.crew === criteria.crew) && matchesSearch(day, searchKey),
+  );
+  const filterCounts = FILTERS.map(filter => ({
+    filter,
+    count: searchedDays.filter(day => matchesFilter(day, filter)).length,
+  })).filter(
+    ({ filter, count }) =>
+      count > 0 || filter === criteria.filter || PERMANENT_FILTERS.includes(filter),
+  );
+
+  return {
+    date,
+    today,
+    days: searchedDays.filter(day => matchesFilter(day, criteria.filter)),
+    hasWorkers: allDays.length > 0,
+    hasOpenScans: useRecords('refusedScan').some(scan => scan.status === 'open'),
+    loadState,
+    criteria,
+    filterCounts,
+    crews: [...new Set(allDays.flatMap(day => day.member.crew ?? []))].sort(),
+    updateCriteria: changes => setCriteria(current => ({ ...current, ...changes })),
+    selectDate: newDate => setPastDate(newDate < today ? newDate : null),
+    openWorkerDay: useCallback(
+      userId => navigation.navigate('WorkerDay', { userId, date }),
+      [navigation, date],
+    ),
+  };
+}

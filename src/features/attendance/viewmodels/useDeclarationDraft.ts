@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useDraft } from '../../../shared/forms/useDraft';
+import type { FormErrors, FormStatus } from '../../../shared/forms/useForm';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { EMPTY_DECLARATION, validateDeclaration, type Declaration } from '../services/declaration';
+import type { DeclarationKind } from '../services/types';
+
+export interface DeclarationDraft extends FormStatus {
+  declaration: Declaration;
+  errors: FormErrors;
+  saveDeclaration(declaration: Declaration): void;
+  /** Shows the errors, and returns true if there are none. */
+  validateDraft(): boolean;
+  discardDraft(): void;
+}
+
+/** Unlike `useForm`'s, this draft outlives the submit, because the camera opens before the write. */
+export function useDeclarationDraft(draftName: string, kind: DeclarationKind): DeclarationDraft {
+  const today = useToday();
+  const [openingDate] = useState(today);
+  const [draft, saveDraft] = useDraft<Declaration & { date: string }>(draftName);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+  // An earlier date's draft would preselect today's answer.
+  const declaration = draft && draft.date >= openingDate ? draft : EMPTY_DECLARATION;
+  const errors = validateDeclaration(kind, declaration);
+  return {
+    declaration,
+    errors: invalidSubmitCount > 0 ? errors : {},
+    invalidSubmitCount,
+    saveDeclaration: changed => saveDraft({ ...changed, date: today }),
+    discardDraft: () => saveDraft(undefined),
+    validateDraft() {
+      const isValid = Object.keys(errors).length === 0;
+      setInvalidSubmitCount(count => (isValid ? 0 : count + 1));
+      return isValid;
+    },
+  };
+}
