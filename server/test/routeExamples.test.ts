@@ -1,0 +1,19 @@
+import { expect, it } from 'vitest';
+import { createExampleSite } from './exampleSite.js';
+import { operations, routeExamples, sendRequest } from './routeExamples/index.js';
+import { useTestServer } from './testServer.js';
+
+const server = useTestServer();
+
+it('has one example for each operation of openapi.json', () => {
+  expect(Object.keys(routeExamples).sort()).toEqual(Object.keys(operations).sort());
+});
+
+it.each(Object.keys(routeExamples))('accepts the example of %s', async operationId => {
+  const site = await createExampleSite(server);
+  const request = await routeExamples[operationId](site);
+
+  const response = await sendRequest(site[request.caller], operationId, request);
+
+  expect(response.status, response.text).toBe(operations[operationId].successStatus);
+});
