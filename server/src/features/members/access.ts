@@ -16,7 +16,7 @@ function isCurrentAdministrator({ role, removedAt }: MembershipRow): boolean {
   return role === 'admin' && removedAt === null;
 }
 
-export function pushAccessChanged(write: SiteWrite, userId: string): void {
+function pushAccessChanged(write: SiteWrite, userId: string): void {
   write.pushMessages.push({ userIds: [userId], payload: { type: 'accessChanged' } });
 }
 

@@ -5,7 +5,7 @@ import type { MemberWrite } from '../../http/writeRoute.js';
 import type { Role } from '../../records/member.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
 import { users } from '../auth/tables.js';
-import { pushAccessChanged, updateAccess } from './access.js';
+import { updateAccess } from './access.js';
 import { announceMembership } from './membershipWrites.js';
 import { joinRefused } from './problems.js';
 import { saveHealthConsent } from './profile.js';
@@ -40,8 +40,8 @@ export async function admitUser(write: SiteWrite, userId: string, role: Role): P
     .insert(memberships)
     .values({ siteId, version, userId, role, name, joinedAt: now })
     .returning();
+  // No `accessChanged`: it would open the site on the phone before the response opens Profile.
   announceMembership(write, getFirstRow(inserted));
-  pushAccessChanged(write, userId);
 }
 
 /** The member's user has no phone number, so nobody can sign in as them. */
