@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../shared/components/Row';
+import { Section } from '../../../shared/components/Section';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useOwnRequests } from '../viewmodels/useSignatureRequests';
+import { OwnRequestRow } from './OwnRequestRow';
+
+const MAX_ROW_COUNT = 3;
+
+/** Home's list of what the signed-in user has to sign. It reads the cache, so it needs no alert. */
+export function PendingSignatures(): ReactNode {
+  const { t } = useTranslation('signatures');
+  const navigation = useStackNavigation();
+  const requests = useOwnRequests().filter(request => request.status === 'pending');
+  if (requests.length === 0) {
+    return null;
+  }
+  const viewAll = { label: t('viewAll'), onPress: () => navigation.navigate('SignatureHistory') };
+  return (
+    <Section title={t('toSign', { requestCount: requests.length })} action={requests.length > MAX_ROW_COUNT ? viewAll : undefined}>
+      <RowGroup>
+        {requests.slice(0, MAX_ROW_COUNT).map(request => (
+          <OwnRequestRow key={request.id} request={request} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DetailItem } from '../../../shared/components/DetailItem';
+import { useSite } from '../../../shared/session/SessionContext';
+import { colors, radius } from '../../../shared/theme';
+import { formatDateTime } from '../../../shared/utils/siteTime';
+import { FileImage } from '../../files';
+import { getSignedAt, type SignatureRequest } from '../services/signatureRequests';
+
+/** The image, times and witness of a signed request, for use inside a `Card` or a `Dialog`. */
+export function SignatureDetails({ request }: { request: SignatureRequest }): ReactNode {
+  const { t } = useTranslation('signatures');
+  const { role } = useSite();
+  const { signature, queued } = request;
+  const signedAt = getSignedAt(request);
+  const witnessName = signature?.witnessName ?? null;
+  // A witnessed image is the witness's file, which a worker cannot read.
+  const isImageReadable = role === 'admin' || witnessName === null;
+  const file = queued?.file ?? signature?.fileId;
+  return (
+    <>
+      {file && isImageReadable && <FileImage file={file} label={t('signatureOf', { name: request.userName })} resizeMode="contain" style={styles.image} />}
+      {signedAt && <DetailItem label={t('signedAt')} value={formatDateTime(signedAt)} />}
+      {signature && <DetailItem label={t('receivedAt')} value={formatDateTime(signature.receivedAt)} />}
+      {witnessName !== null && <DetailItem label={t('witness')} value={witnessName || t('unnamed')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { width: '100%', height: 150, borderRadius: radius.control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+});

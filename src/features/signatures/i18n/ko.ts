@@ -1,0 +1,86 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  "kinds": {
+    "tbm": "TBM 회의록",
+    "riskAssessment": "위험성평가",
+    "education": "안전보건교육",
+    "council": "안전보건협의체",
+    "inspection": "안전점검"
+  },
+  "signTitles": {
+    "tbm": "TBM 회의록 서명",
+    "riskAssessment": "위험성평가 서명",
+    "education": "안전보건교육 서명",
+    "council": "안전보건협의체 서명",
+    "inspection": "안전점검 서명"
+  },
+  "noteKinds": {
+    "note": "추가 기록",
+    "closingMeeting": "종료 미팅"
+  },
+  "fields": {
+    "location": "장소",
+    "leader": "진행자",
+    "workDescription": "작업내용",
+    "content": "내용",
+    "trainingContent": "교육내용",
+    "notes": "특이사항",
+    "controlChecks": "작업 전 안전조치 확인",
+    "inspectionResult": "작업 전 일일 안전점검 결과",
+    "hazards": "위험요인과 대책"
+  },
+  "controlApplied": "조치함",
+  "controlNotApplied": "조치 안 됨",
+  "document": "문서",
+  "signature": "서명",
+  "alertTitle": "서명 요청이 왔습니다",
+  "toSign": "서명할 문서 {{requestCount}}",
+  "viewAll": "전체 보기",
+  "sign": "서명",
+  "requested": "{{time}} 요청",
+  "requestedBy": "{{time}} {{name}} 요청",
+  "attendeeCount": "참석 {{attendeeCount}}명",
+  "readWholeLog": "회의록 전체 보기",
+  "readWholeDocument": "문서 전체 보기",
+  "moreHazards": "위험요인 {{hazardCount}}건 더 있음",
+  "yourSignature": "내 서명",
+  "leaderSignature": "진행자 서명",
+  "signatureOf": "{{name}} 님 서명",
+  "pad": "서명란",
+  "padHint": "여기에 손가락으로 서명하세요",
+  "padEmpty": "서명란에 먼저 서명해 주세요",
+  "padTooSmall": "점은 서명이 아닙니다. 이름을 써 주세요.",
+  "confirmSignature": "서명 완료",
+  "lateNotice": "마감된 문서입니다. 서명할 수 있으며 지연으로 표시됩니다.",
+  "handOverTo": "{{name}} 님이 직접 서명하세요",
+  "witnessedBy": "입회자: {{name}}",
+  "witness": "입회자",
+  "unnamed": "이름 없음",
+  "signed": "서명했습니다",
+  "signedBy": "{{name}} 님이 서명했습니다",
+  "signedAt": "서명 시각",
+  "receivedAt": "서버 접수 시각",
+  "signNext": "다음 문서 서명",
+  "nextAttendee": "다음 참석자",
+  "pending": "대기",
+  "pendingLate": "대기 · 지연",
+  "late": "지연",
+  "signedLate": "{{time}} · 지연",
+  "unavailableTitle": "더 이상 볼 수 없는 문서입니다",
+  "unavailableMessage": "삭제되었거나 서명 요청이 취소되었습니다.",
+  "historyTitle": "내 서명 기록",
+  "historyEmptyTitle": "이 달에는 서명이 없습니다",
+  "historyEmptyMessage": "서명한 문서가 여기에 보관됩니다.",
+  "historyIncomplete": "휴대폰에 저장된 서명만 표시됩니다.",
+  "monthPattern": "yyyy년 M월",
+  "previousMonth": "이전 달",
+  "nextMonth": "다음 달",
+  "errors": {
+    "already_signed": "이미 서명한 사람입니다.",
+    "signature_not_requested": "서명 요청이 취소되었습니다.",
+    "content_mismatch": "휴대폰의 문서가 최신이 아니었습니다. 다시 읽고 서명하세요.",
+    "signature_image_reused": "이미 사용된 서명입니다. 다시 서명하세요."
+  }
+};

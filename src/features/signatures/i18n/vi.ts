@@ -1,0 +1,86 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  "kinds": {
+    "tbm": "Biên bản TBM",
+    "riskAssessment": "Đánh giá rủi ro",
+    "education": "Huấn luyện an toàn",
+    "council": "Họp hội đồng an toàn",
+    "inspection": "Kiểm tra an toàn"
+  },
+  "signTitles": {
+    "tbm": "Ký biên bản TBM",
+    "riskAssessment": "Ký đánh giá rủi ro",
+    "education": "Ký biên bản huấn luyện",
+    "council": "Ký biên bản họp",
+    "inspection": "Ký biên bản kiểm tra"
+  },
+  "noteKinds": {
+    "note": "Ghi chú bổ sung",
+    "closingMeeting": "Họp cuối ca"
+  },
+  "fields": {
+    "location": "Địa điểm",
+    "leader": "Người chủ trì",
+    "workDescription": "Nội dung công việc",
+    "content": "Nội dung",
+    "trainingContent": "Nội dung huấn luyện",
+    "notes": "Ghi chú",
+    "controlChecks": "Kiểm tra biện pháp trước khi làm",
+    "inspectionResult": "Kết quả kiểm tra trước khi làm",
+    "hazards": "Mối nguy và biện pháp"
+  },
+  "controlApplied": "Đã thực hiện",
+  "controlNotApplied": "Chưa thực hiện",
+  "document": "Tài liệu",
+  "signature": "Chữ ký",
+  "alertTitle": "Bạn được yêu cầu ký",
+  "toSign": "Cần ký {{requestCount}}",
+  "viewAll": "Xem tất cả",
+  "sign": "Ký",
+  "requested": "Yêu cầu lúc {{time}}",
+  "requestedBy": "{{name}} yêu cầu lúc {{time}}",
+  "attendeeCount": "{{attendeeCount}} người dự",
+  "readWholeLog": "Đọc toàn bộ biên bản",
+  "readWholeDocument": "Đọc toàn bộ tài liệu",
+  "moreHazards": "Còn {{hazardCount}} mối nguy",
+  "yourSignature": "Chữ ký của bạn",
+  "leaderSignature": "Chữ ký người chủ trì",
+  "signatureOf": "Chữ ký của {{name}}",
+  "pad": "Ô ký tên",
+  "padHint": "Dùng ngón tay ký vào đây",
+  "padEmpty": "Hãy ký vào ô trước",
+  "padTooSmall": "Dấu chấm không phải chữ ký. Hãy viết tên.",
+  "confirmSignature": "Xác nhận chữ ký",
+  "lateNotice": "Tài liệu đã khóa. Bạn vẫn ký được nhưng sẽ ghi là muộn.",
+  "handOverTo": "{{name}} tự tay ký",
+  "witnessedBy": "Người chứng kiến: {{name}}",
+  "witness": "Người chứng kiến",
+  "unnamed": "Chưa có tên",
+  "signed": "Đã ký",
+  "signedBy": "{{name}} đã ký",
+  "signedAt": "Ký lúc",
+  "receivedAt": "Máy chủ nhận lúc",
+  "signNext": "Ký tài liệu tiếp theo",
+  "nextAttendee": "Người tiếp theo",
+  "pending": "Chờ ký",
+  "pendingLate": "Chờ ký · muộn",
+  "late": "Muộn",
+  "signedLate": "{{time}} · muộn",
+  "unavailableTitle": "Tài liệu không còn nữa",
+  "unavailableMessage": "Tài liệu đã bị xóa hoặc yêu cầu ký đã được rút lại.",
+  "historyTitle": "Chữ ký của tôi",
+  "historyEmptyTitle": "Tháng này chưa có chữ ký",
+  "historyEmptyMessage": "Tài liệu bạn ký sẽ được lưu ở đây.",
+  "historyIncomplete": "Chỉ hiện các chữ ký đã lưu trên máy.",
+  "monthPattern": "MM/yyyy",
+  "previousMonth": "Tháng trước",
+  "nextMonth": "Tháng sau",
+  "errors": {
+    "already_signed": "Người này đã ký rồi.",
+    "signature_not_requested": "Yêu cầu ký đã được rút lại.",
+    "content_mismatch": "Tài liệu trên máy đã cũ. Hãy đọc và ký lại.",
+    "signature_image_reused": "Chữ ký này đã được dùng. Hãy ký lại."
+  }
+};

@@ -1,0 +1,86 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const zh: Translation<typeof en> = {
+  "kinds": {
+    "tbm": "班前会记录",
+    "riskAssessment": "风险评估",
+    "education": "安全健康教育",
+    "council": "安全协商会",
+    "inspection": "安全检查"
+  },
+  "signTitles": {
+    "tbm": "签署班前会记录",
+    "riskAssessment": "签署风险评估",
+    "education": "签署教育记录",
+    "council": "签署协商会记录",
+    "inspection": "签署检查记录"
+  },
+  "noteKinds": {
+    "note": "补充记录",
+    "closingMeeting": "班后会"
+  },
+  "fields": {
+    "location": "地点",
+    "leader": "主持人",
+    "workDescription": "作业内容",
+    "content": "内容",
+    "trainingContent": "教育内容",
+    "notes": "备注",
+    "controlChecks": "作业前安全措施确认",
+    "inspectionResult": "作业前安全检查结果",
+    "hazards": "危险因素与措施"
+  },
+  "controlApplied": "已落实",
+  "controlNotApplied": "未落实",
+  "document": "文件",
+  "signature": "签名",
+  "alertTitle": "请您签名",
+  "toSign": "待签文件 {{requestCount}}",
+  "viewAll": "查看全部",
+  "sign": "签名",
+  "requested": "{{time}} 发起",
+  "requestedBy": "{{name}} 于 {{time}} 发起",
+  "attendeeCount": "{{attendeeCount}} 人参加",
+  "readWholeLog": "查看完整记录",
+  "readWholeDocument": "查看完整文件",
+  "moreHazards": "还有 {{hazardCount}} 项危险因素",
+  "yourSignature": "您的签名",
+  "leaderSignature": "主持人签名",
+  "signatureOf": "{{name}} 的签名",
+  "pad": "签名栏",
+  "padHint": "请用手指在此签名",
+  "padEmpty": "请先在框内签名",
+  "padTooSmall": "一个点不算签名，请写下姓名。",
+  "confirmSignature": "确认签名",
+  "lateNotice": "文件已锁定。仍可签名，但会标为迟签。",
+  "handOverTo": "请 {{name}} 本人签名",
+  "witnessedBy": "见证人：{{name}}",
+  "witness": "见证人",
+  "unnamed": "未填姓名",
+  "signed": "已签名",
+  "signedBy": "{{name}} 已签名",
+  "signedAt": "签名时间",
+  "receivedAt": "服务器接收时间",
+  "signNext": "签署下一份文件",
+  "nextAttendee": "下一位",
+  "pending": "待签",
+  "pendingLate": "待签 · 迟",
+  "late": "迟签",
+  "signedLate": "{{time}} · 迟签",
+  "unavailableTitle": "文件已不可用",
+  "unavailableMessage": "文件已删除，或签名请求已撤回。",
+  "historyTitle": "我的签名",
+  "historyEmptyTitle": "本月没有签名",
+  "historyEmptyMessage": "您签署的文件会保存在这里。",
+  "historyIncomplete": "仅显示本机已保存的签名。",
+  "monthPattern": "yyyy年M月",
+  "previousMonth": "上个月",
+  "nextMonth": "下个月",
+  "errors": {
+    "already_signed": "此人已签名。",
+    "signature_not_requested": "签名请求已撤回。",
+    "content_mismatch": "本机上的文件不是最新的，请重新阅读并签名。",
+    "signature_image_reused": "该签名已被使用，请重新签名。"
+  }
+};

@@ -1,0 +1,48 @@
+import { useCallback, useMemo } from 'react';
+import { ApiError } from '../../../shared/api/ApiError';
+import { useApi, useUserServices } from '../../../shared/session/SessionContext';
+import { useFetchedRecords, useRecord, type LoadState } from '../../../shared/sync/useRecords';
+import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
+import type { SignedDocument } from '../services/documents';
+import type { SignatureRequest } from '../services/signatureRequests';
+import { useSignatureRequests } from './useSignatureRequests';
+
+interface SignedDocumentState {
+  document?: SignedDocument;
+  /** For a worker, only their own. */
+  requests: SignatureRequest[];
+  loadState: LoadState;
+}
+
+/** A document from the cache. One that the feed does not cover is fetched with its requests and notes. */
+export function useSignedDocument(id: string): SignedDocumentState {
+  const api = useApi();
+  const { cache } = useUserServices();
+  const document = useRecord('signedDocument', id);
+  const allRequests = useSignatureRequests();
+  const today = useToday();
+
+  const fetchDocument = useCallback(async () => {
+    const params = { id };
+    try {
+      const [fetched, requests, notes] = await Promise.all([
+        api.get('/signed-documents/{id}', { params }),
+        api.get('/signed-documents/{id}/signature-requests', { params }),
+        api.get('/signed-documents/{id}/notes', { params }),
+      ]);
+      await cache.saveRecords('signatureRequest', requests.items);
+      await cache.saveRecords('documentNote', notes.items);
+      return [fetched];
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'not_found') {
+        return [];
+      }
+      throw error;
+    }
+  }, [api, cache, id]);
+  const isCoveredByFeed = document !== undefined && !isBeforeSnapshot(document.date, today);
+  const loadState = useFetchedRecords('signedDocument', isCoveredByFeed ? null : fetchDocument);
+
+  const requests = useMemo(() => allRequests.filter(request => request.docId === id), [allRequests, id]);
+  return { document, requests, loadState };
+}
