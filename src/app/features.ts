@@ -11,6 +11,8 @@ import { profileFeature } from '../features/profile';
 import { queueFeature } from '../features/queue';
 import { reportsFeature } from '../features/reports';
 import { settingsFeature } from '../features/settings';
+import { signaturesFeature } from '../features/signatures';
+import { signedDocumentsFeature } from '../features/signedDocuments';
 import { webDocumentsFeature } from '../features/webDocuments';
 import type { Feature } from '../shared/feature/feature';
 
@@ -26,8 +28,10 @@ export const features: Feature[] = [
   queueFeature,
   homeFeature,
   attendanceFeature,
+  signaturesFeature,
   webDocumentsFeature,
   dailyWorksFeature,
+  signedDocumentsFeature,
   findingsFeature,
   reportsFeature,
 ];

@@ -12,6 +12,8 @@ import { profileTranslations } from '../features/profile/i18n';
 import { queueTranslations } from '../features/queue/i18n';
 import { reportsTranslations } from '../features/reports/i18n';
 import { settingsTranslations } from '../features/settings/i18n';
+import { signaturesTranslations } from '../features/signatures/i18n';
+import { signedDocumentsTranslations } from '../features/signedDocuments/i18n';
 import { webDocumentsTranslations } from '../features/webDocuments/i18n';
 import { commonTranslations } from '../shared/i18n/locales';
 
@@ -32,5 +34,7 @@ export const namespaces = {
   queue: queueTranslations,
   reports: reportsTranslations,
   settings: settingsTranslations,
+  signatures: signaturesTranslations,
+  signedDocuments: signedDocumentsTranslations,
   webDocuments: webDocumentsTranslations,
 };

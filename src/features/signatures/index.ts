@@ -15,7 +15,13 @@ export { DocumentUnavailable } from './components/DocumentUnavailable';
 export { RequestStatusPill } from './components/RequestStatusPill';
 export { SignatureDetails } from './components/SignatureDetails';
 export { TopHazards } from './components/TopHazards';
-export { formatDocumentTime, KIND_ICONS, rankRiskRows, type DocumentKind, type SignedDocument } from './services/documents';
+export {
+  formatDocumentTime,
+  KIND_ICONS,
+  rankRiskRows,
+  type DocumentKind,
+  type SignedDocument,
+} from './services/documents';
 export type { SignatureRequest } from './services/signatureRequests';
 export { useDocumentTitle } from './viewmodels/useDocumentTitle';
 export { useSignatureRequests } from './viewmodels/useSignatureRequests';

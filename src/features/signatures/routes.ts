@@ -1,3 +1,4 @@
+import '../../shared/navigation/routes';
 import type { SignerRole } from './services/signatureRequests';
 
 declare module '../../shared/navigation/routes' {

@@ -48,11 +48,13 @@ export const updateDraftInputSchema = versionInputSchema
     keyRiskRowId: riskRowIdSchema.nullable(),
     controlChecks: z
       .array(
-        z.object({
-          riskRowId: riskRowIdSchema,
-          isApplied: z.boolean(),
-          action: createTextSchema(0, 300),
-        }),
+        z
+          .object({
+            riskRowId: riskRowIdSchema,
+            isApplied: z.boolean(),
+            action: createTextSchema(0, 300),
+          })
+          .meta({ id: 'ControlCheckInput' }),
       )
       .max(MAX_CONTROL_CHECK_COUNT),
     inspectionResult: createTextSchema(0, 1000),

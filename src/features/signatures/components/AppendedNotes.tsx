@@ -13,7 +13,10 @@ export function AppendedNotes({ documentId }: { documentId: string }): ReactNode
   const notes = useRecords('documentNote').filter(note => note.docId === documentId);
   return sortBy(notes, note => note.createdAt).map(({ id, kind, createdAt, authorName, text }) => (
     <Card key={id} stripTone="info">
-      <DetailItem label={joinDetails(t(`noteKinds.${kind}`), formatDateTime(createdAt), authorName)} value={text} />
+      <DetailItem
+        label={joinDetails(t(`noteKinds.${kind}`), formatDateTime(createdAt), authorName)}
+        value={text}
+      />
     </Card>
   ));
 }

@@ -22,7 +22,11 @@ export function DocumentSummary({ document }: { document: SignedDocument }): Rea
           {getTitle(kind, title)}
         </ThemedText>
         <ThemedText variant="secondary">
-          {joinDetails(location, !hasHazards && formatDocumentTime(document), t('attendeeCount', { attendeeCount }))}
+          {joinDetails(
+            location,
+            !hasHazards && formatDocumentTime(document),
+            t('attendeeCount', { attendeeCount }),
+          )}
         </ThemedText>
         {text ? (
           <ThemedText color={colors.text} numberOfLines={hasHazards ? 2 : 5} style={styles.text}>

@@ -10,12 +10,22 @@ export function DocumentText({ document }: { document: SignedDocument }): ReactN
   const { t } = useTranslation('signatures');
   const { copy, controlChecks } = document;
   const checkLines = controlChecks.map(({ riskRowId, isApplied, action }) =>
-    joinDetails(copy.riskRows.find(row => row.id === riskRowId)?.hazard, t(isApplied ? 'controlApplied' : 'controlNotApplied'), action),
+    joinDetails(
+      copy.riskRows.find(row => row.id === riskRowId)?.hazard,
+      t(isApplied ? 'controlApplied' : 'controlNotApplied'),
+      action,
+    ),
   );
   const items = [
     { label: t('fields.location'), value: document.location },
-    { label: t('fields.leader'), value: joinDetails(document.leaderName, document.leaderOrganization, document.leaderPosition) },
-    { label: t(document.kind === 'tbm' ? 'fields.workDescription' : 'fields.content'), value: document.description },
+    {
+      label: t('fields.leader'),
+      value: joinDetails(document.leaderName, document.leaderOrganization, document.leaderPosition),
+    },
+    {
+      label: t(document.kind === 'tbm' ? 'fields.workDescription' : 'fields.content'),
+      value: document.description,
+    },
     { label: t('fields.trainingContent'), value: copy.trainingContent },
     ...copy.sections.map(({ heading, body }) => ({ label: heading, value: body })),
     { label: t('fields.notes'), value: document.notes },

@@ -4,5 +4,12 @@ import { StateMessage } from '../../../shared/components/StateMessage';
 
 export function DocumentUnavailable(): ReactNode {
   const { t } = useTranslation('signatures');
-  return <StateMessage icon="file" tone="neutral" title={t('unavailableTitle')} message={t('unavailableMessage')} />;
+  return (
+    <StateMessage
+      icon="file"
+      tone="neutral"
+      title={t('unavailableTitle')}
+      message={t('unavailableMessage')}
+    />
+  );
 }

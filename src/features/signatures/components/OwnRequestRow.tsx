@@ -21,7 +21,8 @@ export function OwnRequestRow({ request }: { request: SignatureRequest }): React
   const { docId, docKind, docTitle, docDate, signerRole } = request;
   const title = joinDetails(t(`kinds.${docKind}`), signerRole === 'leader' && t('fields.leader'));
   const documentTitle = getTitle(docKind, docTitle);
-  const openRequest = (): void => navigation.navigate('SignDocument', { documentId: docId, signerRole });
+  const openRequest = (): void =>
+    navigation.navigate('SignDocument', { documentId: docId, signerRole });
 
   if (request.status === 'signed') {
     return (
@@ -37,9 +38,20 @@ export function OwnRequestRow({ request }: { request: SignatureRequest }): React
   return (
     <Row
       title={title}
-      subtitle={joinDetails(documentTitle, t('requested', { time: formatRequestTime(request, today) }), request.isLate && t('late'))}
+      subtitle={joinDetails(
+        documentTitle,
+        t('requested', { time: formatRequestTime(request, today) }),
+        request.isLate && t('late'),
+      )}
       leading={<IconBadge icon="edit-3" tone="warning" />}
-      trailing={<Button label={t('sign')} accessibilityLabel={`${t('sign')}: ${title}, ${documentTitle}`} size="compact" onPress={openRequest} />}
+      trailing={
+        <Button
+          label={t('sign')}
+          accessibilityLabel={`${t('sign')}: ${title}, ${documentTitle}`}
+          size="compact"
+          onPress={openRequest}
+        />
+      }
     />
   );
 }

@@ -18,7 +18,10 @@ export function PendingSignatures(): ReactNode {
   }
   const viewAll = { label: t('viewAll'), onPress: () => navigation.navigate('SignatureHistory') };
   return (
-    <Section title={t('toSign', { requestCount: requests.length })} action={requests.length > MAX_ROW_COUNT ? viewAll : undefined}>
+    <Section
+      title={t('toSign', { requestCount: requests.length })}
+      action={requests.length > MAX_ROW_COUNT ? viewAll : undefined}
+    >
       <RowGroup>
         {requests.slice(0, MAX_ROW_COUNT).map(request => (
           <OwnRequestRow key={request.id} request={request} />

@@ -8,11 +8,15 @@ export function RequestStatusPill({ request }: { request: SignatureRequest }): R
   const { t } = useTranslation(['signatures', 'common']);
   const signedAt = getSignedAt(request);
   if (!signedAt) {
-    return <Pill tone="warning" icon="clock" label={t(request.isLate ? 'pendingLate' : 'pending')} />;
+    return (
+      <Pill tone="warning" icon="clock" label={t(request.isLate ? 'pendingLate' : 'pending')} />
+    );
   }
   if (request.queued) {
     return <Pill tone="neutral" icon="cloud-off" label={t('common:pendingSync')} />;
   }
   const time = formatTime(signedAt);
-  return <Pill tone="success" icon="check" label={request.isLate ? t('signedLate', { time }) : time} />;
+  return (
+    <Pill tone="success" icon="check" label={request.isLate ? t('signedLate', { time }) : time} />
+  );
 }

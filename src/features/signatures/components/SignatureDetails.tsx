@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DetailItem } from '../../../shared/components/DetailItem';
 import { useSite } from '../../../shared/session/SessionContext';
 import { colors, radius } from '../../../shared/theme';
@@ -17,17 +17,32 @@ export function SignatureDetails({ request }: { request: SignatureRequest }): Re
   const witnessName = signature?.witnessName ?? null;
   // A witnessed image is the witness's file, which a worker cannot read.
   const isImageReadable = role === 'admin' || witnessName === null;
-  const file = queued?.file ?? signature?.fileId;
+  const fileId = queued?.fileId ?? signature?.fileId;
   return (
     <>
-      {file && isImageReadable && <FileImage file={file} label={t('signatureOf', { name: request.userName })} resizeMode="contain" style={styles.image} />}
+      {fileId && isImageReadable && (
+        <View accessible role="img" aria-label={t('signatureOf', { name: request.userName })}>
+          <FileImage fileId={fileId} size="full" resizeMode="contain" style={styles.image} />
+        </View>
+      )}
       {signedAt && <DetailItem label={t('signedAt')} value={formatDateTime(signedAt)} />}
-      {signature && <DetailItem label={t('receivedAt')} value={formatDateTime(signature.receivedAt)} />}
-      {witnessName !== null && <DetailItem label={t('witness')} value={witnessName || t('unnamed')} />}
+      {signature && (
+        <DetailItem label={t('receivedAt')} value={formatDateTime(signature.receivedAt)} />
+      )}
+      {witnessName !== null && (
+        <DetailItem label={t('witness')} value={witnessName || t('unnamed')} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%', height: 150, borderRadius: radius.control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  image: {
+    width: '100%',
+    height: 150,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

@@ -33,22 +33,43 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
       setInvalidSubmitCount(count => count + 1);
     }
   });
-  const errorMessage = confirmation.errorMessage ?? (request.refusal && translateErrorCode(request.refusal.code));
+  const errorMessage =
+    confirmation.errorMessage ?? (request.refusal && translateErrorCode(request.refusal.code));
   const ownPadTitle = t(request.signerRole === 'leader' ? 'leaderSignature' : 'yourSignature');
 
   return (
     <FormContainer
       title={t(`signTitles.${document.kind}`)}
-      subtitle={request.requestedByName ? t('requestedBy', { time, name: request.requestedByName }) : t('requested', { time })}
+      subtitle={
+        request.requestedByName
+          ? t('requestedBy', { time, name: request.requestedByName })
+          : t('requested', { time })
+      }
       form={{ invalidSubmitCount, errorMessage }}
-      footer={<Button label={t('confirmSignature')} icon="check" onPress={confirmation.run} isBusy={confirmation.isRunning} />}
+      footer={
+        <Button
+          label={t('confirmSignature')}
+          icon="check"
+          onPress={confirmation.run}
+          isBusy={confirmation.isRunning}
+        />
+      }
     >
       {isWitnessed && (
-        <Banner tone="info" icon="eye" title={t('handOverTo', { name: request.userName })} message={t('witnessedBy', { name: witnessName })} />
+        <Banner
+          tone="info"
+          icon="eye"
+          title={t('handOverTo', { name: request.userName })}
+          message={t('witnessedBy', { name: witnessName })}
+        />
       )}
       {request.isLate && <Notice tone="warning" icon="clock" text={t('lateNotice')} />}
       <DocumentSummary document={document} />
-      <SignaturePad ref={padRef} title={isWitnessed ? t('signatureOf', { name: request.userName }) : ownPadTitle} isValidated={invalidSubmitCount > 0} />
+      <SignaturePad
+        ref={padRef}
+        title={isWitnessed ? t('signatureOf', { name: request.userName }) : ownPadTitle}
+        isValidated={invalidSubmitCount > 0}
+      />
     </FormContainer>
   );
 }

@@ -7,5 +7,11 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 export function SignatureHistoryRow(): ReactNode {
   const { t } = useTranslation('signatures');
   const navigation = useStackNavigation();
-  return <Row title={t('historyTitle')} leading={<IconBadge icon="edit-3" />} onPress={() => navigation.navigate('SignatureHistory')} />;
+  return (
+    <Row
+      title={t('historyTitle')}
+      leading={<IconBadge icon="edit-3" />}
+      onPress={() => navigation.navigate('SignatureHistory')}
+    />
+  );
 }

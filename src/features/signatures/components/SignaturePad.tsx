@@ -1,4 +1,12 @@
-import { memo, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  memo,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -30,7 +38,16 @@ function roundPoint({ x, y }: Point): Point {
 }
 
 const StrokePath = memo(function StrokePath({ stroke }: { stroke: Stroke }): ReactNode {
-  return <Path d={toPathData(stroke)} fill="none" stroke={colors.text} strokeWidth={3.5} strokeLinecap="round" strokeLinejoin="round" />;
+  return (
+    <Path
+      d={toPathData(stroke)}
+      fill="none"
+      stroke={colors.text}
+      strokeWidth={3.5}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
 });
 
 /** Owns its strokes, so that drawing re-renders nothing outside it. */
@@ -40,7 +57,8 @@ export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
 
   useImperativeHandle(ref, () => ({
-    exportSignature: async () => (svgRef.current && isSignature(strokes) ? exportPng(svgRef.current) : null),
+    exportSignature: async () =>
+      svgRef.current && isSignature(strokes) ? exportPng(svgRef.current) : null,
   }));
 
   const gesture = useMemo(
@@ -52,7 +70,12 @@ export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
         .minDistance(0)
         .maxPointers(1)
         .onBegin(event => setStrokes(current => [...current, [roundPoint(event)]]))
-        .onUpdate(event => setStrokes(current => [...current.slice(0, -1), [...(current.at(-1) ?? []), roundPoint(event)]])),
+        .onUpdate(event =>
+          setStrokes(current => [
+            ...current.slice(0, -1),
+            [...(current.at(-1) ?? []), roundPoint(event)],
+          ]),
+        ),
     [],
   );
 
@@ -60,10 +83,19 @@ export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
   const isInvalid = isValidated && !isSignature(strokes);
   return (
     <InvalidFieldAnchor isInvalid={isInvalid}>
-      <Section title={title} action={{ label: t('common:clear'), icon: 'rotate-ccw', onPress: () => setStrokes([]) }}>
+      <Section
+        title={title}
+        action={{ label: t('common:clear'), icon: 'rotate-ccw', onPress: () => setStrokes([]) }}
+      >
         <View style={styles.field}>
           <GestureDetector gesture={gesture}>
-            <View collapsable={false} accessible role="img" aria-label={t('pad')} style={[styles.pad, isInvalid && inputStyles.invalid]}>
+            <View
+              collapsable={false}
+              accessible
+              role="img"
+              aria-label={t('pad')}
+              style={[styles.pad, isInvalid && inputStyles.invalid]}
+            >
               <Svg ref={svgRef} width="100%" height="100%">
                 <Rect width="100%" height="100%" fill={colors.card} />
                 {strokes.map((stroke, index) => (
@@ -71,7 +103,11 @@ export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
                 ))}
               </Svg>
               <View style={styles.guide}>
-                {isEmpty && <ThemedText color={colors.placeholder} align="center">{t('padHint')}</ThemedText>}
+                {isEmpty && (
+                  <ThemedText color={colors.placeholder} align="center">
+                    {t('padHint')}
+                  </ThemedText>
+                )}
                 <View style={styles.baseline} />
               </View>
             </View>
@@ -92,6 +128,13 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     overflow: 'hidden',
   },
-  guide: { position: 'absolute', left: spacing.xl, right: spacing.xl, bottom: spacing.xxl, gap: spacing.sm, pointerEvents: 'none' },
+  guide: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: spacing.xxl,
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
   baseline: { height: 1, backgroundColor: colors.controlBorder },
 });

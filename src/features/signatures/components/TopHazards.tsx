@@ -23,12 +23,21 @@ export function TopHazards({ document, keyRiskRowId, rowCount, children }: Props
     <RowGroup>
       {children}
       {rows.slice(0, rowCount).map(row => (
-        <RiskRowItem key={row.id} row={row} isKey={row.id === keyRiskRowId} />
+        <RiskRowItem
+          key={row.id}
+          row={row}
+          isKey={row.id === keyRiskRowId}
+          maxControlLineCount={2}
+        />
       ))}
       <Row
         title={t(document.kind === 'tbm' ? 'readWholeLog' : 'readWholeDocument')}
         titleColor={colors.action}
-        subtitle={rows.length > rowCount ? t('moreHazards', { hazardCount: rows.length - rowCount }) : undefined}
+        subtitle={
+          rows.length > rowCount
+            ? t('moreHazards', { hazardCount: rows.length - rowCount })
+            : undefined
+        }
         onPress={() => navigation.navigate('DocumentReader', { documentId: document.id })}
       />
     </RowGroup>

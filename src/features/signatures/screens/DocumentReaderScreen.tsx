@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
-import { RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -17,7 +16,10 @@ export function DocumentReaderScreen({ route }: ScreenProps<'DocumentReader'>): 
   const { t } = useTranslation('signatures');
   const getTitle = useDocumentTitle();
   const { document, loadState } = useSignedDocument(route.params.documentId);
-  const rows = useMemo(() => (document ? rankRiskRows(document.copy.riskRows, document.keyRiskRowId) : []), [document]);
+  const rows = useMemo(
+    () => (document ? rankRiskRows(document.copy.riskRows, document.keyRiskRowId) : []),
+    [document],
+  );
   return (
     <ListContainer
       title={t(document ? `kinds.${document.kind}` : 'document')}
@@ -25,9 +27,7 @@ export function DocumentReaderScreen({ route }: ScreenProps<'DocumentReader'>): 
       items={rows}
       getKey={row => row.id}
       renderItem={row => (
-        <RowGroup>
-          <RiskRowItem row={row} isKey={row.id === document?.keyRiskRowId} />
-        </RowGroup>
+        <RiskRowItem row={row} variant="card" isKey={row.id === document?.keyRiskRowId} />
       )}
       loadState={{ ...loadState, isLoaded: loadState.isLoaded || document !== undefined }}
       emptyState={document ? <></> : <DocumentUnavailable />}

@@ -20,16 +20,30 @@ import { useSignDocumentViewModel } from '../viewmodels/useSignDocumentViewModel
 export function SignDocumentScreen({ navigation, route }: ScreenProps<'SignDocument'>): ReactNode {
   const { t } = useTranslation('signatures');
   const getTitle = useDocumentTitle();
-  const { document, request, nextRequest, loadState, isWitnessed, step, submitSignature } = useSignDocumentViewModel(route.params);
+  const { document, request, nextRequest, loadState, isWitnessed, step, submitSignature } =
+    useSignDocumentViewModel(route.params);
   // A stroke to the right must not start the swipe back of iOS.
   useEffect(() => navigation.setOptions({ gestureEnabled: step !== 'pad' }), [navigation, step]);
 
   if (!document || !request) {
-    return <DetailContainer title={t('signature')} loadState={loadState} emptyState={<DocumentUnavailable />} />;
+    return (
+      <DetailContainer
+        title={t('signature')}
+        loadState={loadState}
+        emptyState={<DocumentUnavailable />}
+      />
+    );
   }
   const signedAt = getSignedAt(request);
   if (step === 'pad' || !signedAt) {
-    return <SignatureForm document={document} request={request} isWitnessed={isWitnessed} onSubmit={submitSignature} />;
+    return (
+      <SignatureForm
+        document={document}
+        request={request}
+        isWitnessed={isWitnessed}
+        onSubmit={submitSignature}
+      />
+    );
   }
   if (step === 'confirmation') {
     return (
@@ -45,7 +59,12 @@ export function SignDocumentScreen({ navigation, route }: ScreenProps<'SignDocum
           <Button
             label={t('signNext')}
             icon="edit-3"
-            onPress={() => navigation.replace('SignDocument', { documentId: nextRequest.docId, signerRole: nextRequest.signerRole })}
+            onPress={() =>
+              navigation.replace('SignDocument', {
+                documentId: nextRequest.docId,
+                signerRole: nextRequest.signerRole,
+              })
+            }
           />
         )}
       </ConfirmationView>

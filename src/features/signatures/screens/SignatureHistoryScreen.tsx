@@ -13,7 +13,8 @@ import { useSignatureHistoryViewModel } from '../viewmodels/useSignatureHistoryV
 
 export function SignatureHistoryScreen(): ReactNode {
   const { t } = useTranslation('signatures');
-  const { month, requests, loadState, showPreviousMonth, showNextMonth } = useSignatureHistoryViewModel();
+  const { month, requests, loadState, showPreviousMonth, showNextMonth } =
+    useSignatureHistoryViewModel();
   const isIncomplete = loadState.errorCode !== undefined && requests.length > 0;
   return (
     <ListContainer
@@ -22,7 +23,9 @@ export function SignatureHistoryScreen(): ReactNode {
       headerActions={
         <>
           <HeaderButton icon="arrow-left" label={t('previousMonth')} onPress={showPreviousMonth} />
-          {showNextMonth && <HeaderButton icon="arrow-right" label={t('nextMonth')} onPress={showNextMonth} />}
+          {showNextMonth && (
+            <HeaderButton icon="arrow-right" label={t('nextMonth')} onPress={showNextMonth} />
+          )}
         </>
       }
       items={requests}
@@ -33,8 +36,16 @@ export function SignatureHistoryScreen(): ReactNode {
         </RowGroup>
       )}
       loadState={loadState}
-      listFooter={isIncomplete && <Notice tone="neutral" icon="wifi-off" text={t('historyIncomplete')} />}
-      emptyState={<StateMessage icon="edit-3" title={t('historyEmptyTitle')} message={t('historyEmptyMessage')} />}
+      listFooter={
+        isIncomplete && <Notice tone="neutral" icon="wifi-off" text={t('historyIncomplete')} />
+      }
+      emptyState={
+        <StateMessage
+          icon="edit-3"
+          title={t('historyEmptyTitle')}
+          message={t('historyEmptyMessage')}
+        />
+      }
     />
   );
 }

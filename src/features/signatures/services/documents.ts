@@ -16,7 +16,10 @@ export const KIND_ICONS: Record<DocumentKind, IconName> = {
 };
 
 /** Returns the key hazard first, then the others from the highest level, in their written order. */
-export function rankRiskRows(rows: Schemas['RiskRow'][], keyRiskRowId: string | null): Schemas['RiskRow'][] {
+export function rankRiskRows(
+  rows: Schemas['RiskRow'][],
+  keyRiskRowId: string | null,
+): Schemas['RiskRow'][] {
   return sortBy(rows, row => (row.id === keyRiskRowId ? Infinity : row.level), 'desc');
 }
 

@@ -7,7 +7,10 @@ const EXPORT_TIMEOUT_MS = 5 * SECOND_MS;
 /** Resolves to the drawing as a base64 PNG. */
 export function exportPng(svg: Pick<Svg, 'toDataURL'>): Promise<string> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`toDataURL did not call back within ${EXPORT_TIMEOUT_MS} ms`)), EXPORT_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => reject(new Error(`toDataURL did not call back within ${EXPORT_TIMEOUT_MS} ms`)),
+      EXPORT_TIMEOUT_MS,
+    );
     svg.toDataURL(base64 => {
       clearTimeout(timer);
       resolve(base64);

@@ -1,6 +1,5 @@
 import type { ErrorCode } from '../../../shared/api/ApiError';
 import type { RecordOf } from '../../../shared/api/types';
-import type { LocalFile } from '../../../shared/device/files';
 import type { QueuedWriteOf } from '../../../shared/sync/queuedWrite';
 import { formatDateTime, formatTime, getSiteDate } from '../../../shared/utils/siteTime';
 
@@ -9,7 +8,7 @@ export const SIGN_PATH = '/signed-documents/{id}/signatures';
 /** A cached request, with the state of a signature that the server has not accepted. */
 export type SignatureRequest = RecordOf<'signatureRequest'> & {
   /** Present while the signature is only on this phone. */
-  queued?: { signedAt: string; file?: LocalFile };
+  queued?: { signedAt: string; fileId: string };
   refusal?: { writeId: string; code: ErrorCode };
 };
 export type SignerRole = SignatureRequest['signerRole'];
@@ -20,16 +19,25 @@ export function mergeQueuedSignatures(
   writes: QueuedWriteOf<typeof SIGN_PATH>[],
 ): SignatureRequest[] {
   const writesByKey = new Map(
-    writes.map(write => [`${write.params.id}/${write.body.signerId}/${write.body.signerRole}`, write]),
+    writes.map(write => [
+      `${write.params.id}/${write.body.signerId}/${write.body.signerRole}`,
+      write,
+    ]),
   );
   return requests.map(request => {
-    const write = request.status === 'pending' && writesByKey.get(`${request.docId}/${request.userId}/${request.signerRole}`);
+    const write =
+      request.status === 'pending' &&
+      writesByKey.get(`${request.docId}/${request.userId}/${request.signerRole}`);
     if (!write) {
       return request;
     }
     return write.refusalCode
       ? { ...request, refusal: { writeId: write.id, code: write.refusalCode } }
-      : { ...request, status: 'signed', queued: { signedAt: write.body.occurredAt, file: write.files[0] } };
+      : {
+          ...request,
+          status: 'signed',
+          queued: { signedAt: write.body.occurredAt, fileId: write.body.fileId },
+        };
   });
 }
 

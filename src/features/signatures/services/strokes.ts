@@ -16,14 +16,20 @@ function measureLength(stroke: Stroke): number {
 }
 
 function measureExtent(coordinates: number[]): number {
-  return coordinates.reduce((a, b) => Math.max(a, b), -Infinity) - coordinates.reduce((a, b) => Math.min(a, b), Infinity);
+  return (
+    coordinates.reduce((a, b) => Math.max(a, b), -Infinity) -
+    coordinates.reduce((a, b) => Math.min(a, b), Infinity)
+  );
 }
 
 /** False for an empty pad, for dots, and for a scribble on one spot. */
 export function isSignature(strokes: Stroke[]): boolean {
   const points = strokes.flat();
   const inkLength = strokes.reduce((length, stroke) => length + measureLength(stroke), 0);
-  const extent = Math.max(measureExtent(points.map(point => point.x)), measureExtent(points.map(point => point.y)));
+  const extent = Math.max(
+    measureExtent(points.map(point => point.x)),
+    measureExtent(points.map(point => point.y)),
+  );
   return inkLength >= MIN_INK_LENGTH && extent >= MIN_EXTENT;
 }
 

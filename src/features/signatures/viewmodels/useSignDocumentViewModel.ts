@@ -25,7 +25,9 @@ interface SignDocumentViewModel {
   submitSignature(pngBase64: string): Promise<void>;
 }
 
-export function useSignDocumentViewModel(params: RouteParams['SignDocument']): SignDocumentViewModel {
+export function useSignDocumentViewModel(
+  params: RouteParams['SignDocument'],
+): SignDocumentViewModel {
   const { clock, fileStore } = useDevice();
   const { userId } = useSite();
   const enqueue = useEnqueue();
@@ -35,7 +37,8 @@ export function useSignDocumentViewModel(params: RouteParams['SignDocument']): S
 
   const { signerId = userId, signerRole } = params;
   const candidates = requests.filter(
-    candidate => candidate.userId === signerId && (!signerRole || candidate.signerRole === signerRole),
+    candidate =>
+      candidate.userId === signerId && (!signerRole || candidate.signerRole === signerRole),
   );
   const request =
     candidates.find(candidate => candidate.id === submission?.requestId) ??
@@ -53,7 +56,13 @@ export function useSignDocumentViewModel(params: RouteParams['SignDocument']): S
     setSubmission({ requestId: request.id, isWaiting: true });
     const write = await enqueue(SIGN_PATH, {
       params: { id: document.id },
-      body: { signerId, signerRole: request.signerRole, fileId, occurredAt, contentSha256: document.contentSha256 },
+      body: {
+        signerId,
+        signerRole: request.signerRole,
+        fileId,
+        occurredAt,
+        contentSha256: document.contentSha256,
+      },
       recordType: 'signatureRequest',
       files: [{ id: fileId, name, mime: 'image/png', size }],
       replacesId: request.refusal?.writeId,

@@ -32,10 +32,14 @@ export function useSignatureHistoryViewModel(): SignatureHistoryViewModel {
     month,
     requests: [
       ...ownRequests.filter(request => request.status === 'pending' && isCurrentMonth),
-      ...ownRequests.filter(request => request.status === 'signed' && request.docDate.startsWith(month)),
+      ...ownRequests.filter(
+        request => request.status === 'signed' && request.docDate.startsWith(month),
+      ),
     ],
     loadState: useFetchedRecords('signatureRequest', fetchRequests),
     showPreviousMonth: () => setMonth(addDays(`${month}-01`, -1).slice(0, 7)),
-    showNextMonth: isCurrentMonth ? undefined : () => setMonth(addDays(`${month}-01`, 31).slice(0, 7)),
+    showNextMonth: isCurrentMonth
+      ? undefined
+      : () => setMonth(addDays(`${month}-01`, 31).slice(0, 7)),
   };
 }

@@ -43,6 +43,9 @@ export function useSignedDocument(id: string): SignedDocumentState {
   const isCoveredByFeed = document !== undefined && !isBeforeSnapshot(document.date, today);
   const loadState = useFetchedRecords('signedDocument', isCoveredByFeed ? null : fetchDocument);
 
-  const requests = useMemo(() => allRequests.filter(request => request.docId === id), [allRequests, id]);
+  const requests = useMemo(
+    () => allRequests.filter(request => request.docId === id),
+    [allRequests, id],
+  );
   return { document, requests, loadState };
 }

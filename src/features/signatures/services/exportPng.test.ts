@@ -1,0 +1,12 @@
+import { exportPng } from './exportPng';
+
+afterEach(() => jest.useRealTimers());
+
+it('rejects when toDataURL never calls back', async () => {
+  jest.useFakeTimers();
+
+  const result = exportPng({ toDataURL: () => {} });
+  jest.runAllTimers();
+
+  await expect(result).rejects.toThrow('did not call back');
+});

@@ -1,0 +1,55 @@
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../shared/components/Avatar';
+import { Button } from '../../../shared/components/Button';
+import { Dialog } from '../../../shared/components/Dialog';
+import { Row } from '../../../shared/components/Row';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { joinDetails } from '../../../shared/utils/text';
+import { RequestStatusPill, SignatureDetails, type SignatureRequest } from '../../signatures';
+
+/** Opens the pad for a signer who has not signed, and the signature of one who has. */
+export const SignerRow = memo(function SignerRow({
+  request,
+}: {
+  request: SignatureRequest;
+}): ReactNode {
+  const { t } = useTranslation(['signatures', 'common']);
+  const navigation = useStackNavigation();
+  const [isSignatureOpen, setIsSignatureOpen] = useState(false);
+  const { docId, userId, userName, crew, signerRole, status, signature } = request;
+  const name = userName || t('unnamed');
+  const isPending = status === 'pending';
+  return (
+    <>
+      <Row
+        title={name}
+        subtitle={joinDetails(
+          crew,
+          signature?.witnessName && t('witnessedBy', { name: signature.witnessName }),
+        )}
+        leading={<Avatar name={userName} tone={isPending ? 'warning' : 'info'} />}
+        trailing={<RequestStatusPill request={request} />}
+        onPress={() =>
+          isPending
+            ? navigation.navigate('SignDocument', {
+                documentId: docId,
+                signerId: userId,
+                signerRole,
+              })
+            : setIsSignatureOpen(true)
+        }
+      />
+      {isSignatureOpen && (
+        <Dialog title={name} onClose={() => setIsSignatureOpen(false)}>
+          <SignatureDetails request={request} />
+          <Button
+            label={t('common:close')}
+            variant="secondary"
+            onPress={() => setIsSignatureOpen(false)}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,131 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ButtonRow } from '../../../shared/components/ButtonRow';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
+import { Notice } from '../../../shared/components/Notice';
+import { RowGroup } from '../../../shared/components/Row';
+import { Section } from '../../../shared/components/Section';
+import { Slot } from '../../../shared/feature/Slot';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import type { LoadState } from '../../../shared/sync/useRecords';
+import { formatDateTime } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
+import { PhotoStrip } from '../../files';
+import {
+  AppendedNotes,
+  DocumentText,
+  formatDocumentTime,
+  type SignatureRequest,
+  type SignedDocument,
+} from '../../signatures';
+import { isMeetingKind } from '../services/draftValues';
+import { useSigningProgressViewModel } from '../viewmodels/useSigningProgressViewModel';
+import { AttendeesSection } from './AttendeesSection';
+import { DocumentPanel } from './DocumentPanel';
+import { HazardsSection } from './HazardsSection';
+import { SignerRow } from './SignerRow';
+import { SigningProgressBar } from './SigningProgressBar';
+import { SourceLinks } from './SourceLinks';
+import { StatusPill } from './StatusPill';
+
+interface Props {
+  document: SignedDocument;
+  requests: SignatureRequest[];
+  loadState: LoadState;
+}
+
+/** A document that is in signing or locked. */
+export function SigningProgress({ document, requests, loadState }: Props): ReactNode {
+  const { t } = useTranslation(['signedDocuments', 'signatures']);
+  const navigation = useStackNavigation();
+  const { attendees, leaderRequest, pendingCount, lockDocument, remindAttendees } =
+    useSigningProgressViewModel(document, requests);
+  const [dialog, setDialog] = useState<'lock' | 'remind'>();
+  const { id: documentId, kind, status, lockedAt, lockedByName } = document;
+  const openNoteForm = (): void => navigation.navigate('AppendNote', { documentId });
+
+  return (
+    <DetailContainer
+      title={t(`signatures:kinds.${kind}`)}
+      subtitle={formatDocumentTime(document)}
+      headerActions={<StatusPill status={status} />}
+      headerSummary={
+        <DocumentPanel document={document} leaderName={document.leaderName}>
+          <SigningProgressBar
+            signedCount={attendees.length - pendingCount}
+            attendeeCount={document.attendeeCount}
+          />
+        </DocumentPanel>
+      }
+      loadState={loadState}
+      footer={
+        <ButtonRow secondary={<Slot name="signedDocumentActions" documentId={documentId} />}>
+          {lockedAt ? (
+            <Button label={t('addNote')} icon="plus" onPress={openNoteForm} />
+          ) : (
+            <Button label={t('submitAndLock')} icon="lock" onPress={() => setDialog('lock')} />
+          )}
+        </ButtonRow>
+      }
+    >
+      {lockedAt && (
+        <Notice
+          tone="success"
+          icon="lock"
+          text={joinDetails(
+            t('lockedAt', { time: formatDateTime(lockedAt) }),
+            lockedByName ?? t('everyoneSigned'),
+          )}
+        />
+      )}
+      {!isMeetingKind(kind) && (
+        <HazardsSection document={document} keyRiskRowId={document.keyRiskRowId} />
+      )}
+      <AttendeesSection
+        document={document}
+        attendees={attendees}
+        pendingCount={pendingCount}
+        onRemind={() => setDialog('remind')}
+      />
+      {leaderRequest && (
+        <Section title={t('leaderSignature')}>
+          <RowGroup>
+            <SignerRow request={leaderRequest} />
+          </RowGroup>
+        </Section>
+      )}
+      <Section
+        title={t('details')}
+        action={lockedAt ? undefined : { label: t('addNote'), icon: 'plus', onPress: openNoteForm }}
+      >
+        <DocumentText document={document} />
+      </Section>
+      <PhotoStrip fileIds={document.photoIds} />
+      <AppendedNotes documentId={documentId} />
+      <SourceLinks sources={document.copy.sources} />
+
+      {dialog === 'lock' && (
+        <ConfirmDialog
+          icon="lock"
+          title={t('lockTitle')}
+          message={t('lockMessage', { pendingCount })}
+          confirmLabel={t('lock')}
+          onConfirm={lockDocument}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+      {dialog === 'remind' && (
+        <ConfirmDialog
+          icon="bell"
+          title={t('remindTitle')}
+          message={t('remindMessage', { pendingCount })}
+          confirmLabel={t('sendReminder')}
+          onConfirm={remindAttendees}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+    </DetailContainer>
+  );
+}

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipGroup } from '../../../shared/components/Chip';
+import { DateTimeField } from '../../../shared/forms/DateTimeField';
+import { FieldFrame } from '../../../shared/forms/FieldFrame';
+import { PickerBox } from '../../../shared/forms/PickerBox';
+import { TextField } from '../../../shared/forms/TextField';
+import type { Form } from '../../../shared/forms/useForm';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { spacing } from '../../../shared/theme';
+import { formatTime, getSiteInstant, MINUTE_MS } from '../../../shared/utils/siteTime';
+import type { SignedDocument } from '../../signatures';
+import {
+  DRAFT_LIMITS,
+  getDurationMs,
+  type DraftTextFieldName,
+  type DraftValues,
+} from '../services/draftValues';
+import type { Member } from '../services/members';
+
+export interface DraftFieldProps {
+  document: SignedDocument;
+  form: Form<DraftValues>;
+  leader?: Member;
+}
+
+interface DraftTextFieldProps {
+  form: Form<DraftValues>;
+  name: DraftTextFieldName;
+  label: string;
+  isRequired?: boolean;
+  multiline?: boolean;
+}
+
+export function DraftTextField({ form, name, ...field }: DraftTextFieldProps): ReactNode {
+  return (
+    <TextField
+      {...field}
+      value={form.values[name]}
+      error={form.errors[name]}
+      maxCharacterCount={field.multiline ? DRAFT_LIMITS[name].max : undefined}
+      onChangeText={text => form.updateValues({ [name]: text })}
+    />
+  );
+}
+
+export function LeaderField({ document, leader }: DraftFieldProps): ReactNode {
+  const { t } = useTranslation('signatures');
+  const navigation = useStackNavigation();
+  return (
+    <FieldFrame label={t('fields.leader')}>
+      <PickerBox
+        label={t('fields.leader')}
+        text={leader && (leader.name || t('unnamed'))}
+        icon="chevron-right"
+        isInvalid={false}
+        onPress={() => navigation.navigate('LeaderPicker', { documentId: document.id })}
+      />
+    </FieldFrame>
+  );
+}
+
+interface TimeFieldsProps {
+  form: Form<DraftValues>;
+  /** One-tap durations. */
+  minuteOptions: number[];
+  isRequired?: boolean;
+}
+
+export function TimeFields({ form, minuteOptions, isRequired }: TimeFieldsProps): ReactNode {
+  const { t } = useTranslation('signedDocuments');
+  const { values, errors, updateValues } = form;
+  const durationMs = getDurationMs(values);
+
+  function toggleDuration(minutes: number): void {
+    const endsAt = new Date(
+      getSiteInstant(values.date, values.startTime).getTime() + minutes * MINUTE_MS,
+    );
+    updateValues({ endTime: durationMs === minutes * MINUTE_MS ? '' : formatTime(endsAt) });
+  }
+
+  return (
+    <>
+      <View style={styles.times}>
+        {(['startTime', 'endTime'] as const).map(name => (
+          <View key={name} style={styles.time}>
+            <DateTimeField
+              mode="time"
+              label={t(name)}
+              isRequired={isRequired}
+              value={values[name]}
+              error={errors[name]}
+              onChange={time => updateValues({ [name]: time })}
+            />
+          </View>
+        ))}
+      </View>
+      {values.startTime !== '' && (
+        <ChipGroup>
+          {minuteOptions.map(minutes => (
+            <Chip
+              key={minutes}
+              label={t('minutes', { minutes })}
+              isSelected={durationMs === minutes * MINUTE_MS}
+              onPress={() => toggleDuration(minutes)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  time: { flexGrow: 1, flexBasis: 120 },
+});

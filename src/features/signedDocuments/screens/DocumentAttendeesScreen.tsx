@@ -1,0 +1,76 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { Notice } from '../../../shared/components/Notice';
+import { RowGroup } from '../../../shared/components/Row';
+import { SearchField } from '../../../shared/components/SearchField';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { toSearchKey } from '../../../shared/utils/text';
+import { useSignedDocument } from '../../signatures';
+import { SignerRow } from '../components/SignerRow';
+import { selectAttendees } from '../services/progress';
+
+export function DocumentAttendeesScreen({
+  navigation,
+  route,
+}: ScreenProps<'DocumentAttendees'>): ReactNode {
+  const { t } = useTranslation(['signedDocuments', 'common']);
+  const { documentId, isHandOver } = route.params;
+  const { requests, loadState } = useSignedDocument(documentId);
+  const [searchText, setSearchText] = useState('');
+  const attendees = useMemo(() => selectAttendees(requests), [requests]);
+  const pending = attendees.filter(request => request.status === 'pending');
+  const query = toSearchKey(searchText);
+  const listed = (isHandOver ? pending : attendees).filter(
+    ({ userName, crew }) =>
+      !query || toSearchKey(userName).includes(query) || toSearchKey(crew ?? '').includes(query),
+  );
+  const isHandOverFinished = isHandOver && pending.length === 0;
+
+  return (
+    <ListContainer
+      title={t(isHandOver ? 'handOver' : 'attendees')}
+      subtitle={t('progress', {
+        signedCount: attendees.length - pending.length,
+        attendeeCount: attendees.length,
+      })}
+      toolbar={
+        !isHandOverFinished && (
+          <SearchField label={t('searchMembers')} value={searchText} onChangeText={setSearchText} />
+        )
+      }
+      listHeader={
+        isHandOver &&
+        listed.length > 0 && <Notice tone="info" icon="eye" text={t('handOverInstruction')} />
+      }
+      items={listed}
+      getKey={request => request.id}
+      renderItem={request => (
+        <RowGroup>
+          <SignerRow request={request} />
+        </RowGroup>
+      )}
+      loadState={loadState}
+      emptyState={
+        isHandOverFinished ? (
+          <StateMessage
+            icon="check"
+            tone="success"
+            title={t('everyoneSigned')}
+            message={t('handOverFinished')}
+          >
+            <Button label={t('common:done')} onPress={navigation.goBack} />
+          </StateMessage>
+        ) : (
+          <StateMessage
+            icon="search"
+            title={t('common:noMatchesTitle')}
+            message={t('common:noMatchesMessage')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useStackNavigation, type ScreenProps } from '../../../shared/navigation/routes';
+import type { LoadState } from '../../../shared/sync/useRecords';
+import { rankRiskRows, type SignedDocument } from '../../signatures';
+import { RiskRowItem } from '../../webDocuments';
+import { DocumentLoader } from '../components/DocumentLoader';
+import { useDraftValues } from '../viewmodels/useDraftValues';
+
+function HazardList({
+  document,
+  loadState,
+}: {
+  document: SignedDocument;
+  loadState: LoadState;
+}): ReactNode {
+  const { t } = useTranslation('signedDocuments');
+  const navigation = useStackNavigation();
+  const [{ keyRiskRowId }, updateValues] = useDraftValues(document);
+
+  function chooseRow(rowId: string | null): void {
+    updateValues({ keyRiskRowId: rowId });
+    navigation.goBack();
+  }
+
+  return (
+    <ListContainer
+      title={t('keyHazard')}
+      subtitle={t('keyHazardHint')}
+      items={rankRiskRows(document.copy.riskRows, null)}
+      getKey={row => row.id}
+      renderItem={row => (
+        <Touchable
+          role="radio"
+          aria-checked={row.id === keyRiskRowId}
+          onPress={() => chooseRow(row.id)}
+        >
+          <RiskRowItem
+            row={row}
+            variant="card"
+            isKey={row.id === keyRiskRowId}
+            maxControlLineCount={2}
+          />
+        </Touchable>
+      )}
+      loadState={loadState}
+      emptyState={<></>}
+      footer={
+        keyRiskRowId && (
+          <Button label={t('clearKeyHazard')} variant="secondary" onPress={() => chooseRow(null)} />
+        )
+      }
+    />
+  );
+}
+
+export function KeyHazardPickerScreen({ route }: ScreenProps<'KeyHazardPicker'>): ReactNode {
+  return (
+    <DocumentLoader documentId={route.params.documentId}>
+      {loaded => <HazardList {...loaded} />}
+    </DocumentLoader>
+  );
+}

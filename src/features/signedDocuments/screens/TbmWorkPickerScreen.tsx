@@ -1,0 +1,60 @@
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { RowGroup } from '../../../shared/components/Row';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useApi, useSite } from '../../../shared/session/SessionContext';
+import { useFetchedRecords } from '../../../shared/sync/useRecords';
+import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
+import { formatDate } from '../../../shared/utils/siteTime';
+import { useDailyWorks } from '../../dailyWorks';
+import { WorkTbmStatus } from '../components/StatusPill';
+import { WorkRow } from '../components/WorkRow';
+import { useOpenDraft } from '../viewmodels/useOpenDraft';
+
+export function TbmWorkPickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'TbmWorkPicker'>): ReactNode {
+  const { t } = useTranslation('signedDocuments');
+  const { date } = route.params;
+  const api = useApi();
+  const { siteId } = useSite();
+  const today = useToday();
+  const fetchWorks = useCallback(
+    async () => (await api.get('/daily-works', { query: { siteId, date } })).items,
+    [api, date, siteId],
+  );
+  const opener = useOpenDraft(documentId => navigation.replace('SignedDocument', { documentId }));
+  return (
+    <ListContainer
+      title={t('chooseWork')}
+      subtitle={formatDate(date)}
+      items={useDailyWorks(date)}
+      getKey={work => work.id}
+      renderItem={work => (
+        <RowGroup>
+          <WorkRow work={work} opener={opener} trailing={<WorkTbmStatus dailyWorkId={work.id} />} />
+        </RowGroup>
+      )}
+      loadState={useFetchedRecords('dailyWork', isBeforeSnapshot(date, today) ? fetchWorks : null)}
+      emptyState={
+        <StateMessage
+          icon="layers"
+          title={t(date === today ? 'noWorkToday' : 'noWorkOnDate')}
+          message={t('noWorkMessage')}
+        >
+          {date === today && (
+            <Button
+              label={t('registerWork')}
+              icon="plus"
+              onPress={() => navigation.navigate('DailyWorks')}
+            />
+          )}
+        </StateMessage>
+      }
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createMemberFields } from '../../../test/factories';
+import { createProblemResponse } from '../../../test/FakeApi';
+import { renderApp } from '../../../test/renderApp';
+import { createDocumentFields, createRequestFields } from '../../../test/signedDocuments';
+
+async function pressButton(name) {
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
+async function openDraft() {
+  let draft;
+  const app = await renderApp({
+    role: 'admin',
+    prepare({ api, userId }) {
+      draft = api.saveRecord(
+        'signedDocument',
+        createDocumentFields({ status: 'draft', authorId: userId, leaderId: userId }),
+      );
+      api.saveRecord('member', createMemberFields({ name: 'Nguyễn Văn An', crew: 'Seoil' }));
+      api.saveRecord('member', createMemberFields({ name: 'Park Jiho', crew: 'Daehan' }));
+      api.saveRecord(
+        'member',
+        createMemberFields({ name: 'Former Worker', removedAt: '2027-01-01T00:00:00+00:00' }),
+      );
+    },
+  });
+  await pressButton(/TBM and records/);
+  await pressButton(/Rebar work/);
+  return { ...app, draft, saveRoute: `PUT /signed-documents/${draft.id}` };
+}
+
+it('counts the attendees who have yet to sign on Admin home', async () => {
+  await renderApp({
+    role: 'admin',
+    prepare({ api }) {
+      const document = api.saveRecord('signedDocument', createDocumentFields());
+      for (const fields of [
+        {},
+        { status: 'signed' },
+        { signerRole: 'leader' },
+        { isLate: true, docDate: '2027-01-09' },
+      ]) {
+        api.saveRecord('signatureRequest', createRequestFields(document, fields));
+      }
+    },
+  });
+
+  expect(screen.getByRole('button', { name: 'To sign 1' })).toBeOnTheScreen();
+});
+
+it('refuses to request signatures with no attendee', async () => {
+  const { api, saveRoute } = await openDraft();
+
+  await pressButton('Request signatures');
+
+  expect(await screen.findByText('Choose at least one attendee.')).toBeOnTheScreen();
+  expect(api.getRequests(saveRoute)).toEqual([]);
+});
+
+it("says that a draft's work was deleted", async () => {
+  await openDraft();
+
+  expect(screen.getByText('This work was deleted')).toBeOnTheScreen();
+});
+
+it('keeps the typed notes when there is no connection', async () => {
+  const { api } = await openDraft();
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Wind at noon');
+  api.isOnline = false;
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Wind at noon');
+});
+
+it('saves the typed notes on the newer version after a stale edit', async () => {
+  const { api, draft, saveRoute } = await openDraft();
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Wind at noon');
+  const { version } = api.saveRecord('signedDocument', { ...draft, notes: 'Another text' });
+  api.setHandler(saveRoute, () => createProblemResponse(409, 'stale_version'));
+  await pressButton('Save');
+  await screen.findByText(/Someone else changed this/);
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(api.getRequests(saveRoute)[1]?.body).toMatchObject({ version, notes: 'Wind at noon' }),
+  );
+});
+
+it('finds an attendee by a name typed without diacritics', async () => {
+  await openDraft();
+  await pressButton(/^Attendees/);
+
+  fireEvent.changeText(screen.getByLabelText('Search name or crew'), 'nguyen van');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  expect(screen.getByRole('checkbox', { name: /Nguyễn Văn An/ })).toBeOnTheScreen();
+});
+
+it('selects a whole crew', async () => {
+  await openDraft();
+  await pressButton(/^Attendees/);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Daehan' }));
+  await pressButton('Select all');
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: 'Attendees: Park Jiho' })).toBeOnTheScreen();
+});
+
+it('does not offer a removed member as an attendee', async () => {
+  await openDraft();
+
+  await pressButton(/^Attendees/);
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  expect(screen.queryByText('Former Worker')).toBeNull();
+});

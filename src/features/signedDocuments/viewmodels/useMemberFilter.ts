@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../../shared/sync/useRecords';
+import { toSearchKey } from '../../../shared/utils/text';
+import { useOnSiteUserIds } from '../../attendance';
+import { selectCurrentMembers, type Member } from '../services/members';
+
+const ON_SITE_FILTER = 'onSite';
+const CREW_FILTER_PREFIX = 'crew:';
+
+export interface MemberFilter {
+  /** The current members who match the search and the filter, by name. */
+  members: Member[];
+  onSiteUserIds: ReadonlySet<string>;
+  searchText: string;
+  setSearchText(text: string): void;
+  filterOptions: { value: string | null; label: string }[];
+  filter: string | null;
+  setFilter(filter: string | null): void;
+}
+
+export function useMemberFilter(): MemberFilter {
+  const { t } = useTranslation(['signedDocuments', 'common']);
+  const allMembers = useRecords('member');
+  const onSiteUserIds = useOnSiteUserIds();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<string | null>(null);
+  const entries = useMemo(
+    () =>
+      selectCurrentMembers(allMembers).map(member => ({
+        member,
+        searchKey: toSearchKey(`${member.name}\0${member.crew ?? ''}`),
+      })),
+    [allMembers],
+  );
+
+  function matchesFilter({ userId, crew }: Member): boolean {
+    return filter === ON_SITE_FILTER
+      ? onSiteUserIds.has(userId)
+      : filter === null || filter === `${CREW_FILTER_PREFIX}${crew}`;
+  }
+
+  const query = toSearchKey(searchText);
+  const crews = [...new Set(entries.flatMap(({ member }) => member.crew ?? []))].sort();
+  return {
+    members: entries
+      .filter(({ member, searchKey }) => searchKey.includes(query) && matchesFilter(member))
+      .map(({ member }) => member),
+    onSiteUserIds,
+    searchText,
+    setSearchText,
+    filterOptions: [
+      { value: null, label: t('common:all') },
+      { value: ON_SITE_FILTER, label: t('onSite') },
+      ...crews.map(crew => ({ value: `${CREW_FILTER_PREFIX}${crew}`, label: crew })),
+    ],
+    filter,
+    setFilter,
+  };
+}
