@@ -13,6 +13,7 @@ import { reportsFeature } from '../features/reports';
 import { settingsFeature } from '../features/settings';
 import { signaturesFeature } from '../features/signatures';
 import { signedDocumentsFeature } from '../features/signedDocuments';
+import { stopWorkFeature } from '../features/stopWork';
 import { webDocumentsFeature } from '../features/webDocuments';
 import type { Feature } from '../shared/feature/feature';
 
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   queueFeature,
   homeFeature,
   attendanceFeature,
+  stopWorkFeature,
   signaturesFeature,
   webDocumentsFeature,
   dailyWorksFeature,

@@ -1,6 +1,7 @@
 import { alertsTranslations } from '../features/alerts/i18n';
 import { attendanceTranslations } from '../features/attendance/i18n';
 import { authTranslations } from '../features/auth/i18n';
+import { callsTranslations } from '../features/calls/i18n';
 import { credentialsTranslations } from '../features/credentials/i18n';
 import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
 import { filesTranslations } from '../features/files/i18n';
@@ -14,6 +15,7 @@ import { reportsTranslations } from '../features/reports/i18n';
 import { settingsTranslations } from '../features/settings/i18n';
 import { signaturesTranslations } from '../features/signatures/i18n';
 import { signedDocumentsTranslations } from '../features/signedDocuments/i18n';
+import { stopWorkTranslations } from '../features/stopWork/i18n';
 import { webDocumentsTranslations } from '../features/webDocuments/i18n';
 import { commonTranslations } from '../shared/i18n/locales';
 
@@ -23,6 +25,7 @@ export const namespaces = {
   alerts: alertsTranslations,
   attendance: attendanceTranslations,
   auth: authTranslations,
+  calls: callsTranslations,
   credentials: credentialsTranslations,
   dailyWorks: dailyWorksTranslations,
   files: filesTranslations,
@@ -36,5 +39,6 @@ export const namespaces = {
   settings: settingsTranslations,
   signatures: signaturesTranslations,
   signedDocuments: signedDocumentsTranslations,
+  stopWork: stopWorkTranslations,
   webDocuments: webDocumentsTranslations,
 };

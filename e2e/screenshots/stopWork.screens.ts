@@ -1,0 +1,61 @@
+import { createSite, seededUsers } from '../support/api';
+import { captureScreens, expect } from '../support/phone';
+import { fillStopWorkForm } from '../support/stopWork';
+
+const DESCRIPTION = '동측 단부 안전난간이 해체되어 있습니다';
+const LOCATION = '102동 5층';
+
+captureScreens('stop-work request, from the form to its resolution', async openPhone => {
+  const site = await createSite([{ name: '김민수', crew: '대한건설' }]);
+  const [worker, admin] = await Promise.all([openPhone(site.worker), openPhone(site.admin)]);
+  const { t } = worker;
+  await admin.pressButton(`${t('stopWork:shortTitle')} 0`);
+  await admin.saveScreenshot('stop-work-inbox-empty');
+  await admin.pressButton(t('back'));
+
+  await worker.pressButton(t('stopWork:dangerButton'));
+  await worker.saveScreenshot('stop-work-form');
+  await worker.pressButton(t('stopWork:form.send'));
+  await expect(worker.getText(t('validation.required'))).toBeVisible();
+  await worker.saveScreenshot('stop-work-form-invalid');
+  await worker.pressButton(t('back'));
+
+  await worker.updateSettings({ isAirplaneMode: true });
+  await fillStopWorkForm(worker, DESCRIPTION, LOCATION);
+  await worker.saveScreenshot('stop-work-form-filled');
+  await worker.pressButton(t('stopWork:form.send'));
+  await expect(worker.getText(t('stopWork:workerHelp.undelivered'))).toBeVisible();
+  await expect(worker.getText(t('pendingSync'))).toBeVisible();
+  await worker.saveScreenshot('stop-work-offline');
+  await worker.updateSettings({ isAirplaneMode: false });
+
+  await expect(admin.getButton(LOCATION)).toBeVisible();
+  await admin.saveScreenshot('stop-work-admin-home');
+  await admin.pressButton(LOCATION);
+  await admin.saveScreenshot('stop-work-admin-sent');
+  await admin.pressButton(t('stopWork:response.acknowledge'));
+  await admin.pressButton(t('stopWork:response.resolve'), { exact: true });
+  await expect(admin.getText(t('stopWork:response.required'))).toBeVisible();
+  await admin.saveScreenshot('stop-work-admin-response-invalid');
+  await admin.getField(t('stopWork:response.title')).fill('난간을 다시 설치했습니다.');
+  await admin.pressButton(t('stopWork:response.resolve'), { exact: true });
+  await expect(admin.getText(t('stopWork:response.confirmTitle'))).toBeVisible();
+  await admin.saveScreenshot('stop-work-admin-resolve-dialog');
+  await admin.pressButton(t('stopWork:response.resolve'), { exact: true });
+
+  await expect(worker.getText(t('stopWork:workerHelp.resolved'))).toBeVisible();
+  await worker.saveScreenshot('stop-work-resolved');
+  await worker.pressButton(t('back'));
+  await worker.pressButton(t('stopWork:ownTitle'));
+  await worker.saveScreenshot('stop-work-own-list');
+  await fillStopWorkForm(worker, DESCRIPTION, LOCATION, 0);
+  await worker.pressButton(t('stopWork:form.send'));
+  await expect(worker.getText(t('stopWork:form.noPhotoTitle'))).toBeVisible();
+  await worker.saveScreenshot('stop-work-no-photo-dialog');
+});
+
+captureScreens('stop-work inbox', async openPhone => {
+  const phone = await openPhone(seededUsers.admin);
+  await phone.pressButton(`${phone.t('stopWork:shortTitle')} 1`);
+  await phone.saveScreenshot('stop-work-inbox');
+});

@@ -1,0 +1,2 @@
+export { EmergencyCallButtons } from './components/EmergencyCallButtons';
+export { usePhoneCall } from './viewmodels/usePhoneCall';

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../shared/components/Avatar';
+import { Button } from '../../../shared/components/Button';
+import { RowContent } from '../../../shared/components/Row';
+import { useRecords } from '../../../shared/sync/useRecords';
+import { joinDetails } from '../../../shared/utils/text';
+import { usePhoneCall } from '../../calls';
+import { useListLabel } from '../../lists';
+import { getRequesterName } from '../services/requests';
+
+export function RequesterRow({ userId, name }: { userId: string; name: string }): ReactNode {
+  const { t } = useTranslation('calls');
+  const callPhone = usePhoneCall();
+  const getJobLabel = useListLabel('jobs');
+  const member = useRecords('member').find(candidate => candidate.userId === userId);
+  const phone = member?.phone;
+  const title = getRequesterName(name);
+  return (
+    <RowContent
+      title={title}
+      subtitle={joinDetails(member?.lowerJob && getJobLabel(member.lowerJob), member?.crew)}
+      leading={<Avatar name={name} />}
+      trailing={
+        phone && (
+          <Button
+            label={t('call')}
+            accessibilityLabel={t('callPerson', { name: title })}
+            icon="phone"
+            variant="secondary"
+            size="compact"
+            onPress={() => callPhone(phone)}
+          />
+        )
+      }
+    />
+  );
+}

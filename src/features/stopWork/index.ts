@@ -1,0 +1,26 @@
+import type { Feature } from '../../shared/feature/feature';
+import { AdminBanner, AdminCount, AdminTile } from './components/AdminHomeSlots';
+import { DangerButton, WorkerBanners, WorkerSection } from './components/WorkerHomeSlots';
+import './routes';
+import { StopWorkDetailScreen } from './screens/StopWorkDetailScreen';
+import { StopWorkFormScreen } from './screens/StopWorkFormScreen';
+import { StopWorkListScreen } from './screens/StopWorkListScreen';
+import { alertPresenters, queuedWritePresenters } from './services/presenters';
+
+export const stopWorkFeature: Feature = {
+  screens: [
+    { name: 'StopWorkForm', component: StopWorkFormScreen, access: 'member' },
+    { name: 'StopWorkList', component: StopWorkListScreen, access: 'member' },
+    { name: 'StopWorkDetail', component: StopWorkDetailScreen, access: 'member' },
+  ],
+  slots: {
+    adminCounts: [AdminCount],
+    adminBanners: [AdminBanner],
+    adminTiles: [AdminTile],
+    workerBanners: [WorkerBanners],
+    workerSections: [WorkerSection],
+    workerFooter: [DangerButton],
+  },
+  alerts: alertPresenters,
+  queuedWrites: queuedWritePresenters,
+};

@@ -1,0 +1,150 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createProblemResponse } from '../../../test/FakeApi';
+import { renderApp } from '../../../test/renderApp';
+
+const CREATE_ROUTE = 'POST /stop-work-requests';
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+function createRequestFields(fields = {}) {
+  const createdAt = '2027-01-10T22:10:00+00:00';
+  return {
+    date: '2027-01-11',
+    requesterName: 'Park Jiho',
+    description: 'Guardrail removed',
+    location: 'Tower 102, 5F',
+    photoIds: [],
+    status: 'sent',
+    responses: [],
+    createdAt,
+    receivedAt: createdAt,
+    ...fields,
+  };
+}
+
+async function fillForm() {
+  await pressButton('Danger · Stop work');
+  await userEvent.press(screen.getByRole('radio', { name: 'Fall risk' }));
+  await userEvent.paste(screen.getByLabelText('Where?'), 'Tower 102');
+}
+
+async function sendWithoutPhoto() {
+  await fillForm();
+  await pressButton('Send request');
+  await pressButton('Send without a photo');
+}
+
+describe('a worker', () => {
+  it('is told which fields are empty', async () => {
+    const { api } = await renderApp();
+    await pressButton('Danger · Stop work');
+
+    await pressButton('Send request');
+
+    expect(screen.getAllByText('Fill this in')).toHaveLength(2);
+    expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
+  });
+
+  it('sends a request with no photo after a confirmation', async () => {
+    const { api } = await renderApp();
+    api.setHandler(CREATE_ROUTE, ({ body }) => ({
+      status: 201,
+      data: api.saveRecord('stopWorkRequest', createRequestFields(body)),
+    }));
+
+    await sendWithoutPhoto();
+
+    expect(await screen.findByText(/^Wait in a safe place/)).toBeOnTheScreen();
+    expect(api.getRequests(CREATE_ROUTE)).toMatchObject([
+      { body: { description: 'Fall risk', location: 'Tower 102', photoIds: [] } },
+    ]);
+  });
+
+  it('sees a refused request as not delivered', async () => {
+    const { api } = await renderApp();
+    api.setHandler(CREATE_ROUTE, () => createProblemResponse(400, 'invalid_input'));
+
+    await sendWithoutPhoto();
+
+    expect(await screen.findByText('Not delivered yet')).toBeOnTheScreen();
+    expect(screen.getByText('Not accepted')).toBeOnTheScreen();
+  });
+
+  it('finds the draft after leaving the form', async () => {
+    await renderApp();
+    await fillForm();
+    await pressButton('Back');
+
+    await pressButton('Danger · Stop work');
+
+    expect(screen.getByLabelText('Where?')).toHaveDisplayValue('Tower 102');
+  });
+
+  it('chooses which of several administrators to call', async () => {
+    const { device } = await renderApp({
+      prepare({ api }) {
+        api.saveRecord('administrator', { name: 'Lee Sujin', phone: '+821000000001' });
+        api.saveRecord('administrator', { name: 'Jang Hyunwoo', phone: '+821000000002' });
+      },
+    });
+    await pressButton('Danger · Stop work');
+
+    await pressButton('Call administrator');
+    await pressButton(/Lee Sujin/);
+
+    expect(device.launcher.openUrl).toHaveBeenCalledWith('tel:+821000000001');
+  });
+
+  it('sees the number when the phone cannot start a call', async () => {
+    const { device } = await renderApp();
+    device.launcher.openUrl.mockRejectedValue(new Error('No Activity found'));
+    await pressButton('Danger · Stop work');
+
+    await pressButton('Call 119');
+
+    expect(await screen.findByText('Could not start the call. Dial 119.')).toBeOnTheScreen();
+  });
+});
+
+describe('an administrator', () => {
+  function renderWithRequest(fields?) {
+    return renderApp({
+      role: 'admin',
+      prepare: ({ api }) => api.saveRecord('stopWorkRequest', createRequestFields(fields)),
+    });
+  }
+
+  it('sees "No requests" in an empty inbox', async () => {
+    await renderApp({ role: 'admin' });
+
+    await pressButton('Stop-work 0');
+
+    expect(await screen.findByText('No requests')).toBeOnTheScreen();
+  });
+
+  it('sees on home how long a request has waited', async () => {
+    await renderWithRequest();
+
+    expect(screen.getByText('Tower 102, 5F · waiting 2 min')).toBeOnTheScreen();
+  });
+
+  it('does not count a resolved request on home', async () => {
+    await renderWithRequest({ status: 'resolved' });
+
+    expect(screen.getByRole('button', { name: 'Stop-work 0' })).toBeOnTheScreen();
+  });
+
+  it('keeps the response when sending it fails', async () => {
+    const { api } = await renderWithRequest({ status: 'acknowledged' });
+    await userEvent.press(screen.getByText('Tower 102, 5F · Acknowledged'));
+    await userEvent.paste(screen.getByLabelText('Response'), 'On my way');
+    api.isOnline = false;
+
+    await pressButton('Send response');
+
+    await waitFor(() => expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen());
+    expect(screen.getByLabelText('Response')).toHaveDisplayValue('On my way');
+  });
+});
