@@ -35,10 +35,12 @@ test('a finding with five photos, made offline before a restart, arrives once an
   await expect(phone.getButton(/Floor opening.*Pending sync/)).toBeVisible();
 
   await phone.restartApp();
-  await expect(phone.getText('Pending sync')).toBeVisible();
+  await phone.pressButton('Findings');
+  await expect(phone.getButton(/Floor opening.*Pending sync/)).toBeVisible();
   await phone.updateSettings({ isAirplaneMode: false });
 
   await expect(phone.getText('Pending sync')).toHaveCount(0);
+  await expect(phone.getText('All 1')).toBeVisible();
   const findings = await readFindings(site);
   expect(findings).toMatchObject([{ hazard: 'Floor opening has no cover', location: 'Tower 102, 5F' }]);
   const headers = { Authorization: `Bearer ${(await createSession(site.admin.phone)).token}` };

@@ -24,7 +24,12 @@ async function openFindings(findings = []) {
     role: 'admin',
     prepare: ({ api }) => findings.forEach(fields => api.saveRecord('finding', { ...FINDING, ...fields })),
   });
-  app.api.setHandler('POST /findings', ({ body }) => ({ status: 201, data: { ...FINDING, ...body, version: 100 } }));
+  app.api.setHandler('POST /findings', ({ body }) => {
+    const finding = { ...FINDING, ...body, version: 100 };
+    const resolved = { ...finding, status: 'resolved', version: 101 };
+    app.api.setHandler(`POST /findings/${body.id}/resolve`, () => ({ status: 200, data: resolved }));
+    return { status: 201, data: finding };
+  });
   await pressButton(/Findings/);
   return app;
 }
@@ -131,7 +136,8 @@ it('resends a finding without the photo that went missing', async () => {
   const [missingName, keptName] = app.device.fileStore.names;
   app.device.fileStore.names.delete(missingName);
   await reconnect(app);
-  await pressButton(/Open shaft.*Not accepted/);
+  await screen.findByText('Not accepted');
+  await pressButton(/Open shaft/);
   await pressButton(/no longer on this phone/);
 
   await pressButton('Correct and resend');

@@ -10,13 +10,14 @@ import { FilePreview } from './FileImage';
 import { PhotoViewer } from './PhotoViewer';
 
 interface PhotoTileProps {
+  isLarge?: boolean;
   file: FileReference;
   name: string;
   onPress(): void;
   onRemove?(): void;
 }
 
-function PhotoTile({ file, name, onPress, onRemove }: PhotoTileProps): ReactNode {
+function PhotoTile({ isLarge, file, name, onPress, onRemove }: PhotoTileProps): ReactNode {
   const { t } = useTranslation('files');
   const state = useFileState(file, 'thumbnail');
   const label =
@@ -24,9 +25,9 @@ function PhotoTile({ file, name, onPress, onRemove }: PhotoTileProps): ReactNode
       ? name
       : `${name}, ${t(`states.${state.status}`)}`;
   return (
-    <View>
+    <View style={isLarge && styles.largeTile}>
       <Touchable aria-label={label} onPress={onPress}>
-        <FilePreview state={state} />
+        <FilePreview state={state} style={isLarge ? styles.largePreview : undefined} />
       </Touchable>
       {onRemove && (
         <Touchable aria-label={t('removeFile', { name })} onPress={onRemove} style={styles.remove}>
@@ -41,6 +42,7 @@ function PhotoTile({ file, name, onPress, onRemove }: PhotoTileProps): ReactNode
 
 interface Props<File> {
   files: readonly File[];
+  isLarge?: boolean;
   onRemove?(file: File): void;
   /** A last tile. */
   children?: ReactNode;
@@ -48,7 +50,7 @@ interface Props<File> {
 
 /** Thumbnails that wrap, and open in the viewer. */
 export function PhotoGrid<File extends FileReference>({
-  files,
+  files, isLarge,
   onRemove,
   children,
 }: Props<File>): ReactNode {
@@ -60,6 +62,7 @@ export function PhotoGrid<File extends FileReference>({
         <PhotoTile
           key={file.id}
           file={file}
+          isLarge={isLarge}
           name={t('photoNumber', { number: index + 1 })}
           onPress={() => setOpenIndex(index)}
           onRemove={onRemove && (() => onRemove(file))}
@@ -79,6 +82,8 @@ export function PhotoGrid<File extends FileReference>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  largeTile: { flexGrow: 1, flexBasis: '40%', maxWidth: '49%' },
+  largePreview: { aspectRatio: 4 / 3 },
   remove: {
     position: 'absolute',
     top: -spacing.sm,

@@ -33,7 +33,7 @@ export function FindingDetails({ finding }: { finding: FindingItem }): ReactNode
       <Card>
         <ThemedText variant="header">{finding.hazard}</ThemedText>
         <LocationLine location={finding.location} />
-        <PhotoStrip fileIds={finding.photoIds} />
+        <PhotoStrip isLarge fileIds={finding.photoIds} />
         {finding.measure ? <DetailItem label={t('measure')} value={finding.measure} /> : null}
       </Card>
       {finding.resolvedAt && (
@@ -46,7 +46,7 @@ export function FindingDetails({ finding }: { finding: FindingItem }): ReactNode
           {finding.resolution ? (
             <DetailItem label={t('resolution')} value={finding.resolution} />
           ) : null}
-          <PhotoStrip fileIds={finding.afterPhotoIds} />
+          <PhotoStrip isLarge fileIds={finding.afterPhotoIds} />
         </Card>
       )}
     </>
