@@ -97,3 +97,15 @@ test('an administrator deletes their own finding', async ({ openPhone }) => {
 
   await expect(phone.getText('No findings')).toBeVisible();
 });
+
+test('a double tap zooms a photo in the viewer', async ({ openPhone }) => {
+  const phone = await openFilledForm(openPhone, (await createSite()).admin);
+  await attachPhotos(phone);
+  await phone.pressButton(/^Photo 1/);
+  const photo = phone.page.getByRole('dialog').locator('img');
+  const { x, y, width, height } = await photo.boundingBox();
+
+  await phone.page.mouse.dblclick(x + width / 2, y + height / 2);
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeCloseTo(width * 2.5);
+});

@@ -1,13 +1,14 @@
 import { chooseFiles, createPhotoFile, PDF_FILE } from './photos';
 
 export async function openProfile(phone) {
-  await phone.pressButton(phone.t('settings'));
+  await phone.pressButton(phone.t('home:settings'));
   await phone.pressButton(phone.t('settings:profile'));
 }
 
 export async function openMember(phone, name) {
-  await phone.pressButton(phone.t('settings'));
+  await phone.pressButton(phone.t('home:settings'));
   await phone.pressButton(phone.t('members:title'));
+  await phone.page.getByRole('textbox').fill(name);
   await phone.pressButton(name);
 }
 

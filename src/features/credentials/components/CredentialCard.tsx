@@ -10,6 +10,7 @@ import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDate } from '../../../shared/utils/siteTime';
 import { DocumentThumbnail } from '../../files';
 import { getSavedFileId, type CredentialKind } from '../services/credentials';
+import { getLicenseStatus } from '../services/licenseStatus';
 import { LicenseNotice } from './LicenseNotice';
 
 interface Props {
@@ -29,7 +30,8 @@ export function CredentialCard({ member, kind, isEditable }: Props): ReactNode {
   function getSubtitle(): string {
     if (kind === 'license' && member.licenseExpiry) {
       const validity = t('validThrough', { date: formatDate(member.licenseExpiry, 'withYear') });
-      return [member.licenseNo, validity].filter(Boolean).join('\n');
+      const isExpired = getLicenseStatus(member, today) === 'expired';
+      return [member.licenseNo, !isExpired && validity].filter(Boolean).join('\n');
     }
     if (fileId) {
       return t('onFile');
