@@ -1,5 +1,11 @@
 import { createSite } from './support/api';
-import { attachPdf, fillLicense, openCredentialForm, openMember, openProfile } from './support/credentials';
+import {
+  attachPdf,
+  fillLicense,
+  openCredentialForm,
+  openMember,
+  openProfile,
+} from './support/credentials';
 import { expect, test } from './support/phone';
 import { PDF_FILE } from './support/photos';
 
@@ -11,7 +17,9 @@ async function saveExpiredLicense(phone) {
   await expect(phone.getButton('Edit Operator licence')).toBeVisible();
 }
 
-test('acceptance 10: a past licence expiry shows a badge on the profile and the board', async ({ openPhone }) => {
+test('acceptance 10: a past licence expiry shows a badge on the profile and the board', async ({
+  openPhone,
+}) => {
   const { admin, worker } = await createSite();
   const workerPhone = await openPhone(worker);
 
@@ -32,7 +40,10 @@ test("an administrator opens a worker's licence photo", async ({ openPhone }) =>
 
   await phone.pressButton('Operator licence');
 
-  await expect(phone.page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1920);
+  await expect(phone.page.getByRole('dialog').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1920,
+  );
 });
 
 test("an administrator opens a worker's PDF certificate through a link", async ({ openPhone }) => {

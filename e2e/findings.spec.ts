@@ -26,7 +26,9 @@ test('acceptance 12: a 6th photo is refused with a limit message', async ({ open
   await expect(phone.getButton('Choose from gallery')).toHaveCount(0);
 });
 
-test('a finding with five photos, made offline before a restart, arrives once and whole', async ({ openPhone }) => {
+test('a finding with five photos, made offline before a restart, arrives once and whole', async ({
+  openPhone,
+}) => {
   const site = await createSite();
   const phone = await openFilledForm(openPhone, site.admin);
   await phone.updateSettings({ isAirplaneMode: true });
@@ -42,7 +44,9 @@ test('a finding with five photos, made offline before a restart, arrives once an
   await expect(phone.getText('Pending sync')).toHaveCount(0);
   await expect(phone.getText('All 1')).toBeVisible();
   const findings = await readFindings(site);
-  expect(findings).toMatchObject([{ hazard: 'Floor opening has no cover', location: 'Tower 102, 5F' }]);
+  expect(findings).toMatchObject([
+    { hazard: 'Floor opening has no cover', location: 'Tower 102, 5F' },
+  ]);
   const headers = { Authorization: `Bearer ${(await createSession(site.admin.phone)).token}` };
   const photos = await Promise.all(
     findings[0].photoIds.map(async id => {
@@ -54,7 +58,9 @@ test('a finding with five photos, made offline before a restart, arrives once an
   expect(new Set(photos).size).toBe(5);
 });
 
-test('a draft is restored after the process dies while the camera is open', async ({ openPhone }) => {
+test('a draft is restored after the process dies while the camera is open', async ({
+  openPhone,
+}) => {
   const phone = await openFilledForm(openPhone, (await createSite()).admin);
   await attachPhotos(phone, 2);
   await phone.pressButton('Add a photo');
@@ -65,7 +71,10 @@ test('a draft is restored after the process dies while the camera is open', asyn
   await phone.pressButton('Continue draft');
 
   await expect(phone.getField('Hazard')).toHaveValue('Floor opening has no cover');
-  await expect(phone.getButton('Photo 2', { exact: true }).locator('img')).toHaveJSProperty('naturalWidth', 1920);
+  await expect(phone.getButton('Photo 2', { exact: true }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1920,
+  );
 });
 
 test('an administrator resolves a finding with an after photo', async ({ openPhone }) => {
@@ -82,7 +91,9 @@ test('an administrator resolves a finding with an after photo', async ({ openPho
 
   await expect
     .poll(() => readFindings(site))
-    .toMatchObject([{ status: 'resolved', resolution: 'Cover bolted down', afterPhotoIds: [expect.any(String)] }]);
+    .toMatchObject([
+      { status: 'resolved', resolution: 'Cover bolted down', afterPhotoIds: [expect.any(String)] },
+    ]);
 });
 
 test('an administrator deletes their own finding', async ({ openPhone }) => {

@@ -28,7 +28,9 @@ beforeEach(async () => {
   uploadedContents = [];
   phone = new SqlitePhone();
   phone.device.fileStore = { ...fileStore, createUploadPart };
-  phone.device.photoPicker.pickPhotos.mockResolvedValue([{ uri: '/caches/picked.jpg', mime: 'image/jpeg', size: 11 }]);
+  phone.device.photoPicker.pickPhotos.mockResolvedValue([
+    { uri: '/caches/picked.jpg', mime: 'image/jpeg', size: 11 },
+  ]);
   phone.api.setHandler('POST /files', ({ body }, respondByDefault) => {
     uploadedContents.push(body.get('file'));
     return respondByDefault();
@@ -37,7 +39,9 @@ beforeEach(async () => {
 
   phone.api.isOnline = false;
   const { files } = await pickFiles(phone.device, 'camera', 1);
-  await (await phone.enqueueWrite('/findings', { recordType: 'finding', files })).waitForOutcome(20_000);
+  await (
+    await phone.enqueueWrite('/findings', { recordType: 'finding', files })
+  ).waitForOutcome(20_000);
   phone.session.stopServices();
 });
 
@@ -59,7 +63,9 @@ it('uploads a queued photo after the OS purges the cache directory', async () =>
 
 it("uploads a queued photo after an update changes the app's directory", async () => {
   mockDisk.documentDirectory = '/second-install/documents';
-  mockDisk.files = new Map([...mockDisk.files].map(([path, content]) => [path.replace('first', 'second'), content]));
+  mockDisk.files = new Map(
+    [...mockDisk.files].map(([path, content]) => [path.replace('first', 'second'), content]),
+  );
 
   await restartOnline();
 

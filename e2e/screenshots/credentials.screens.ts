@@ -1,5 +1,11 @@
 import { createSite, seededUsers } from '../support/api';
-import { attachPdf, fillLicense, openCredentialForm, openMember, openProfile } from '../support/credentials';
+import {
+  attachPdf,
+  fillLicense,
+  openCredentialForm,
+  openMember,
+  openProfile,
+} from '../support/credentials';
 import { captureScreens, expect } from '../support/phone';
 
 async function scrollToCredentials(phone) {

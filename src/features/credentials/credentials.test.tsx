@@ -14,7 +14,11 @@ async function openProfile(member = {}) {
 }
 
 async function submitCertificatePdf(device) {
-  device.documentPicker.pickPdf.mockResolvedValue({ uri: 'file:///caches/a.pdf', mime: 'application/pdf', size: 100 });
+  device.documentPicker.pickPdf.mockResolvedValue({
+    uri: 'file:///caches/a.pdf',
+    mime: 'application/pdf',
+    size: 100,
+  });
   await pressButton('Add Safety education certificate');
   await pressButton('Add a photo or PDF');
   await pressButton(/Choose a PDF/);

@@ -21,7 +21,11 @@ it('asks the picker for the remaining count at 1920 px', async () => {
 
   await pickPhotos(device);
 
-  expect(device.photoPicker.pickPhotos).toHaveBeenLastCalledWith({ source: 'gallery', maxCount: 4, maxEdgePx: 1920 });
+  expect(device.photoPicker.pickPhotos).toHaveBeenLastCalledWith({
+    source: 'gallery',
+    maxCount: 4,
+    maxEdgePx: 1920,
+  });
 });
 
 it('keeps the first 5 photos of a larger selection, and states the limit', async () => {
@@ -36,7 +40,10 @@ it('keeps the first 5 photos of a larger selection, and states the limit', async
 it('refuses only the photo that is over 10 MB', async () => {
   const device = await openPhotoForm();
 
-  await pickPhotos(device, [createPickedPhoto(MAX_FILE_BYTES), createPickedPhoto(MAX_FILE_BYTES + 1)]);
+  await pickPhotos(device, [
+    createPickedPhoto(MAX_FILE_BYTES),
+    createPickedPhoto(MAX_FILE_BYTES + 1),
+  ]);
 
   expect(screen.getByText('1/5')).toBeOnTheScreen();
   expect(screen.getByText(/The file is over 10 MB/)).toBeOnTheScreen();

@@ -22,12 +22,16 @@ async function pressButton(name) {
 async function openFindings(findings = []) {
   const app = await renderApp({
     role: 'admin',
-    prepare: ({ api }) => findings.forEach(fields => api.saveRecord('finding', { ...FINDING, ...fields })),
+    prepare: ({ api }) =>
+      findings.forEach(fields => api.saveRecord('finding', { ...FINDING, ...fields })),
   });
   app.api.setHandler('POST /findings', ({ body }) => {
     const finding = { ...FINDING, ...body, version: 100 };
     const resolved = { ...finding, status: 'resolved', version: 101 };
-    app.api.setHandler(`POST /findings/${body.id}/resolve`, () => ({ status: 200, data: resolved }));
+    app.api.setHandler(`POST /findings/${body.id}/resolve`, () => ({
+      status: 200,
+      data: resolved,
+    }));
     return { status: 201, data: finding };
   });
   await pressButton(/Findings/);
@@ -121,9 +125,13 @@ it('sends an edit after an interrupted upload as a new write, and the first one 
   app.api.setHandler('POST /files');
   await reconnect(app);
 
-  const getWrites = () => app.api.requests.filter(({ route }) => route.startsWith('POST /findings'));
+  const getWrites = () =>
+    app.api.requests.filter(({ route }) => route.startsWith('POST /findings'));
   await waitFor(() =>
-    expect(getWrites()).toMatchObject([{ body: { status: 'open', measure: '' } }, { body: { resolution: 'Covered' } }]),
+    expect(getWrites()).toMatchObject([
+      { body: { status: 'open', measure: '' } },
+      { body: { resolution: 'Covered' } },
+    ]),
   );
 });
 
@@ -145,5 +153,9 @@ it('resends a finding without the photo that went missing', async () => {
   await pressButton('Save finding');
 
   const photoIds = [keptName.replace('.jpg', '')];
-  await waitFor(() => expect(app.api.getRequests('POST /findings')).toMatchObject([{ body: { hazard: 'Open shaft', photoIds } }]));
+  await waitFor(() =>
+    expect(app.api.getRequests('POST /findings')).toMatchObject([
+      { body: { hazard: 'Open shaft', photoIds } },
+    ]),
+  );
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../shared/device/files';
-import { FieldFrame, type FieldProps } from '../../../shared/forms/FieldFrame';
+import { FieldError, FieldFrame, type FieldProps } from '../../../shared/forms/FieldFrame';
 import { MAX_PHOTO_COUNT } from '../services/pickFiles';
 import { useDiscardFiles } from '../viewmodels/useDiscardFiles';
 import { useFilePicker } from '../viewmodels/useFilePicker';
@@ -39,9 +39,11 @@ export function PhotoField({
     <FieldFrame
       {...field}
       label={label ?? t('photos')}
-      error={picker.problemMessage ?? error}
+      error={error}
       counter={`${value.length}/${maxCount}`}
     >
+      {/* Above the tiles, because the area below the last one may be off screen. */}
+      {picker.problemMessage && <FieldError message={picker.problemMessage} />}
       <PhotoGrid files={value} onRemove={removePhoto}>
         <AddTile label={t('addPhoto')} isInvalid={!!error} onPress={picker.openDialog} />
       </PhotoGrid>

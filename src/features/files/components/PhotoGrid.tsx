@@ -50,7 +50,8 @@ interface Props<File> {
 
 /** Thumbnails that wrap, and open in the viewer. */
 export function PhotoGrid<File extends FileReference>({
-  files, isLarge,
+  files,
+  isLarge,
   onRemove,
   children,
 }: Props<File>): ReactNode {

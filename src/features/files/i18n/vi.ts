@@ -7,7 +7,7 @@ export const vi: Translation<typeof en> = {
   removeFile: 'Xóa {{name}}',
   addPhoto: 'Thêm ảnh',
   addDocument: 'Thêm ảnh hoặc PDF',
-  replaceDocument: 'Thay tệp khác',
+  replaceDocument: 'Đổi tệp',
   documentHint: 'Ảnh hoặc PDF tối đa 10 MB.',
   remaining: 'Bạn có thể thêm {{remainingCount}} ảnh nữa.',
   photoLimit: 'Chỉ được thêm tối đa {{maxCount}} ảnh.',

@@ -11,7 +11,10 @@ it("prefers the phone's own copy", async () => {
   const device = createFakeDevice();
   const photo = device.fileStore.addPhoto();
 
-  expect(await loadThumbnail(device, photo)).toEqual({ status: 'ready', uri: `file:///documents/${photo.name}` });
+  expect(await loadThumbnail(device, photo)).toEqual({
+    status: 'ready',
+    uri: `file:///documents/${photo.name}`,
+  });
 });
 
 it('downloads a file whose own copy is deleted', async () => {
