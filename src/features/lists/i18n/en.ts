@@ -1,0 +1,47 @@
+export const en = {
+  title: 'Site lists',
+  summary: 'Crews, work types, jobs and checklists',
+  recordsUnchanged: 'Changes apply from now on. Existing records keep their names.',
+  entryCount: '{{total}} in the list',
+  search: 'Search this list',
+  emptyTitle: 'No crews yet',
+  emptyMessage: 'Add each subcontractor, so that workers can pick theirs.',
+  name: 'Name',
+  nameHint: 'Records show this name, usually in Korean.',
+  translationLabel: '{{language}} (optional)',
+  unnamed: 'New item',
+  addChild: 'Add an item',
+  removeChild: 'Remove this item',
+  discardChanges: 'Discard my changes',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'The form returns to what the list holds now.',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleted: 'Deleted',
+  validation: {
+    duplicate: 'This name is already in the list',
+    noChildren: 'Add at least one item',
+    tooManyItems: 'This list holds at most {{max}} items',
+    lastEntry: 'This list needs at least one entry. Add another first.',
+  },
+  kinds: {
+    crews: {
+      title: 'Crews',
+      add: 'Add a crew',
+    },
+    workTypes: {
+      title: 'Work types',
+      add: 'Add a work type',
+      children: 'Detailed work types',
+    },
+    jobs: {
+      title: 'Jobs',
+      add: 'Add an upper-level job',
+      children: 'Lower-level jobs',
+    },
+    machineTypes: {
+      title: 'Machine checklists',
+      add: 'Add a machine type',
+      children: 'Checklist items',
+    },
+  },
+};
