@@ -6,6 +6,8 @@ import { dailyWorksFeature } from '../features/dailyWorks';
 import { findingsFeature } from '../features/findings';
 import { homeFeature } from '../features/home';
 import { invitesFeature } from '../features/invites';
+import { listsFeature } from '../features/lists';
+import { machineryFeature } from '../features/machinery';
 import { membersFeature } from '../features/members';
 import { profileFeature } from '../features/profile';
 import { queueFeature } from '../features/queue';
@@ -22,6 +24,7 @@ export const features: Feature[] = [
   authFeature,
   membersFeature,
   invitesFeature,
+  listsFeature,
   credentialsFeature,
   profileFeature,
   settingsFeature,
@@ -33,6 +36,7 @@ export const features: Feature[] = [
   signaturesFeature,
   webDocumentsFeature,
   dailyWorksFeature,
+  machineryFeature,
   signedDocumentsFeature,
   findingsFeature,
   reportsFeature,

@@ -8,6 +8,8 @@ import { filesTranslations } from '../features/files/i18n';
 import { findingsTranslations } from '../features/findings/i18n';
 import { homeTranslations } from '../features/home/i18n';
 import { invitesTranslations } from '../features/invites/i18n';
+import { listsTranslations } from '../features/lists/i18n';
+import { machineryTranslations } from '../features/machinery/i18n';
 import { membersTranslations } from '../features/members/i18n';
 import { profileTranslations } from '../features/profile/i18n';
 import { queueTranslations } from '../features/queue/i18n';
@@ -32,6 +34,8 @@ export const namespaces = {
   findings: findingsTranslations,
   home: homeTranslations,
   invites: invitesTranslations,
+  lists: listsTranslations,
+  machinery: machineryTranslations,
   members: membersTranslations,
   profile: profileTranslations,
   queue: queueTranslations,

@@ -26,7 +26,7 @@ export function useSiteListViewModel(kind: ListKind): SiteListViewModel {
     .map(entry => ({
       name: entry.name,
       label: getItemLabel(entry, language),
-      childLabels: entry.children.map(child => getItemLabel(child, language)).join(', '),
+      childLabels: entry.children.map(child => getItemLabel(child, language)).join(' / '),
     }));
   return { entryCount: entries.length, rows, query, setQuery };
 }

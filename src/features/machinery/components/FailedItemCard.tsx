@@ -29,7 +29,7 @@ export function FailedItemCard({ inspection, item, canCreateFinding }: Props): R
           size="compact"
           onPress={() =>
             navigation.navigate('FindingForm', {
-              hazard: `${label}: ${item.note}`,
+              hazard: t('findingHazard', { label, note: item.note }),
               location: machineName,
             })
           }

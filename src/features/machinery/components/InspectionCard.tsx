@@ -38,7 +38,12 @@ export function InspectionCard({ inspection, listDate }: Props): ReactNode {
         trailing={<StatusPill status={status} />}
       />
       {status === 'doNotUse' && (
-        <Pill isStrip tone="danger" icon="x" label={joinDetails(...failedLabels)} />
+        <Pill
+          isStrip
+          tone="danger"
+          icon="x"
+          label={t('failedSummary', { labels: failedLabels.join(' / ') })}
+        />
       )}
       {syncState === 'pending' && (
         <Pill isStrip tone="warning" icon="cloud-off" label={t('common:pendingSync')} />

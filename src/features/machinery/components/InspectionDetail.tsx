@@ -16,7 +16,7 @@ import { PhotoStrip } from '../../files';
 import { getInspectionStatus, type Inspection } from '../services/inspections';
 import { getChecklistLabel, getMachineLabel } from '../services/labels';
 import { FailedItemCard } from './FailedItemCard';
-import { CallInspectorButton, ReinspectButton } from './FailureAction';
+import { CallInspectorButton, ReinspectButton } from './FailureActions';
 import { InspectionBanners } from './InspectionBanners';
 import { RESULT_STYLES } from './ResultSelector';
 import { StatusPill } from './StatusPill';

@@ -57,6 +57,8 @@ export const en = {
   reinspection: 'Reinspection',
   reinspect: 'Reinspect',
   inspectedAt: 'Inspected',
+  failedSummary: 'Failed: {{labels}}',
+  findingHazard: '{{note}} (failed check: {{label}})',
   failedItems: 'Failed items',
   checklist: 'Checklist',
   createFinding: 'Record as a finding',

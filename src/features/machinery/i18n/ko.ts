@@ -60,6 +60,8 @@ export const ko: Translation<typeof en> = {
   reinspection: '재점검',
   reinspect: '재점검',
   inspectedAt: '점검 일시',
+  failedSummary: '불량: {{labels}}',
+  findingHazard: '{{note}} (불량 항목: {{label}})',
   failedItems: '불량 항목',
   checklist: '점검표',
   createFinding: '위험요인으로 등록',

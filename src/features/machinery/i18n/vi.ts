@@ -60,6 +60,8 @@ export const vi: Translation<typeof en> = {
   reinspection: 'Kiểm tra lại',
   reinspect: 'Kiểm tra lại',
   inspectedAt: 'Thời gian kiểm tra',
+  failedSummary: 'Lỗi: {{labels}}',
+  findingHazard: '{{note}} (hạng mục lỗi: {{label}})',
   failedItems: 'Hạng mục lỗi',
   checklist: 'Bảng kiểm tra',
   createFinding: 'Ghi nhận mối nguy',

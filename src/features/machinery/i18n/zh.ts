@@ -59,6 +59,8 @@ export const zh: Translation<typeof en> = {
   reinspection: '复检',
   reinspect: '复检',
   inspectedAt: '检查时间',
+  failedSummary: '不合格：{{labels}}',
+  findingHazard: '{{note}}（不合格项目：{{label}}）',
   failedItems: '不合格项目',
   checklist: '检查表',
   createFinding: '登记为隐患',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
 import { useDevice } from '../../../shared/device/DeviceContext';
 import { useAction } from '../../../shared/utils/useAction';
-import { Notice } from '../../../shared/components/Notice';
 import type { Inspection } from '../services/inspections';
 import { useStartReinspection } from '../viewmodels/useStartReinspection';
 

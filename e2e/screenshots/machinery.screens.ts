@@ -1,0 +1,72 @@
+import { createSite, seededUsers } from '../support/api';
+import {
+  addMachine,
+  answerChecklist,
+  fillMachine,
+  openMachinery,
+  submitChecklist,
+} from '../support/machinery';
+import { captureScreens, expect } from '../support/phone';
+import { attachPhotos } from '../support/photos';
+
+const MACHINE = { regNo: '002가 4568', operatorName: '최유나' };
+const FAILURE_NOTE = '안전핀 분실, 교체품 주문함';
+
+captureScreens('machinery list and inspection', async openPhone => {
+  const phone = await openPhone(seededUsers.admin);
+  await openMachinery(phone);
+  await phone.saveScreenshot('machinery-list');
+  await phone.pressButton(MACHINE.regNo);
+  await expect(phone.page.locator('img').last()).toBeAttached();
+  await phone.saveScreenshot('machinery-failed');
+  await phone.pressButton(phone.t('machinery:reinspect'));
+  await phone.saveScreenshot('machinery-reinspection');
+  await phone.pressButton(phone.t('back'));
+  await phone.pressButton(phone.t('back'));
+  await phone.pressButton(phone.t('machinery:addMachine'));
+  await phone.pressButton(`${phone.t('machinery:operator')}:`);
+  await phone.saveScreenshot('machinery-operators');
+});
+
+captureScreens('machinery operator', async openPhone => {
+  const phone = await openPhone({ phone: '010-0000-1004' });
+  await phone.saveScreenshot('machinery-operator-home');
+  await phone.pressButton(MACHINE.regNo);
+  await phone.saveScreenshot('machinery-operator');
+});
+
+captureScreens('machinery form and checklist', async openPhone => {
+  const site = await createSite([{ name: MACHINE.operatorName, licenseExpiry: '2025-12-31' }]);
+  const phone = await openPhone(site.admin);
+  await openMachinery(phone);
+  await phone.saveScreenshot('machinery-empty');
+  await phone.pressButton(phone.t('machinery:addMachine'));
+  await phone.pressButton(phone.t('machinery:startInspection'));
+  await phone.saveScreenshot('machinery-form-invalid');
+  await fillMachine(phone, MACHINE);
+  await phone.saveScreenshot('machinery-form');
+  await phone.pressButton(phone.t('machinery:startInspection'));
+  await answerChecklist(phone, { 8: 'na', 9: 'fail', 10: null });
+  await phone.getField(phone.t('machinery:noteLabel', { number: 9 })).fill('유도자 없음');
+  await attachPhotos(phone, 2);
+  await phone.pressButton(phone.t('machinery:submit'));
+  await expect(phone.getText(phone.t('machinery:validation.unanswered'))).toBeInViewport();
+  await phone.saveScreenshot('machinery-checklist-invalid');
+  await answerChecklist(phone, { 9: 'fail' });
+  await phone.pressButton(phone.t('machinery:submit'));
+  await phone.saveScreenshot('machinery-submit');
+});
+
+captureScreens('machinery offline', async openPhone => {
+  const phone = await openPhone((await createSite([{ name: MACHINE.operatorName }])).admin);
+  await phone.updateSettings({ isAirplaneMode: true });
+  await openMachinery(phone);
+  await addMachine(phone, MACHINE);
+  await submitChecklist(phone, FAILURE_NOTE);
+  await phone.saveScreenshot('machinery-failed-offline');
+  await phone.pressButton(phone.t('back'));
+  await addMachine(phone, { ...MACHINE, machineType: '지게차', regNo: '004다 7781' });
+  await answerChecklist(phone, { 7: null, 8: null });
+  await phone.pressButton(phone.t('back'));
+  await phone.saveScreenshot('machinery-list-offline');
+});
