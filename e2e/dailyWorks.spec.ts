@@ -18,6 +18,9 @@ test('acceptance check 2: an added work appears on Admin home and in the TBM wor
 
   await expect(phone.getButton('Manage')).toBeVisible();
   await expect(phone.getText('Gang forms')).toBeVisible();
+  await phone.pressButton('TBM and records');
+  await phone.pressButton('New TBM log');
+  await expect(phone.getButton(/Gang forms.*No TBM/)).toBeVisible();
 });
 
 test('an administrator edits a work', async ({ openPhone }) => {

@@ -27,7 +27,8 @@ captureScreens('daily work', async openPhone => {
 
 captureScreens('no documents', async openPhone => {
   const phone = await openPhone(seededUsers.emptySiteAdmin);
-  await phone.pressButton(phone.t('webDocuments:title'));
+  await phone.pressButton(new RegExp(`^\\d+ ${phone.t('webDocuments:title')}$`));
+  await expect(phone.getText(phone.t('webDocuments:emptyTitle'))).toBeVisible();
   await phone.saveScreenshot('documents-empty');
   await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('dailyWorks:add'));

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../shared/api/types';
 import { Pill } from '../../../shared/components/Pill';
 import { ThemedText } from '../../../shared/components/ThemedText';
@@ -16,7 +16,6 @@ interface Props {
   maxControlLineCount?: number;
   /** Default: a row of a `RowGroup`. `card` stands alone, as an item of a virtualized list. */
   variant?: 'row' | 'card';
-  style?: StyleProp<ViewStyle>;
 }
 
 function getLevelColors(level: number): { text: string; fill: string } {
@@ -31,13 +30,12 @@ export const RiskRowItem = memo(function RiskRowItem({
   isKey,
   maxControlLineCount,
   variant = 'row',
-  style,
 }: Props): ReactNode {
   const { t } = useTranslation('webDocuments');
   const { text, fill } = getLevelColors(level);
   const paragraphs = maxControlLineCount ? [control] : control.split('\n');
   return (
-    <View style={[styles.item, styles[variant], style]}>
+    <View style={[styles.item, styles[variant]]}>
       <View
         accessible
         role="img"
