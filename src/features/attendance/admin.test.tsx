@@ -7,6 +7,7 @@ import {
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { renderApp } from '../../../test/renderApp';
+import * as avatarModule from '../../shared/components/Avatar';
 
 const worker = createMemberFields({ name: 'Nguyễn Văn An', crew: 'Daehan' });
 const { userId } = worker;
@@ -33,6 +34,18 @@ it('finds a name that is typed without diacritics', async () => {
 
   expect(screen.getByText('Nguyễn Văn An')).toBeOnTheScreen();
   expect(screen.queryByText('Li Wei')).toBeNull();
+});
+
+it('renders one row again for one check-in', async () => {
+  const avatarSpy = jest.spyOn(avatarModule, 'Avatar');
+  const { api, pushInvalidation } = await openBoard();
+  avatarSpy.mockClear();
+
+  api.saveRecord('attendance', createAttendanceFields({ userId }));
+  await pushInvalidation();
+  await screen.findByText('On site');
+
+  expect(avatarSpy.mock.calls.map(([props]) => props.name)).toEqual(['Nguyễn Văn An']);
 });
 
 it('filters the board by crew', async () => {

@@ -1,5 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createAttendanceFields, QR_PAYLOAD, YESTERDAY } from '../../../test/attendanceFactories';
+import {
+  createAttendanceFields,
+  createInstant,
+  QR_PAYLOAD,
+  YESTERDAY,
+} from '../../../test/attendanceFactories';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { renderApp } from '../../../test/renderApp';
 
@@ -159,12 +164,22 @@ describe('check-in', () => {
 });
 
 describe('home', () => {
-  it("offers both check-out and today's check-in during a night shift", async () => {
-    await renderWorkerApp({ record: { date: YESTERDAY, time: '22:00' } });
+  it('shows an injury in place of the normal answer at check-in', async () => {
+    await renderWorkerApp({ record: { checkOutAt: createInstant('07:00'), injured: true } });
 
-    expect(screen.getByRole('button', { name: 'Check out' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+    expect(screen.getByText('Injured')).toBeOnTheScreen();
+    expect(screen.queryByText('Health normal')).toBeNull();
   });
+
+  it.each(['22:00', '07:00'])(
+    "offers check-out and today's check-in while yesterday's %s record is open",
+    async time => {
+      await renderWorkerApp({ record: { date: YESTERDAY, time } });
+
+      expect(screen.getByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+    },
+  );
 
   it('says that yesterday has no check-out once no scan can close it', async () => {
     await renderWorkerApp({ record: { date: YESTERDAY, time: '07:00' } });

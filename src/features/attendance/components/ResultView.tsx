@@ -25,6 +25,7 @@ interface Props {
 
 const REFUSAL_HELP_KEYS = {
   invalid_site_code: 'result.invalidCodeHelp',
+  already_checked_in: 'result.reentryHelp',
   not_checked_in: 'result.reviewHelp',
 } as const;
 

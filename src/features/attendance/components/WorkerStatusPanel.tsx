@@ -14,7 +14,7 @@ import { joinDetails } from '../../../shared/utils/text';
 import type { OwnStatus } from '../services/ownStatus';
 import { useOwnStatus } from '../viewmodels/useOwnStatus';
 
-function ShiftSummary({ status, shift }: OwnStatus): ReactNode {
+function ShiftSummary({ status, shift, health }: OwnStatus): ReactNode {
   const { t } = useTranslation('attendance');
   const isToday = shift?.date === useToday();
   const times =
@@ -39,11 +39,9 @@ function ShiftSummary({ status, shift }: OwnStatus): ReactNode {
         <ThemedText variant="title" color={colors.onDark}>
           {t(`status.${status}`)}
         </ThemedText>
-        {shift?.healthStatus === 'normal' && (
-          <Pill tone="success" icon="check" label={t('home.healthNormal')} />
-        )}
-        {shift?.healthStatus === 'abnormal' && (
-          <Pill tone="danger" icon="flag" label={t('flags.abnormalHealth')} />
+        {health === 'normal' && <Pill tone="success" icon="check" label={t('home.healthNormal')} />}
+        {health && health !== 'normal' && (
+          <Pill tone="danger" icon="flag" label={t(`flags.${health}`)} />
         )}
       </View>
     </View>

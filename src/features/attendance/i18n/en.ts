@@ -114,6 +114,7 @@ export const en = {
     administratorsNotAlerted: 'The administrators have not been alerted yet. Tell one in person.',
     invalidCodeHelp:
       'The code has expired or is not this site’s. Scan the current code, or an administrator will review this scan.',
+    reentryHelp: 'If you came back after checking out, an administrator will review this scan.',
     reviewHelp: 'An administrator will review this scan.',
     scanAgain: 'Scan again',
     refusedHelp: 'If your record is wrong, tell an administrator.',
@@ -148,6 +149,7 @@ export const en = {
   },
   flags: {
     abnormalHealth: 'Abnormal health',
+    injury: 'Injured',
     injuryOf: 'Injured: {{part}}',
     followedUp: 'followed up',
     syncedLate: 'Synced late',

@@ -116,6 +116,7 @@ export const vi: Translation<typeof en> = {
     administratorsNotAlerted: 'Quản lý chưa nhận được. Hãy báo trực tiếp.',
     invalidCodeHelp:
       'Mã đã hết hạn hoặc không phải của công trường này. Hãy quét mã mới hoặc chờ quản lý xem xét.',
+    reentryHelp: 'Nếu bạn quay lại sau khi chấm ra, quản lý sẽ xem xét lần quét này.',
     reviewHelp: 'Quản lý sẽ xem xét lần quét này.',
     scanAgain: 'Quét lại',
     refusedHelp: 'Nếu bản ghi sai, hãy báo cho quản lý.',
@@ -150,6 +151,7 @@ export const vi: Translation<typeof en> = {
   },
   flags: {
     abnormalHealth: 'Sức khỏe bất thường',
+    injury: 'Bị thương',
     injuryOf: 'Bị thương: {{part}}',
     followedUp: 'đã xử lý',
     syncedLate: 'Đồng bộ muộn',

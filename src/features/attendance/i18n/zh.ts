@@ -114,6 +114,7 @@ export const zh: Translation<typeof en> = {
     administratorsAlerted: '已通知管理员。',
     administratorsNotAlerted: '尚未通知到管理员，请当面告知。',
     invalidCodeHelp: '二维码已过期或不属于本现场。请扫描最新二维码，或等待管理员审核。',
+    reentryHelp: '如果您是签退后返回，管理员将审核此次扫码。',
     reviewHelp: '管理员将审核此次扫码。',
     scanAgain: '重新扫码',
     refusedHelp: '如记录有误，请告知管理员。',
@@ -148,6 +149,7 @@ export const zh: Translation<typeof en> = {
   },
   flags: {
     abnormalHealth: '健康异常',
+    injury: '受伤',
     injuryOf: '受伤：{{part}}',
     followedUp: '已处理',
     syncedLate: '延迟同步',

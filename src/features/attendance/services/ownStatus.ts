@@ -2,14 +2,24 @@ import type { QueuedWriteOf } from '../../../shared/sync/queuedWrite';
 import { sortBy } from '../../../shared/utils/collections';
 import { addDays, getSiteDate } from '../../../shared/utils/siteTime';
 import { isCheckInInReview, isShiftOpen } from './shifts';
-import type { Attendance, AttendanceStatus, RefusedScan } from './types';
+import type {
+  Attendance,
+  AttendanceStatus,
+  DeclarationKind,
+  HealthFlag,
+  RefusedScan,
+} from './types';
 
-type Shift = Pick<Attendance, 'date' | 'checkInAt' | 'shiftStartedAt' | 'checkOutAt'>;
+type Shift = Pick<
+  Attendance,
+  'date' | 'checkInAt' | 'shiftStartedAt' | 'checkOutAt' | 'healthStatus' | 'injured'
+>;
 export type QueuedScan =
   QueuedWriteOf<'/attendance/check-in'> | QueuedWriteOf<'/attendance/check-out'>;
 
 interface OwnAttendance {
   records: readonly Attendance[];
+  flags: readonly HealthFlag[];
   scans: readonly RefusedScan[];
   queuedScans: QueuedScan[];
   now: Date;
@@ -20,7 +30,9 @@ interface OwnAttendance {
 export interface OwnStatus {
   status: Exclude<AttendanceStatus, 'noCheckOut'>;
   /** Today's shift, or one that began yesterday and is open or ended today. */
-  shift?: Shift & Partial<Pick<Attendance, 'healthStatus'>>;
+  shift?: Shift;
+  /** An illness or injury of the shift or of today outranks a normal answer at check-in. */
+  health?: DeclarationKind | 'normal';
   hasScanInReview: boolean;
   /** `again` follows a check-out on the same date, and goes to an administrator for review. */
   checkInOffer?: 'first' | 'again';
@@ -41,18 +53,45 @@ function applyPendingScans(
     const latest = shifts.at(-1);
     if ('injured' in body) {
       if (latest && isShiftOpen(latest, scannedAt)) {
-        shifts[shifts.length - 1] = { ...latest, checkOutAt: body.occurredAt };
+        shifts[shifts.length - 1] = {
+          ...latest,
+          checkOutAt: body.occurredAt,
+          injured: body.injured,
+        };
       }
     } else if (!latest || latest.date < date || (latest.date === date && latest.checkOutAt)) {
-      const shiftStartedAt = scannedAt.toISOString();
-      shifts.push({ ...body, date, shiftStartedAt, checkInAt: body.occurredAt, checkOutAt: null });
+      shifts.push({
+        date,
+        checkInAt: body.occurredAt,
+        shiftStartedAt: scannedAt.toISOString(),
+        healthStatus: body.healthStatus,
+        checkOutAt: null,
+        injured: null,
+      });
     }
   }
   return shifts;
 }
 
+function getHealth(
+  shift: Shift | undefined,
+  flags: readonly HealthFlag[],
+  today: string,
+): OwnStatus['health'] {
+  const kinds = flags
+    .filter(({ date }) => date === today || date === shift?.date)
+    .map(flag => flag.kind);
+  if (shift?.injured || kinds.includes('injury')) {
+    return 'injury';
+  }
+  if (shift?.healthStatus === 'abnormal' || kinds.length > 0) {
+    return 'abnormalHealth';
+  }
+  return shift?.healthStatus ?? undefined;
+}
+
 export function getOwnStatus(attendance: OwnAttendance): OwnStatus {
-  const { scans, queuedScans, now } = attendance;
+  const { flags, scans, queuedScans, now } = attendance;
   const today = getSiteDate(now);
   const pendingScans = queuedScans.filter(write => !write.refusalCode);
   const latest = applyPendingScans(attendance, pendingScans).at(-1);
@@ -64,14 +103,16 @@ export function getOwnStatus(attendance: OwnAttendance): OwnStatus {
   const restingStatus = hasLeftToday ? 'left' : 'notArrived';
   const isMissed = !!latest && !latest.checkOutAt && !isOnSite && latest.date >= addDays(today, -1);
   const repeatOffer = isOnSite ? undefined : 'again';
+  const shift = isOnSite || hasLeftToday ? latest : undefined;
   return {
     status: isOnSite ? 'onSite' : isInReview ? 'inReview' : restingStatus,
-    shift: isOnSite || hasLeftToday ? latest : undefined,
+    shift,
+    health: getHealth(shift, flags, today),
     hasScanInReview:
       isInReview ||
       scans.some(scan => scan.status === 'open' && getSiteDate(scan.correctedAt) === today),
     checkInOffer: isToday ? repeatOffer : 'first',
-    canCheckOut: isOnSite || isInReview,
+    canCheckOut: isOnSite || isInReview || isMissed,
     missedCheckOutDate: isMissed ? latest.date : undefined,
   };
 }

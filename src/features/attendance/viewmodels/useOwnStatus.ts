@@ -8,11 +8,11 @@ import { useAttendanceData, useCurrentTime } from './useAttendanceData';
 export function useOwnStatus(): OwnStatus {
   const { clock } = useDevice();
   const getServerTime = useServerClock();
-  const { records, scans } = useAttendanceData();
+  const data = useAttendanceData();
   const queuedScans = [
     ...useQueuedWrites('/attendance/check-in'),
     ...useQueuedWrites('/attendance/check-out'),
   ];
   const clockOffsetMs = getServerTime().getTime() - clock.now().getTime();
-  return getOwnStatus({ records, scans, queuedScans, clockOffsetMs, now: useCurrentTime() });
+  return getOwnStatus({ ...data, queuedScans, clockOffsetMs, now: useCurrentTime() });
 }
