@@ -74,4 +74,8 @@ captureScreens('signing', async openPhone => {
   await phone.pressButton(t('signatures:confirmSignature'));
   await expect(phone.getButton(t('done'), { exact: true })).toBeVisible();
   await phone.saveScreenshot('signature-confirmation');
+  await phone.pressButton(t('done'), { exact: true });
+  await phone.pressButton(t('home:settings'));
+  await phone.pressButton(t('signatures:historyTitle'));
+  await phone.saveScreenshot('signature-history');
 });

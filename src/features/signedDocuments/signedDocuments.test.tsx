@@ -119,3 +119,33 @@ it('does not offer a removed member as an attendee', async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(3);
   expect(screen.queryByText('Former Worker')).toBeNull();
 });
+
+it('removes an unsigned attendee who has left the site', async () => {
+  const document = createDocumentFields();
+  const member = createMemberFields({
+    name: 'Former Worker',
+    removedAt: '2027-01-11T00:00:00+00:00',
+  });
+  const { api } = await renderApp({
+    role: 'admin',
+    prepare({ api: fakeApi }) {
+      fakeApi.saveRecord('member', member);
+      fakeApi.saveRecord('signedDocument', document);
+      fakeApi.saveRecord(
+        'signatureRequest',
+        createRequestFields(document, { userId: member.userId }),
+      );
+    },
+  });
+  await pressButton(/TBM and records/);
+  await pressButton(/Rebar work/);
+  await pressButton(/Add or remove attendees/);
+
+  await userEvent.press(screen.getByRole('checkbox', { name: /Former Worker/ }));
+  await pressButton('Save');
+
+  const route = `POST /signed-documents/${document.id}/attendees`;
+  await waitFor(() =>
+    expect(api.getRequests(route)).toMatchObject([{ body: { removedUserIds: [member.userId] } }]),
+  );
+});

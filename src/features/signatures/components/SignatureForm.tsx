@@ -1,14 +1,18 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Banner, Notice } from '../../../shared/components/Notice';
 import { translateErrorCode } from '../../../shared/i18n/errorMessages';
+import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useOwnMember } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { useAction } from '../../../shared/utils/useAction';
 import type { SignedDocument } from '../services/documents';
 import { formatRequestTime, type SignatureRequest } from '../services/signatureRequests';
+import { AppendedNotes } from './AppendedNotes';
 import { DocumentSummary } from './DocumentSummary';
 import { SignaturePad, type SignaturePadHandle } from './SignaturePad';
 
@@ -19,8 +23,10 @@ interface Props {
   onSubmit(pngBase64: string): Promise<void>;
 }
 
+/** The pad is in the fixed footer, so it is always whole and a stroke never scrolls the summary. */
 export function SignatureForm({ document, request, isWitnessed, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('signatures');
+  const navigation = useStackNavigation();
   const witnessName = useOwnMember()?.name ?? '';
   const time = formatRequestTime(request, useToday());
   const padRef = useRef<SignaturePadHandle>(null);
@@ -31,6 +37,7 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
       await onSubmit(pngBase64);
     } else {
       setInvalidSubmitCount(count => count + 1);
+      AccessibilityInfo.announceForAccessibility(t('padEmpty'));
     }
   });
   const errorMessage =
@@ -45,14 +52,29 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
           ? t('requestedBy', { time, name: request.requestedByName })
           : t('requested', { time })
       }
+      headerActions={
+        <HeaderButton
+          icon="file-text"
+          label={t('readWholeDocument')}
+          onPress={() => navigation.navigate('DocumentReader', { documentId: document.id })}
+        />
+      }
       form={{ invalidSubmitCount, errorMessage }}
       footer={
-        <Button
-          label={t('confirmSignature')}
-          icon="check"
-          onPress={confirmation.run}
-          isBusy={confirmation.isRunning}
-        />
+        <>
+          {' '}
+          <SignaturePad
+            ref={padRef}
+            title={isWitnessed ? t('signatureOf', { name: request.userName }) : ownPadTitle}
+            isValidated={invalidSubmitCount > 0}
+          />
+          <Button
+            label={t('confirmSignature')}
+            icon="check"
+            onPress={confirmation.run}
+            isBusy={confirmation.isRunning}
+          />
+        </>
       }
     >
       {isWitnessed && (
@@ -65,11 +87,7 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
       )}
       {request.isLate && <Notice tone="warning" icon="clock" text={t('lateNotice')} />}
       <DocumentSummary document={document} />
-      <SignaturePad
-        ref={padRef}
-        title={isWitnessed ? t('signatureOf', { name: request.userName }) : ownPadTitle}
-        isValidated={invalidSubmitCount > 0}
-      />
+      <AppendedNotes documentId={document.id} />
     </FormContainer>
   );
 }

@@ -8,18 +8,18 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Section } from '../../../shared/components/Section';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { FieldError, inputStyles } from '../../../shared/forms/FieldFrame';
-import { InvalidFieldAnchor } from '../../../shared/forms/InvalidFieldAnchor';
 import { colors, radius, spacing } from '../../../shared/theme';
 import { exportPng } from '../services/exportPng';
 import { isSignature, toPathData, type Point, type Stroke } from '../services/strokes';
 
-const PAD_HEIGHT = 210;
+const MAX_PAD_HEIGHT = 200;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
 
 export interface SignaturePadHandle {
   /** Resolves to a base64 PNG, or to null when the pad holds no signature. */
@@ -53,6 +53,10 @@ const StrokePath = memo(function StrokePath({ stroke }: { stroke: Stroke }): Rea
 /** Owns its strokes, so that drawing re-renders nothing outside it. */
 export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
   const { t } = useTranslation(['signatures', 'common']);
+  const height = Math.min(
+    MAX_PAD_HEIGHT,
+    useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION,
+  );
   const svgRef = useRef<Svg>(null);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
 
@@ -66,7 +70,7 @@ export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
       Gesture.Pan()
         .withTestId('signaturePad')
         .runOnJS(true)
-        // Activates on the first movement, before the surrounding scroll view can take the touch.
+        // The default distance would drop the start of each stroke, and short strokes entirely.
         .minDistance(0)
         .maxPointers(1)
         .onBegin(event => setStrokes(current => [...current, [roundPoint(event)]]))
@@ -82,47 +86,44 @@ export function SignaturePad({ ref, title, isValidated }: Props): ReactNode {
   const isEmpty = strokes.length === 0;
   const isInvalid = isValidated && !isSignature(strokes);
   return (
-    <InvalidFieldAnchor isInvalid={isInvalid}>
-      <Section
-        title={title}
-        action={{ label: t('common:clear'), icon: 'rotate-ccw', onPress: () => setStrokes([]) }}
-      >
-        <View style={styles.field}>
-          <GestureDetector gesture={gesture}>
-            <View
-              collapsable={false}
-              accessible
-              role="img"
-              aria-label={t('pad')}
-              style={[styles.pad, isInvalid && inputStyles.invalid]}
-            >
-              <Svg ref={svgRef} width="100%" height="100%">
-                <Rect width="100%" height="100%" fill={colors.card} />
-                {strokes.map((stroke, index) => (
-                  <StrokePath key={index} stroke={stroke} />
-                ))}
-              </Svg>
-              <View style={styles.guide}>
-                {isEmpty && (
-                  <ThemedText color={colors.placeholder} align="center">
-                    {t('padHint')}
-                  </ThemedText>
-                )}
-                <View style={styles.baseline} />
-              </View>
-            </View>
-          </GestureDetector>
+    <Section
+      title={title}
+      action={{ label: t('common:clear'), icon: 'rotate-ccw', onPress: () => setStrokes([]) }}
+    >
+      <View>
+        <GestureDetector gesture={gesture}>
+          <View
+            collapsable={false}
+            accessible
+            role="img"
+            aria-label={t('pad')}
+            style={[styles.pad, { height }, isInvalid && inputStyles.invalid]}
+          >
+            <Svg ref={svgRef} width="100%" height="100%">
+              <Rect width="100%" height="100%" fill={colors.card} />
+              {strokes.map((stroke, index) => (
+                <StrokePath key={index} stroke={stroke} />
+              ))}
+            </Svg>
+          </View>
+        </GestureDetector>
+        {/* The error overlays the pad, so that the pad does not move when a stroke clears it. */}
+        <View style={styles.guide}>
           {isInvalid && <FieldError message={t(isEmpty ? 'padEmpty' : 'padTooSmall')} />}
+          {isEmpty && !isInvalid && (
+            <ThemedText color={colors.placeholder} align="center">
+              {t('padHint')}
+            </ThemedText>
+          )}
+          <View style={styles.baseline} />
         </View>
-      </Section>
-    </InvalidFieldAnchor>
+      </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
   pad: {
-    height: PAD_HEIGHT,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.inputBorder,

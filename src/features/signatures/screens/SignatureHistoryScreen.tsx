@@ -2,12 +2,14 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
-import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Notice } from '../../../shared/components/Notice';
 import { RowGroup } from '../../../shared/components/Row';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { getDateLocale } from '../../../shared/i18n/languages';
+import { spacing } from '../../../shared/theme';
 import { OwnRequestRow } from '../components/OwnRequestRow';
 import { useSignatureHistoryViewModel } from '../viewmodels/useSignatureHistoryViewModel';
 
@@ -20,13 +22,23 @@ export function SignatureHistoryScreen(): ReactNode {
     <ListContainer
       title={t('historyTitle')}
       subtitle={format(parseISO(month), t('monthPattern'), { locale: getDateLocale() })}
-      headerActions={
-        <>
-          <HeaderButton icon="arrow-left" label={t('previousMonth')} onPress={showPreviousMonth} />
+      footer={
+        <View style={styles.months}>
+          <Button
+            label={t('previousMonth')}
+            variant="secondary"
+            onPress={showPreviousMonth}
+            style={styles.month}
+          />
           {showNextMonth && (
-            <HeaderButton icon="arrow-right" label={t('nextMonth')} onPress={showNextMonth} />
+            <Button
+              label={t('nextMonth')}
+              variant="secondary"
+              onPress={showNextMonth}
+              style={styles.month}
+            />
           )}
-        </>
+        </View>
       }
       items={requests}
       getKey={request => request.id}
@@ -49,3 +61,8 @@ export function SignatureHistoryScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  months: { flexDirection: 'row', gap: spacing.sm },
+  month: { flex: 1 },
+});

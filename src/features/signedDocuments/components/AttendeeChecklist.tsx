@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../shared/components/Section';
 import { addUserIds, removeUserIds } from '../services/members';
@@ -14,8 +14,9 @@ interface Props {
 
 export function AttendeeChecklist({ selectedIds, signedIds, onChange, footer }: Props): ReactNode {
   const { t } = useTranslation('signedDocuments');
-  const memberFilter = useMemberFilter();
   const selected = new Set(selectedIds);
+  const [initialIds] = useState(selected);
+  const memberFilter = useMemberFilter(initialIds);
   const listedIds = memberFilter.members.map(member => member.userId);
 
   /** Selects all of `userIds`, or deselects them when all are selected. */

@@ -4,7 +4,7 @@ import { Card } from '../../../shared/components/Card';
 import { Section } from '../../../shared/components/Section';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { colors } from '../../../shared/theme';
-import { DraftTextField, LeaderField, TimeFields, type DraftFieldProps } from './draftFields';
+import { DraftTextField, LeaderField, TimeFields, type DraftFieldProps } from './DraftFields';
 import { HazardsSection } from './HazardsSection';
 import { MinistryFields } from './MinistryFields';
 

@@ -18,13 +18,18 @@ export function HazardsSection({ document, keyRiskRowId, isKeyEditable }: Props)
     return <Notice tone="warning" icon="alert-triangle" text={t('noRiskRows')} />;
   }
   const chooseKeyHazard = {
-    label: t('keyHazard'),
+    label: t('chooseKeyHazard'),
     onPress: () => navigation.navigate('KeyHazardPicker', { documentId: document.id }),
+  };
+  const openCopy = {
+    label: t('fromWeb'),
+    icon: 'lock' as const,
+    onPress: () => navigation.navigate('DocumentReader', { documentId: document.id }),
   };
   return (
     <Section
       title={t('signatures:fields.hazards')}
-      action={isKeyEditable ? chooseKeyHazard : undefined}
+      action={isKeyEditable ? chooseKeyHazard : openCopy}
     >
       <TopHazards
         document={document}

@@ -4,7 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { DateTimeField } from '../../../shared/forms/DateTimeField';
 import { MAX_PHOTO_COUNT, PhotoField, PhotoStrip } from '../../files';
-import { DraftTextField, LeaderField, TimeFields, type DraftFieldProps } from './draftFields';
+import { DraftTextField, LeaderField, TimeFields, type DraftFieldProps } from './DraftFields';
 
 const MINUTE_OPTIONS = [30, 60, 120];
 

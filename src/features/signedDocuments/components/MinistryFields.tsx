@@ -9,7 +9,7 @@ import { ThemedText } from '../../../shared/components/ThemedText';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { TextField } from '../../../shared/forms/TextField';
 import { selectCheckedRows } from '../services/draftValues';
-import { DraftTextField, type DraftFieldProps } from './draftFields';
+import { DraftTextField, type DraftFieldProps } from './DraftFields';
 
 const ERROR_KEYS_OUTSIDE_SECTION = ['attendeeIds', 'notes', 'startTime', 'endTime'];
 

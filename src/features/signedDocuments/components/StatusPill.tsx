@@ -5,7 +5,7 @@ import { useRecords } from '../../../shared/sync/useRecords';
 import type { SignedDocument } from '../../signatures';
 import { findWorkLog } from '../services/progress';
 
-export const STATUS_TONES = { draft: 'neutral', signing: 'warning', locked: 'success' } as const;
+const STATUS_TONES = { draft: 'neutral', signing: 'warning', locked: 'success' } as const;
 
 export function StatusPill({ status }: { status: SignedDocument['status'] }): ReactNode {
   const { t } = useTranslation('signedDocuments');

@@ -44,6 +44,8 @@ export const en = {
   removeSavedPhotos: 'Remove the saved photos',
   noTrainingContent: 'The work plan has no training content.',
   noRiskRows: 'No hazards came from the web for this document.',
+  fromWeb: 'From the web',
+  chooseKeyHazard: 'Set key hazard',
   keyHazard: 'Key hazard',
   keyHazardHint: 'Attendees read it first',
   clearKeyHazard: 'No key hazard',

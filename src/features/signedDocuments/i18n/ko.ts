@@ -47,6 +47,8 @@ export const ko: Translation<typeof en> = {
   removeSavedPhotos: '저장된 사진 빼기',
   noTrainingContent: '작업계획서에 교육내용이 없습니다.',
   noRiskRows: '웹에서 가져온 위험요인이 없습니다.',
+  fromWeb: '웹에서 작성',
+  chooseKeyHazard: '중점위험 선정',
   keyHazard: '중점위험요인',
   keyHazardHint: '참석자에게 가장 먼저 표시됩니다',
   clearKeyHazard: '선정 안 함',

@@ -47,6 +47,8 @@ export const zh: Translation<typeof en> = {
   removeSavedPhotos: '移除已保存的照片',
   noTrainingContent: '作业计划中没有教育内容。',
   noRiskRows: '此文件没有来自网页端的危险因素。',
+  fromWeb: '来自网页端',
+  chooseKeyHazard: '选定重点',
   keyHazard: '重点危险因素',
   keyHazardHint: '参加人员会最先看到',
   clearKeyHazard: '不选定',

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
@@ -20,6 +20,8 @@ export function DocumentAttendeesScreen({
   const { documentId, isHandOver } = route.params;
   const { requests, loadState } = useSignedDocument(documentId);
   const [searchText, setSearchText] = useState('');
+  // The next attendee starts from the whole list.
+  useEffect(() => navigation.addListener('blur', () => setSearchText('')), [navigation]);
   const attendees = useMemo(() => selectAttendees(requests), [requests]);
   const pending = attendees.filter(request => request.status === 'pending');
   const query = toSearchKey(searchText);

@@ -3,9 +3,13 @@ import { sortBy } from '../../../shared/utils/collections';
 
 export type Member = RecordOf<'member'>;
 
-export function selectCurrentMembers(members: readonly Member[]): Member[] {
+/** Returns the current members by name, and the former ones among `includedUserIds`. */
+export function selectMembers(
+  members: readonly Member[],
+  includedUserIds?: ReadonlySet<string>,
+): Member[] {
   return sortBy(
-    members.filter(member => !member.removedAt),
+    members.filter(member => !member.removedAt || includedUserIds?.has(member.userId)),
     member => member.name,
   );
 }

@@ -17,7 +17,7 @@ import {
   validateDraft,
   type DraftValues,
 } from '../services/draftValues';
-import { selectCurrentMembers, type Member } from '../services/members';
+import { selectMembers, type Member } from '../services/members';
 import { getDraftName } from './useDraftValues';
 
 type Intent = 'save' | 'request';
@@ -50,7 +50,7 @@ export function useDraftEditorViewModel(document: SignedDocument): DraftEditorVi
   const today = useToday();
   const work = useRecord('dailyWork', document.dailyWorkId);
   const allMembers = useRecords('member');
-  const members = useMemo(() => selectCurrentMembers(allMembers), [allMembers]);
+  const members = useMemo(() => selectMembers(allMembers), [allMembers]);
   const intentRef = useRef<Intent>('request');
   const [dialog, setDialog] = useState<DialogName>();
   /** The version that the administrator saved, and that the confirmation is about. */

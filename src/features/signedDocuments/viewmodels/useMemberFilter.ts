@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { toSearchKey } from '../../../shared/utils/text';
 import { useOnSiteUserIds } from '../../attendance';
-import { selectCurrentMembers, type Member } from '../services/members';
+import { selectMembers, type Member } from '../services/members';
 
 const ON_SITE_FILTER = 'onSite';
 const CREW_FILTER_PREFIX = 'crew:';
 
 export interface MemberFilter {
-  /** The current members who match the search and the filter, by name. */
+  /** The members who match the search and the filter, by name. */
   members: Member[];
   onSiteUserIds: ReadonlySet<string>;
   searchText: string;
@@ -19,7 +19,8 @@ export interface MemberFilter {
   setFilter(filter: string | null): void;
 }
 
-export function useMemberFilter(): MemberFilter {
+/** `attendeeIds` are listed even after they leave the site, so that they can be deselected. */
+export function useMemberFilter(attendeeIds?: ReadonlySet<string>): MemberFilter {
   const { t } = useTranslation(['signedDocuments', 'common']);
   const allMembers = useRecords('member');
   const onSiteUserIds = useOnSiteUserIds();
@@ -27,11 +28,11 @@ export function useMemberFilter(): MemberFilter {
   const [filter, setFilter] = useState<string | null>(null);
   const entries = useMemo(
     () =>
-      selectCurrentMembers(allMembers).map(member => ({
+      selectMembers(allMembers, attendeeIds).map(member => ({
         member,
         searchKey: toSearchKey(`${member.name}\0${member.crew ?? ''}`),
       })),
-    [allMembers],
+    [allMembers, attendeeIds],
   );
 
   function matchesFilter({ userId, crew }: Member): boolean {
