@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { createPickedPhoto, pickPhotos } from '../../../test/pickedFiles';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const FINDING = {
@@ -14,10 +15,6 @@ const FINDING = {
   photoIds: ['photo-1'],
   afterPhotoIds: [],
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openFindings(findings = []) {
   const app = await renderApp({
@@ -45,7 +42,7 @@ async function fillFinding(device, photos?) {
   await pickPhotos(device, photos);
 }
 
-function reconnect({ api, device }) {
+function restoreConnection({ api, device }) {
   api.isOnline = true;
   return act(async () => device.networkStatus.emitStatus(true));
 }
@@ -123,7 +120,7 @@ it('sends an edit after an interrupted upload as a new write, and the first one 
   await pressButton('Mark as resolved');
 
   app.api.setHandler('POST /files');
-  await reconnect(app);
+  await restoreConnection(app);
 
   const getWrites = () =>
     app.api.requests.filter(({ route }) => route.startsWith('POST /findings'));
@@ -143,7 +140,7 @@ it('resends a finding without the photo that went missing', async () => {
   await screen.findByText('Finding saved');
   const [missingName, keptName] = app.device.fileStore.names;
   app.device.fileStore.names.delete(missingName);
-  await reconnect(app);
+  await restoreConnection(app);
   await screen.findByText('Not accepted');
   await pressButton(/Open shaft/);
   await pressButton(/no longer on this phone/);
