@@ -1,6 +1,6 @@
 import type { Feature } from '../../shared/feature/feature';
 import { AdminBanner, AdminCount, AdminTile } from './components/AdminHomeSlots';
-import { DangerButton, WorkerBanners, WorkerSection } from './components/WorkerHomeSlots';
+import { DangerButton, WorkerBanners, WorkerLink } from './components/WorkerHomeSlots';
 import './routes';
 import { StopWorkDetailScreen } from './screens/StopWorkDetailScreen';
 import { StopWorkFormScreen } from './screens/StopWorkFormScreen';
@@ -18,7 +18,7 @@ export const stopWorkFeature: Feature = {
     adminBanners: [AdminBanner],
     adminTiles: [AdminTile],
     workerBanners: [WorkerBanners],
-    workerSections: [WorkerSection],
+    workerLinks: [WorkerLink],
     workerFooter: [DangerButton],
   },
   alerts: alertPresenters,

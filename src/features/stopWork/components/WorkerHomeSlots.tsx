@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { Banner } from '../../../shared/components/Notice';
-import { Row, RowGroup } from '../../../shared/components/Row';
+import { Row } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { joinDetails } from '../../../shared/utils/text';
 import { isOpen, STATUS_STYLES } from '../services/requests';
@@ -38,19 +38,17 @@ export function WorkerBanners(): ReactNode {
     ));
 }
 
-export function WorkerSection(): ReactNode {
+export function WorkerLink(): ReactNode {
   const { t } = useTranslation('stopWork');
   const navigation = useStackNavigation();
   if (useRequests().every(isOpen)) {
     return null;
   }
   return (
-    <RowGroup>
-      <Row
-        title={t('ownTitle')}
-        leading={<IconBadge icon="alert-octagon" tone="neutral" />}
-        onPress={() => navigation.navigate('StopWorkList')}
-      />
-    </RowGroup>
+    <Row
+      title={t('ownTitle')}
+      leading={<IconBadge icon="alert-octagon" tone="neutral" />}
+      onPress={() => navigation.navigate('StopWorkList')}
+    />
   );
 }

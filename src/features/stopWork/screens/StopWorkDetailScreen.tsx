@@ -47,7 +47,11 @@ export function StopWorkDetailScreen({ route }: ScreenProps<'StopWorkDetail'>): 
     );
   }
 
-  const adminHeader = { ...header, headerActions: <StatusPill status={status} /> };
+  const adminHeader = {
+    ...header,
+    title: t('shortTitle'),
+    headerActions: <StatusPill status={status} />,
+  };
   const report = (
     <>
       <ReportCard request={request}>

@@ -10,21 +10,14 @@ import { TextField } from '../../../shared/forms/TextField';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { EmergencyCallButtons } from '../../calls';
 import { PhotoField } from '../../files';
+import { hasPhrase, PHRASE_KEYS, togglePhrase } from '../services/phrases';
 import { REQUEST_LIMITS, useRequestFormViewModel } from '../viewmodels/useRequestFormViewModel';
-
-const PHRASE_KEYS = ['fall', 'collapse', 'electricity', 'fire', 'machinery'] as const;
 
 export function StopWorkFormScreen({ route }: ScreenProps<'StopWorkForm'>): ReactNode {
   const { t } = useTranslation(['stopWork', 'common']);
   const viewModel = useRequestFormViewModel(route.params?.replacesId);
   const { form } = viewModel;
   const { description, location, photos } = form.values;
-
-  function addPhrase(phrase: string): void {
-    if (!description.includes(phrase)) {
-      form.updateValues({ description: [description.trim(), phrase].filter(Boolean).join(', ') });
-    }
-  }
 
   return (
     <FormContainer
@@ -59,8 +52,10 @@ export function StopWorkFormScreen({ route }: ScreenProps<'StopWorkForm'>): Reac
               <Chip
                 key={phrase}
                 label={phrase}
-                isSelected={description.includes(phrase)}
-                onPress={() => addPhrase(phrase)}
+                isSelected={hasPhrase(description, phrase)}
+                onPress={() =>
+                  form.updateValues({ description: togglePhrase(description, phrase) })
+                }
               />
             ))}
           </ChipGroup>
