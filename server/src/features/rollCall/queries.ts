@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import type { SiteWrite } from '../../records/siteWrite.js';
 import { memberships } from '../members/tables.js';
 import { rollCallEntries, rollCalls, type RollCallRow } from './tables.js';
@@ -34,6 +34,30 @@ export async function updateRollCall(
     .update(rollCalls)
     .set({ ...changes, version })
     .where(eq(rollCalls.id, id));
+}
+
+/** Sets `markedAt` to `cutoffTime`, so that an older mark that is still queued does not apply. */
+export async function resetSafeMarks(
+  { transaction, version }: SiteWrite,
+  rollCallId: string,
+  cutoffTime: Date,
+): Promise<void> {
+  await transaction
+    .update(rollCallEntries)
+    .set({
+      version,
+      status: 'unconfirmed',
+      markedAt: cutoffTime,
+      markedById: null,
+      markedByName: null,
+    })
+    .where(
+      and(
+        eq(rollCallEntries.rollCallId, rollCallId),
+        ne(rollCallEntries.status, 'needsHelp'),
+        or(isNull(rollCallEntries.markedAt), lt(rollCallEntries.markedAt, cutoffTime)),
+      ),
+    );
 }
 
 /** Adds an entry for each current member who has none. A member who was expected stays expected. */

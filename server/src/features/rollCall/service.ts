@@ -8,6 +8,7 @@ import { notifyOfEnd, notifyOfStart } from './notifications.js';
 import {
   findOpenRollCall,
   findRollCallByStartId,
+  resetSafeMarks,
   updateRollCall,
   upsertEntries,
 } from './queries.js';
@@ -62,9 +63,13 @@ async function insertRollCall(write: MemberWrite, input: StartInput): Promise<Ro
 async function alertMembers(
   write: MemberWrite,
   rollCall: RollCallRow,
-  requestedKind: RollCallRow['kind'],
+  input: StartInput,
 ): Promise<void> {
-  const kind = rollCall.kind === 'real' ? 'real' : requestedKind;
+  const kind = rollCall.kind === 'real' ? 'real' : input.kind;
+  if (kind !== rollCall.kind) {
+    // "Safe" in a drill says nothing about a real evacuation.
+    await resetSafeMarks(write, rollCall.id, getActionTime(write, input.occurredAt));
+  }
   if (!rollCall.workersAlertedAt || kind !== rollCall.kind) {
     await updateRollCall(write, rollCall.id, { kind, workersAlertedAt: write.now });
     await notifyOfStart(write, { id: rollCall.id, kind });
@@ -120,7 +125,7 @@ export async function startRollCall(write: MemberWrite, input: StartInput): Prom
       parameters: { name: write.actor.name },
     });
   } else {
-    await alertMembers(write, rollCall, input.kind);
+    await alertMembers(write, rollCall, input);
   }
   return getRecord(write.transaction, rollCallType, write.actor, rollCall.id);
 }

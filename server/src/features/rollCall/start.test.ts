@@ -135,6 +135,20 @@ describe('a second start', () => {
     expect(server.smsGateway.getTextsTo(worker.phone)).toHaveLength(1);
   });
 
+  it('discards the safe marks of a drill that becomes real, queued ones included', async () => {
+    const { admin, worker, otherWorker } = await server.createSite();
+    const { id } = await startRollCall(admin, { kind: 'drill' });
+    const occurredAt = server.clock.now();
+    await postMark(worker, id, worker, 'safe').expect(200);
+    server.clock.advanceTime(MINUTE_MS);
+
+    await startRollCall(admin, { kind: 'real' });
+    await postMark(otherWorker, id, otherWorker, 'safe', { occurredAt }).expect(200);
+
+    const entries = await readRecords(admin, 'rollCallEntry');
+    expect(entries.filter(entry => entry.status === 'safe')).toEqual([]);
+  });
+
   it('does not turn a real roll call into a drill', async () => {
     const { admin } = await server.createSite();
     await startRollCall(admin, { kind: 'real' });

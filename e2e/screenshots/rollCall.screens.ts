@@ -1,0 +1,55 @@
+import { seededUsers } from '../support/api';
+import { captureScreens, expect } from '../support/phone';
+import { createOccupiedSite, startRollCall } from '../support/rollCall';
+
+captureScreens('roll call, from the start to the end', async openPhone => {
+  const site = await createOccupiedSite();
+  const [admin, worker] = await Promise.all([openPhone(site.admin), openPhone(site.worker)]);
+  const { t } = admin;
+  await admin.pressButton(t('rollCall:title'));
+  await admin.saveScreenshot('roll-call-history-empty');
+  await admin.pressButton(t('rollCall:start.real.button'));
+  await admin.saveScreenshot('roll-call-start-dialog');
+  await admin.pressButton(t('cancel'));
+  await admin.pressButton(t('back'));
+
+  await admin.updateSettings({ isAirplaneMode: true });
+  await startRollCall(admin, 'real');
+  await expect(admin.getText(t('pendingSync'))).toBeVisible();
+  await admin.saveScreenshot('roll-call-board-offline');
+  await admin.updateSettings({ isAirplaneMode: false });
+
+  await expect(worker.getButton(t('rollCall:answer.safe'))).toBeVisible();
+  await worker.saveScreenshot('roll-call-answer');
+  await worker.pressButton(t('rollCall:answer.safe'));
+  await expect(worker.getText(t('rollCall:answer.safeTitle'))).toBeVisible();
+  await worker.saveScreenshot('roll-call-answer-safe');
+  await worker.updateSettings({ isAirplaneMode: true });
+  await worker.pressButton(t('rollCall:answer.needsHelp'));
+  await expect(worker.getText(t('rollCall:answer.undeliveredTitle'))).toBeVisible();
+  await worker.saveScreenshot('roll-call-answer-offline');
+  await worker.updateSettings({ isAirplaneMode: false });
+  await expect(worker.getText(t('rollCall:answer.helpTitle'))).toBeVisible();
+  await worker.pressButton(t('back'));
+  await worker.saveScreenshot('roll-call-worker-home');
+
+  await admin.pressButton(t('rollCall:board.markSafe', { name: 'Park Jiho' }));
+  await expect(admin.getText(`${t('rollCall:group.needsHelp')} · 1`)).toBeVisible();
+  await admin.saveScreenshot('roll-call-board');
+  await admin.page.getByRole('radio', { name: t('rollCall:group.unknown') }).click();
+  await admin.saveScreenshot('roll-call-board-unknown');
+  await admin.pressButton(t('rollCall:end.button'));
+  await admin.saveScreenshot('roll-call-end-dialog');
+  await admin.pressButton(t('cancel'));
+  await admin.pressButton(t('back'));
+  await admin.pressButton(t('back'));
+  await admin.saveScreenshot('roll-call-admin-home');
+});
+
+captureScreens('roll call history', async openPhone => {
+  const phone = await openPhone(seededUsers.admin);
+  await phone.pressButton(phone.t('rollCall:title'));
+  await phone.saveScreenshot('roll-call-history');
+  await phone.pressButton(phone.t('rollCall:kind.drill'));
+  await phone.saveScreenshot('roll-call-result');
+});

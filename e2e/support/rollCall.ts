@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { callApiAs, createSite, getQrPayload } from './api';
+
+/** A site on which every worker but the last has checked in. */
+export async function createOccupiedSite() {
+  const site = await createSite([
+    { name: 'Kim Minsu', crew: 'Daehan' },
+    { name: 'Park Jiho', crew: 'Daehan' },
+    { name: 'Nguyễn Văn An', crew: 'Seoil' },
+    { name: 'Choi Yuna', crew: 'Seoil' },
+  ]);
+  const { siteId } = site;
+  const qrPayload = await getQrPayload(siteId);
+  for (const worker of site.workers.slice(0, -1)) {
+    const occurredAt = new Date().toISOString();
+    const body = { id: randomUUID(), siteId, occurredAt, qrPayload, healthStatus: 'normal' };
+    await callApiAs(worker, 'POST', '/attendance/check-in', body);
+  }
+  return site;
+}
+
+/** Starts a roll call from Admin home, and waits for its board. */
+export async function startRollCall(phone, kind) {
+  await phone.pressButton(phone.t('rollCall:title'));
+  await phone.pressButton(phone.t(`rollCall:start.${kind}.button`), { exact: true });
+  await phone.pressButton(phone.t(`rollCall:start.${kind}.confirm`));
+  await phone.getButton(phone.t('rollCall:end.button')).waitFor();
+}
+
+export async function endRollCall(phone) {
+  await phone.pressButton(phone.t('rollCall:end.button'));
+  await phone.getText(phone.t('rollCall:end.title')).waitFor();
+  await phone.pressButton(phone.t('rollCall:end.button'));
+  await phone.getText(phone.t('rollCall:ended'), { exact: true }).waitFor();
+}

@@ -1,0 +1,90 @@
+import i18next from 'i18next';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
+import { Notice } from '../../../shared/components/Notice';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import { useSite } from '../../../shared/session/SessionContext';
+import { useFeedState } from '../../../shared/sync/useRecords';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { spacing, targetSize } from '../../../shared/theme';
+import { formatDateTime } from '../../../shared/utils/siteTime';
+import { useAction } from '../../../shared/utils/useAction';
+import { EmergencyCallButtons } from '../../calls';
+import { KIND_TONES, type RollCall } from '../services/rollCalls';
+import { GROUP_STYLES, type EntryStatus, type Person } from '../services/roster';
+import { useRollCallActions } from '../viewmodels/useRollCallActions';
+import { useOwnAnswer } from '../viewmodels/useRollCalls';
+
+function describeState(
+  { kind, endedAt }: RollCall,
+  person: Person | undefined,
+): ComponentProps<typeof StateMessage> {
+  const t = i18next.getFixedT(null, 'rollCall');
+  const group = person?.group;
+  if (person?.isMarkQueued && (group === 'safe' || group === 'needsHelp')) {
+    const message = t('answer.undeliveredMessage', { answer: t(`answer.${group}`) });
+    return { icon: 'cloud-off', tone: 'warning', title: t('answer.undeliveredTitle'), message };
+  }
+  if (group === 'needsHelp') {
+    return {
+      ...GROUP_STYLES[group],
+      title: t('answer.helpTitle'),
+      message: t('answer.helpMessage'),
+    };
+  }
+  if (endedAt) {
+    return { icon: 'check', title: t('answer.endedTitle'), message: t('answer.endedMessage') };
+  }
+  if (group === 'safe') {
+    return {
+      ...GROUP_STYLES[group],
+      title: t('answer.safeTitle'),
+      message: t('answer.safeMessage'),
+    };
+  }
+  const title = t(`answer.heading.${kind}`);
+  return { icon: 'log-out', tone: KIND_TONES[kind], title, message: t('answer.instruction') };
+}
+
+export function AnswerView({ rollCall }: { rollCall: RollCall }): ReactNode {
+  const { t } = useTranslation('rollCall');
+  const { userId } = useSite();
+  const { markMember } = useRollCallActions();
+  const person = useOwnAnswer(rollCall);
+  const answer = useAction((status: EntryStatus) => markMember(rollCall, userId, status));
+  const needsHelp = person?.group === 'needsHelp';
+  const canAnswer = !rollCall.endedAt && !needsHelp;
+  return (
+    <DetailContainer
+      title={t(`kind.${rollCall.kind}`)}
+      subtitle={formatDateTime(rollCall.startedAt, useToday())}
+      loadState={useFeedState()}
+      footer={<EmergencyCallButtons isPrimary={needsHelp} />}
+    >
+      <StateMessage {...describeState(rollCall, person)} />
+      {answer.errorMessage && (
+        <Notice tone="danger" icon="alert-circle" text={answer.errorMessage} />
+      )}
+      {canAnswer && (
+        <Button
+          label={t('answer.needsHelp')}
+          icon="alert-octagon"
+          variant="danger"
+          onPress={() => answer.run('needsHelp')}
+          // "I am safe" disappears after a tap; the margin keeps this button from taking its position.
+          style={person?.group === 'safe' && styles.aboveAnswer}
+        />
+      )}
+      {canAnswer && person?.group !== 'safe' && (
+        <Button label={t('answer.safe')} icon="check" onPress={() => answer.run('safe')} />
+      )}
+    </DetailContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveAnswer: { marginBottom: targetSize.primary + spacing.md },
+});

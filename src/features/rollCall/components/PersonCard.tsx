@@ -1,0 +1,108 @@
+import i18next from 'i18next';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { IconBadge } from '../../../shared/components/IconBadge';
+import { Pill } from '../../../shared/components/Pill';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { Touchable } from '../../../shared/components/Touchable';
+import { spacing, targetSize, tones } from '../../../shared/theme';
+import { formatTime } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
+import { usePhoneCall } from '../../calls';
+import { GROUP_STYLES, type EntryStatus, type Person } from '../services/roster';
+
+interface Props {
+  person: Person;
+  /** After the end, only a request for help can still be cleared. */
+  isOpen: boolean;
+  onMark(person: Person, status: EntryStatus): void;
+}
+
+function describeStatus(person: Person): string {
+  const { group, crew, markedAt, markedById, markedByName, userId } = person;
+  const t = i18next.getFixedT(null, 'rollCall');
+  const time = markedAt && formatTime(markedAt);
+  if (group === 'safe') {
+    const source =
+      markedById === userId
+        ? t('board.ownAnswer')
+        : markedByName && t('board.markedBy', { name: markedByName });
+    return joinDetails(t('group.safe'), time, source);
+  }
+  return group === 'needsHelp' ? joinDetails(time, crew) : t(`group.${group}`);
+}
+
+export function PersonCard({ person, isOpen, onMark }: Props): ReactNode {
+  const { t } = useTranslation(['rollCall', 'calls']);
+  const callPhone = usePhoneCall();
+  const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
+  const { group, phone, helpRequestedAt } = person;
+  const { tone } = GROUP_STYLES[group];
+  const name = person.name || t('board.unnamed');
+  const isSafe = group === 'safe';
+  const needsHelp = group === 'needsHelp';
+
+  return (
+    <Card stripTone={tone} style={styles.card}>
+      <View style={styles.line}>
+        <View style={styles.text}>
+          <ThemedText variant="rowTitle">{name}</ThemedText>
+          <ThemedText variant="secondary" color={tones[tone].text}>
+            {describeStatus(person)}
+          </ThemedText>
+        </View>
+        {phone && !isSafe && (
+          <Touchable aria-label={t('calls:callPerson', { name })} onPress={() => callPhone(phone)}>
+            <IconBadge icon="phone" size={targetSize.minimum} />
+          </Touchable>
+        )}
+        {isSafe && isOpen && (
+          <Button
+            label={t('board.undo')}
+            accessibilityLabel={t('board.undoMark', { name })}
+            variant="link"
+            size="compact"
+            onPress={() => onMark(person, 'unconfirmed')}
+          />
+        )}
+        {!isSafe && (isOpen || needsHelp) && (
+          <Button
+            label={t('board.mark')}
+            accessibilityLabel={t('board.markSafe', { name })}
+            variant="secondary"
+            size="compact"
+            onPress={() => (needsHelp ? setIsClearDialogOpen(true) : onMark(person, 'safe'))}
+          />
+        )}
+      </View>
+      {helpRequestedAt && !needsHelp && (
+        <Pill
+          tone="neutral"
+          icon="alert-octagon"
+          isStrip
+          label={t('board.askedForHelp', { time: formatTime(helpRequestedAt) })}
+        />
+      )}
+      {isClearDialogOpen && (
+        <ConfirmDialog
+          icon="user-check"
+          title={t('board.clearHelpTitle', { name })}
+          message={t('board.clearHelpMessage')}
+          confirmLabel={t('board.clearHelp')}
+          onConfirm={() => onMark(person, 'safe')}
+          onClose={() => setIsClearDialogOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  text: { flexGrow: 1, flexBasis: 90 },
+});

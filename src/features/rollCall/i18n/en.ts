@@ -1,0 +1,96 @@
+export const en = {
+  title: 'Evacuation roll call',
+  kind: {
+    real: 'Evacuation',
+    drill: 'Evacuation drill',
+  },
+  inProgress: 'In progress',
+  ended: 'Ended',
+  missingTitle: 'Roll call not found',
+  group: {
+    needsHelp: 'Needs help',
+    missing: 'Missing',
+    unknown: 'Presence unknown',
+    safe: 'Safe',
+  },
+  history: {
+    emptyTitle: 'No roll calls yet',
+    emptyMessage: 'A roll call alerts everyone and shows who is still missing.',
+    open: 'Open the roll call',
+  },
+  start: {
+    real: {
+      button: 'Start evacuation',
+      title: 'Evacuate the site?',
+      message: 'Every member gets an alert and an SMS. Sound the site alarm too.',
+      confirm: 'Alert everyone',
+    },
+    drill: {
+      button: 'Drill',
+      title: 'Start a drill?',
+      message: 'Every member gets an alert that says it is a drill. No SMS is sent.',
+      confirm: 'Start drill',
+    },
+  },
+  board: {
+    safeOfTotal: 'of {{total}} safe',
+    progress: '{{safeCount}} of {{total}} safe',
+    search: 'Search name or crew',
+    noCrew: 'No crew',
+    unnamed: 'No name',
+    notAlertedTitle: 'Nobody has been alerted yet',
+    notAlertedMessage:
+      'Sound the site alarm and mark people in person. The alert goes when there is signal.',
+    workersNotAlerted: 'Workers were not alerted',
+    alertNow: 'Alert now',
+    drillNotice: 'This is a drill',
+    makeReal: 'Make it real',
+    listAge: 'List updated: {{time}} ({{minutes}} min ago)',
+    unknownHelp:
+      'No check-in has arrived for these people. One may still be waiting on their phone.',
+    nobodyMissingTitle: 'Nobody is missing',
+    nobodyMissingMessage: 'Also check “Presence unknown”.',
+    markSafe: 'Mark {{name}} safe',
+    mark: 'Mark safe',
+    undo: 'Undo',
+    undoMark: 'Undo the mark for {{name}}',
+    ownAnswer: 'own answer',
+    markedBy: 'seen by {{name}}',
+    askedForHelp: 'Asked for help {{time}}',
+    clearHelpTitle: 'Is {{name}} safe?',
+    clearHelpMessage:
+      'This clears their request for help. Confirm only if you know that they are safe.',
+    clearHelp: 'Yes, safe',
+  },
+  end: {
+    button: 'End roll call',
+    title: 'End the roll call?',
+    message: 'The result is kept, and the roll call cannot be reopened.',
+    unconfirmedWarning: 'Not confirmed safe: {{personCount}}',
+  },
+  answer: {
+    heading: {
+      real: 'Evacuate now',
+      drill: 'This is a drill',
+    },
+    instruction: 'Go to the assembly point, then answer.',
+    safe: 'I am safe',
+    needsHelp: 'I need help',
+    safeTitle: 'You are marked safe',
+    safeMessage: 'Stay at the assembly point until an administrator says so.',
+    helpTitle: 'Your request for help was sent',
+    helpMessage: 'Call to say where you are. Only an administrator can clear this request.',
+    undeliveredTitle: 'Not delivered yet',
+    undeliveredMessage:
+      'Your answer “{{answer}}” goes when there is signal. Call or tell an administrator in person.',
+    endedTitle: 'The roll call has ended',
+    endedMessage: 'Go back to work only when an administrator says so.',
+  },
+  alerts: {
+    receivedLate: 'A roll call arrived late',
+    receivedLateBody: '{{name}} started it with no signal.',
+  },
+  errors: {
+    help_not_cleared: 'You asked for help. Only an administrator can mark you safe.',
+  },
+};

@@ -1,0 +1,96 @@
+import type { Translation } from '../../../shared/i18n/languages';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Điểm danh sơ tán',
+  kind: {
+    real: 'Sơ tán khẩn cấp',
+    drill: 'Diễn tập sơ tán',
+  },
+  inProgress: 'Đang diễn ra',
+  ended: 'Đã kết thúc',
+  missingTitle: 'Không tìm thấy đợt điểm danh',
+  group: {
+    needsHelp: 'Cần giúp',
+    missing: 'Chưa thấy',
+    unknown: 'Chưa rõ có mặt',
+    safe: 'An toàn',
+  },
+  history: {
+    emptyTitle: 'Chưa có đợt điểm danh',
+    emptyMessage: 'Điểm danh sẽ báo cho mọi người và cho biết ai chưa có mặt.',
+    open: 'Mở đợt điểm danh',
+  },
+  start: {
+    real: {
+      button: 'Bắt đầu sơ tán',
+      title: 'Sơ tán toàn công trường?',
+      message: 'Mọi người sẽ nhận cảnh báo và SMS. Hãy bật cả còi báo động.',
+      confirm: 'Báo cho mọi người',
+    },
+    drill: {
+      button: 'Diễn tập',
+      title: 'Bắt đầu diễn tập?',
+      message: 'Mọi người sẽ nhận thông báo diễn tập. Không gửi SMS.',
+      confirm: 'Bắt đầu diễn tập',
+    },
+  },
+  board: {
+    safeOfTotal: '/ {{total}} an toàn',
+    progress: '{{safeCount}}/{{total}} an toàn',
+    search: 'Tìm tên hoặc tổ đội',
+    noCrew: 'Không có tổ đội',
+    unnamed: 'Chưa có tên',
+    notAlertedTitle: 'Chưa ai nhận được cảnh báo',
+    notAlertedMessage: 'Hãy bật còi báo động và điểm danh trực tiếp. Cảnh báo sẽ gửi khi có sóng.',
+    workersNotAlerted: 'Công nhân chưa được báo',
+    alertNow: 'Báo ngay',
+    drillNotice: 'Đây là diễn tập',
+    makeReal: 'Chuyển thành thật',
+    listAge: 'Danh sách lúc {{time}}, {{minutes}} phút trước',
+    unknownHelp: 'Chưa nhận được giờ vào của những người này. Có thể dữ liệu còn trên máy họ.',
+    nobodyMissingTitle: 'Không thiếu ai',
+    nobodyMissingMessage: 'Hãy xem cả mục “Chưa rõ có mặt”.',
+    markSafe: 'Đánh dấu {{name}} an toàn',
+    mark: 'Đã an toàn',
+    undo: 'Hoàn tác',
+    undoMark: 'Hoàn tác đánh dấu {{name}}',
+    ownAnswer: 'tự trả lời',
+    markedBy: '{{name}} xác nhận',
+    askedForHelp: 'Đã cầu cứu lúc {{time}}',
+    clearHelpTitle: '{{name}} đã an toàn chưa?',
+    clearHelpMessage: 'Yêu cầu giúp đỡ sẽ được gỡ. Chỉ xác nhận khi bạn biết chắc họ an toàn.',
+    clearHelp: 'Đúng, đã an toàn',
+  },
+  end: {
+    button: 'Kết thúc điểm danh',
+    title: 'Kết thúc điểm danh?',
+    message: 'Kết quả sẽ được lưu và không thể mở lại.',
+    unconfirmedWarning: '{{personCount}} người chưa xác nhận an toàn',
+  },
+  answer: {
+    heading: {
+      real: 'Hãy sơ tán ngay',
+      drill: 'Đây là diễn tập',
+    },
+    instruction: 'Hãy đến điểm tập trung rồi trả lời.',
+    safe: 'Tôi an toàn',
+    needsHelp: 'Tôi cần giúp',
+    safeTitle: 'Bạn đã được ghi nhận an toàn',
+    safeMessage: 'Hãy ở lại điểm tập trung đến khi quản lý cho phép.',
+    helpTitle: 'Đã gửi yêu cầu giúp đỡ',
+    helpMessage: 'Hãy gọi điện báo vị trí của bạn. Chỉ quản lý mới gỡ được yêu cầu này.',
+    undeliveredTitle: 'Chưa gửi được',
+    undeliveredMessage:
+      'Câu trả lời “{{answer}}” sẽ gửi khi có sóng. Hãy gọi hoặc báo trực tiếp cho quản lý.',
+    endedTitle: 'Điểm danh đã kết thúc',
+    endedMessage: 'Chỉ quay lại làm việc khi quản lý cho phép.',
+  },
+  alerts: {
+    receivedLate: 'Một đợt điểm danh đến muộn',
+    receivedLateBody: '{{name}} đã bắt đầu khi không có sóng.',
+  },
+  errors: {
+    help_not_cleared: 'Bạn đã cầu cứu. Chỉ quản lý mới có thể đánh dấu bạn an toàn.',
+  },
+};
