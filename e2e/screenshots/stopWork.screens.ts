@@ -9,7 +9,7 @@ captureScreens('stop-work request, from the form to its resolution', async openP
   const site = await createSite([{ name: '김민수', crew: '대한건설' }]);
   const [worker, admin] = await Promise.all([openPhone(site.worker), openPhone(site.admin)]);
   const { t } = worker;
-  await admin.pressButton(`${t('stopWork:shortTitle')} 0`);
+  await admin.pressButton(`${t('stopWork:shortTitle')} 0`, { exact: true });
   await admin.saveScreenshot('stop-work-inbox-empty');
   await admin.pressButton(t('back'));
 
@@ -56,6 +56,6 @@ captureScreens('stop-work request, from the form to its resolution', async openP
 
 captureScreens('stop-work inbox', async openPhone => {
   const phone = await openPhone(seededUsers.admin);
-  await phone.pressButton(`${phone.t('stopWork:shortTitle')} 1`);
+  await phone.pressButton(`${phone.t('stopWork:shortTitle')} 1`, { exact: true });
   await phone.saveScreenshot('stop-work-inbox');
 });

@@ -12,6 +12,7 @@ import { membersFeature } from '../features/members';
 import { profileFeature } from '../features/profile';
 import { queueFeature } from '../features/queue';
 import { reportsFeature } from '../features/reports';
+import { rollCallFeature } from '../features/rollCall';
 import { settingsFeature } from '../features/settings';
 import { signaturesFeature } from '../features/signatures';
 import { signedDocumentsFeature } from '../features/signedDocuments';
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   queueFeature,
   homeFeature,
   attendanceFeature,
+  rollCallFeature,
   stopWorkFeature,
   signaturesFeature,
   webDocumentsFeature,

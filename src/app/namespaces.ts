@@ -14,6 +14,7 @@ import { membersTranslations } from '../features/members/i18n';
 import { profileTranslations } from '../features/profile/i18n';
 import { queueTranslations } from '../features/queue/i18n';
 import { reportsTranslations } from '../features/reports/i18n';
+import { rollCallTranslations } from '../features/rollCall/i18n';
 import { settingsTranslations } from '../features/settings/i18n';
 import { signaturesTranslations } from '../features/signatures/i18n';
 import { signedDocumentsTranslations } from '../features/signedDocuments/i18n';
@@ -40,6 +41,7 @@ export const namespaces = {
   profile: profileTranslations,
   queue: queueTranslations,
   reports: reportsTranslations,
+  rollCall: rollCallTranslations,
   settings: settingsTranslations,
   signatures: signaturesTranslations,
   signedDocuments: signedDocumentsTranslations,

@@ -12,7 +12,7 @@ const ROUTINE_TEXTS = { ko: 'routine', en: 'routine', zh: 'routine', vi: 'routin
 const STOP_WORK_TEXT = '[무사히] 작업중지 요청: Kim Minsu (Test site)';
 const HEALTH_TEXT = '[무사히] 근로자 확인 필요: Kim Minsu (Test site)';
 
-function escalate(reporter, kind) {
+function raiseEscalation(reporter, kind) {
   return runSiteWrite(server.dependencies, reporter.siteId, write =>
     escalateBySms(write, { kind, reporterId: reporter.userId, reporterName: reporter.name }),
   );
@@ -33,7 +33,7 @@ it('sends an SMS to every administrator and to no worker', async () => {
   const { siteId, admin, worker } = await server.createSite();
   const secondAdmin = await server.addMember(siteId, { role: 'admin' });
 
-  await escalate(worker, 'stopWork');
+  await raiseEscalation(worker, 'stopWork');
   await server.runJobs();
 
   expect(server.smsGateway.messages.map(message => message.phone).sort()).toEqual(
@@ -45,7 +45,7 @@ it("uses the recipient's language", async () => {
   const { admin, worker } = await server.createSite();
   await server.database.update(users).set({ language: 'en' }).where(eq(users.id, admin.userId));
 
-  await escalate(worker, 'stopWork');
+  await raiseEscalation(worker, 'stopWork');
   await server.runJobs();
 
   expect(server.smsGateway.getTextsTo(admin.phone)).toEqual([
@@ -56,7 +56,7 @@ it("uses the recipient's language", async () => {
 it.each(['injury', 'abnormalHealth'])('omits health details for kind %s', async kind => {
   const { admin, worker } = await server.createSite();
 
-  await escalate(worker, kind);
+  await raiseEscalation(worker, kind);
   await server.runJobs();
 
   expect(server.smsGateway.getTextsTo(admin.phone)).toEqual([HEALTH_TEXT]);
@@ -66,7 +66,7 @@ it('sends an escalation before a routine SMS that was queued earlier', async () 
   const { admin, worker } = await server.createSite();
   await queueRoutineSms(admin);
 
-  await escalate(worker, 'stopWork');
+  await raiseEscalation(worker, 'stopWork');
   await server.runJobs();
 
   expect(server.smsGateway.getTextsTo(admin.phone)).toEqual([STOP_WORK_TEXT, 'routine']);
@@ -74,10 +74,10 @@ it('sends an escalation before a routine SMS that was queued earlier', async () 
 
 it('sends one SMS per reporter within a minute', async () => {
   const { admin, worker } = await server.createSite();
-  await escalate(worker, 'injury');
+  await raiseEscalation(worker, 'injury');
   server.clock.advanceTime(MINUTE_MS - 1);
 
-  await escalate(worker, 'stopWork');
+  await raiseEscalation(worker, 'stopWork');
   await server.runJobs();
 
   expect(server.smsGateway.getTextsTo(admin.phone)).toEqual([HEALTH_TEXT]);
@@ -85,9 +85,9 @@ it('sends one SMS per reporter within a minute', async () => {
 
 it('merges throttled reports into one SMS of the most urgent kind', async () => {
   const { admin, worker } = await server.createSite();
-  await escalate(worker, 'injury');
-  await escalate(worker, 'stopWork');
-  await escalate(worker, 'abnormalHealth');
+  await raiseEscalation(worker, 'injury');
+  await raiseEscalation(worker, 'stopWork');
+  await raiseEscalation(worker, 'abnormalHealth');
 
   server.clock.advanceTime(MINUTE_MS);
   await server.runJobs();
@@ -97,9 +97,9 @@ it('merges throttled reports into one SMS of the most urgent kind', async () => 
 
 it('throttles each reporter separately', async () => {
   const { admin, worker, otherWorker } = await server.createSite();
-  await escalate(worker, 'stopWork');
+  await raiseEscalation(worker, 'stopWork');
 
-  await escalate(otherWorker, 'stopWork');
+  await raiseEscalation(otherWorker, 'stopWork');
   await server.runJobs();
 
   expect(server.smsGateway.getTextsTo(admin.phone)).toHaveLength(2);

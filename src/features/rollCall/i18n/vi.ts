@@ -52,7 +52,7 @@ export const vi: Translation<typeof en> = {
     nobodyMissingTitle: 'Không thiếu ai',
     nobodyMissingMessage: 'Hãy xem cả mục “Chưa rõ có mặt”.',
     markSafe: 'Đánh dấu {{name}} an toàn',
-    mark: 'Đã an toàn',
+    mark: 'Xác nhận',
     undo: 'Hoàn tác',
     undoMark: 'Hoàn tác đánh dấu {{name}}',
     ownAnswer: 'tự trả lời',
