@@ -43,14 +43,17 @@ describe('default lists', () => {
     expect(body.entries).toEqual(list.entries);
   });
 
-  it.each(['jobs', 'workTypes'])('translates the default %s into three languages', async kind => {
-    const { admin } = await server.createSite();
-    const { entries } = await readList(admin, kind);
+  it.each(['jobs', 'workTypes', 'machineTypes'])(
+    'translates the default %s into three languages',
+    async kind => {
+      const { admin } = await server.createSite();
+      const { entries } = await readList(admin, kind);
 
-    const items = entries.flatMap(entry => [entry, ...entry.children]);
+      const items = entries.flatMap(entry => [entry, ...entry.children]);
 
-    expect(items.filter(item => Object.keys(item.translations).length !== 3)).toEqual([]);
-  });
+      expect(items.filter(item => Object.keys(item.translations).length !== 3)).toEqual([]);
+    },
+  );
 });
 
 describe('PUT /site-lists/{id}', () => {

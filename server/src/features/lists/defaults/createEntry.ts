@@ -1,6 +1,6 @@
 import type { ListEntry, ListItem } from '../tables.js';
 
-export type ItemNames = [ko: string, en: string, zh?: string, vi?: string];
+export type ItemNames = [ko: string, en: string, zh: string, vi: string];
 
 function createItem([name, en, zh, vi]: ItemNames): ListItem {
   return { name, translations: { en, zh, vi } };
