@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
-import { IconBadge } from '../../../shared/components/IconBadge';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { RowContent } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { colors } from '../../../shared/theme';
 import { joinDetails } from '../../../shared/utils/text';
 import { LicenseNotice } from '../../credentials';
 import { countAnswers, type InspectionDraft } from '../services/drafts';
-import { getMachineLabel } from '../services/labels';
 import { useOperator } from '../viewmodels/useOperator';
-import { StatusPill } from './StatusPill';
+import { MachineSummary } from './MachineSummary';
 
 export function DraftCard({ draft, today }: { draft: InspectionDraft; today: string }): ReactNode {
   const { t } = useTranslation('machinery');
@@ -26,12 +23,7 @@ export function DraftCard({ draft, today }: { draft: InspectionDraft; today: str
   );
   return (
     <Card onPress={() => navigation.navigate('MachineChecklist', { draftId: draft.id })}>
-      <RowContent
-        title={getMachineLabel(draft)}
-        subtitle={`${draft.regNo}\n${details}`}
-        leading={<IconBadge icon="truck" />}
-        trailing={<StatusPill status="draft" />}
-      />
+      <MachineSummary machine={draft} status="draft" details={details} />
       {answered > 0 && (
         <ProgressBar
           isOnLight

@@ -23,7 +23,7 @@ export const vi: Translation<typeof en> = {
   results: {
     pass: 'Đạt',
     fail: 'Lỗi',
-    na: 'Không có',
+    na: 'Không áp dụng',
   },
   progress: '{{answered}} / {{total}}',
   answered: 'Số mục đã trả lời',
