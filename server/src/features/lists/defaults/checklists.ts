@@ -19,8 +19,8 @@ export const excavator: ItemNames[] = [
   [
     '퀵커플러 안전핀 체결',
     'Quick coupler safety pin engaged',
-    '快换接头安全销已插好',
-    'Đã cài chốt an toàn khớp nối nhanh',
+    '快换接头安全销',
+    'Chốt an toàn khớp nối nhanh',
   ],
   ['좌석안전띠 상태·착용', 'Seat belt', '座椅安全带', 'Dây an toàn ghế'],
   [
