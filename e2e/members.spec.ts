@@ -21,6 +21,7 @@ test("removal ends a worker's access at once, and reinstatement restores it", as
   const { admin, worker } = await openWorkerDetail(openPhone);
 
   await confirmAction(admin, 'Remove from site');
+  await expect(worker.getText('You are no longer a member of Hangang Block 2')).toBeVisible();
   await expect(worker.page.getByRole('heading', { name: 'Join site' })).toBeVisible();
   await confirmAction(admin, 'Reinstate');
 

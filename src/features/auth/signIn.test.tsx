@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 async function renderSignIn() {
@@ -10,10 +11,6 @@ async function renderSignIn() {
     data: { token: 'token', ...app.api.account },
   }));
   return app;
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function submitPhone(phone = '010-1234-5678') {
@@ -111,7 +108,7 @@ it("counts down the server's delay when a resend is refused", async () => {
   api.setHandler('POST /auth/code', () => ({ status, data: { ...data, retryAfterSeconds: 3300 } }));
   advanceClock(device, 30);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Resend' }));
+  await pressButton('Resend');
 
   expect(await screen.findByText('Resend in 55 min')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { Feature } from '../../shared/feature/feature';
 import { MembersRow, MembersTile } from './components/MemberLinks';
+import { MembershipEndToast } from './components/MembershipEndToast';
 import './routes';
 import { AddMemberScreen } from './screens/AddMemberScreen';
 import { EditMemberScreen } from './screens/EditMemberScreen';
@@ -13,5 +14,9 @@ export const membersFeature: Feature = {
     { name: 'AddMember', component: AddMemberScreen, access: 'admin' },
     { name: 'EditMember', component: EditMemberScreen, access: 'admin' },
   ],
-  slots: { settingsRows: [MembersRow], adminTiles: [MembersTile] },
+  slots: {
+    settingsRows: [MembersRow],
+    adminTiles: [MembersTile],
+    background: [MembershipEndToast],
+  },
 };

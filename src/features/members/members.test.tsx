@@ -1,13 +1,10 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const removedAt = '2027-01-05T00:00:00+00:00';
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 async function renderMembers(...members) {
   const app = await renderApp({ role: 'admin' });
@@ -75,9 +72,9 @@ it('saves the typed name on the newer version after a conflict', async () => {
   const route = `PUT /members/${records[0].id}/profile`;
   await pressButton(/Park Jiho/);
   await pressButton('Edit');
+  fireEvent.changeText(screen.getByLabelText('Name'), '박지호');
   const { version } = api.saveRecord('member', { ...records[0], crew: '대한건설' });
   api.setHandler(route, () => createProblemResponse(409, 'stale_version'));
-  fireEvent.changeText(screen.getByLabelText('Name'), '박지호');
   await pressButton('Save');
   await screen.findByText(/Someone else changed this/);
 

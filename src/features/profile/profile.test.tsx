@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const NO_CONSENT = { healthConsentVersion: null, healthConsentAt: null };
@@ -6,10 +7,6 @@ const JOBS = [
   { name: '골조', translations: {}, children: [{ name: '철근', translations: {} }] },
   { name: '안전', translations: {}, children: [{ name: '신호수', translations: {} }] },
 ];
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 async function renderProfile(member = {}) {
   const app = await renderApp({

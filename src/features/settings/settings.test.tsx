@@ -1,11 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { openTable } from '../../shared/database/databases';
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 /** Opens Settings with one consent in the queue, which the server keeps failing. */
 async function renderWithUnsentWrite() {

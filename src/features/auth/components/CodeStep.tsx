@@ -66,10 +66,10 @@ const styles = StyleSheet.create({
   heading: { marginBottom: -spacing.sm },
   recipient: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
-    marginTop: -spacing.xs,
+    columnGap: spacing.sm,
   },
   recipientText: { flexShrink: 1 },
   change: { paddingHorizontal: 0 },

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
-import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
@@ -47,17 +46,14 @@ export function InviteCard({ invite, onShare, onRevoke }: Props): ReactNode {
       {sharing.errorMessage && (
         <Notice tone="danger" icon="alert-circle" text={sharing.errorMessage} />
       )}
-      <ButtonRow
-        secondary={
-          <Button
-            label={t('revoke')}
-            accessibilityLabel={`${t('revoke')} ${invite.code}`}
-            variant="dangerLink"
-            size="compact"
-            onPress={onRevoke}
-          />
-        }
-      >
+      <View style={styles.actions}>
+        <Button
+          label={t('revoke')}
+          accessibilityLabel={`${t('revoke')} ${invite.code}`}
+          variant="dangerLink"
+          size="compact"
+          onPress={onRevoke}
+        />
         <Button
           label={t('share')}
           accessibilityLabel={`${t('share')} ${invite.code}`}
@@ -65,8 +61,9 @@ export function InviteCard({ invite, onShare, onRevoke }: Props): ReactNode {
           variant="secondary"
           size="compact"
           onPress={sharing.run}
+          style={styles.share}
         />
-      </ButtonRow>
+      </View>
     </Card>
   );
 }
@@ -86,5 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.inset,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  share: { flexGrow: 1 },
   code: { letterSpacing: 6 },
 });

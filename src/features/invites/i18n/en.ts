@@ -29,7 +29,7 @@ export const en = {
     submit: 'Join',
     joined: 'Welcome to {{site}}',
     helpTitle: 'No code?',
-    helpMessage: 'Ask your site administrator for the 6-character code.',
+    helpMessage: 'Ask your site administrator for one.',
   },
   errors: {
     unknown_invite: 'No site has this code. Check each character.',

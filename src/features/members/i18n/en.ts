@@ -7,7 +7,7 @@ export const en = {
   search: 'Search name, crew or phone',
   filters: {
     all: 'All',
-    admins: 'Administrators',
+    admins: 'Admins',
     noCertificate: 'No certificate',
     noPhone: 'No phone',
     former: 'Former',
@@ -27,6 +27,7 @@ export const en = {
   removedAt: 'Membership ended',
   removedNotice: 'Removed from this site. Their records stay.',
   leftNotice: 'Left this site, and can return with an invite code.',
+  membershipEnded: 'You are no longer a member of {{site}}',
   missingTitle: 'No profile',
   missingMessage: 'This person deleted their account. Their safety records stay.',
   manage: 'Manage',

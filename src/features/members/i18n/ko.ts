@@ -30,6 +30,7 @@ export const ko: Translation<typeof en> = {
   removedAt: '종료일',
   removedNotice: '현장에서 제외되었습니다. 기록은 남아 있습니다.',
   leftNotice: '현장에서 나갔습니다. 초대 코드로 다시 참여할 수 있습니다.',
+  membershipEnded: '더 이상 {{site}} 구성원이 아닙니다',
   missingTitle: '정보가 없습니다',
   missingMessage: '계정을 삭제한 사람입니다. 안전 기록은 남아 있습니다.',
   manage: '관리',

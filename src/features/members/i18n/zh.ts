@@ -30,6 +30,7 @@ export const zh: Translation<typeof en> = {
   removedAt: '结束日期',
   removedNotice: '已移出工地，记录仍保留。',
   leftNotice: '已退出工地，可凭邀请码再次加入。',
+  membershipEnded: '您已不再是{{site}}的成员',
   missingTitle: '没有资料',
   missingMessage: '此人已注销账号，安全记录仍保留。',
   manage: '管理',

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../shared/api/ApiError';
 import { useToast } from '../../../shared/components/Toast';
@@ -8,19 +7,21 @@ import { useUserServices } from '../../../shared/session/SessionContext';
 import { toProfileInput, toProfileValues, validateName, type ProfileValues } from '../../profile';
 import type { Member } from '../services/memberFilters';
 
-export function useEditMemberForm(member: Member): Form<ProfileValues> {
+/** The draft holds the `version` that it is based on, so an old draft cannot overwrite unnoticed. */
+type EditMemberValues = ProfileValues & { version: number };
+
+export function useEditMemberForm(member: Member): Form<EditMemberValues> {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const { api, cache, feed } = useUserServices();
   const { id, siteId } = member;
-  const [version, setVersion] = useState(member.version);
 
-  return useForm({
+  const form = useForm<EditMemberValues>({
     draftName: `member_${id}`,
-    initialValues: toProfileValues(member),
+    initialValues: { ...toProfileValues(member), version: member.version },
     validateValues: validateName,
-    async onSubmit(values) {
+    async onSubmit({ version, ...values }) {
       try {
         const saved = await api.put('/members/{id}/profile', {
           params: { id },
@@ -31,7 +32,7 @@ export function useEditMemberForm(member: Member): Form<ProfileValues> {
         // The administrator is told of the conflict, so the next save overwrites the other change.
         if (getErrorCode(error) === 'stale_version') {
           await feed.pullSite(siteId);
-          setVersion(cache.getRecord(siteId, 'member', id)?.version ?? version);
+          form.updateValues({ version: cache.getRecord(siteId, 'member', id)?.version ?? version });
         }
         throw error;
       }
@@ -41,4 +42,5 @@ export function useEditMemberForm(member: Member): Form<ProfileValues> {
       }
     },
   });
+  return form;
 }
