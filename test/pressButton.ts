@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-/** Waits for the button whose accessible name matches `name`, and presses it. */
+/** Waits for a button whose accessible name matches `name`, and presses the topmost match. */
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
