@@ -34,7 +34,7 @@ export const attendanceFeature: Feature = {
   slots: {
     adminSummary: [AttendanceSummary],
     adminCounts: [FlaggedCount],
-    adminBanners: [ReviewNotice],
+    adminSections: [ReviewNotice],
     adminTiles: [AttendanceTile],
     workerSummary: [WorkerStatusPanel],
     workerLinks: [WorkerLinks],
