@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature.js';
+import { releaseAbandonedSmsJob } from './releaseAbandonedSms.js';
 import { sendDeferredEscalationJob } from './service.js';
 import { sendSmsJob } from './smsQueue.js';
 
@@ -8,5 +9,5 @@ export { createSmsTexts, type SmsTexts } from './texts.js';
 
 export const escalationFeature: Feature = {
   routes: [],
-  jobs: [sendSmsJob, sendDeferredEscalationJob],
+  jobs: [sendSmsJob, sendDeferredEscalationJob, releaseAbandonedSmsJob],
 };
