@@ -2,7 +2,9 @@ import path from 'node:path';
 import { expect, test as baseTest } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { namespaces } from '../../src/app/namespaces';
+import { listScreenFaults, scaleText } from './screenAudit';
 
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SAFE_AREA_INSETS = { top: 44, bottom: 24, left: 0, right: 0 };
 
@@ -90,9 +92,13 @@ class Phone {
     await expect(this.page.getByRole('progressbar', { name: this.t('loading') })).toHaveCount(0);
   }
 
-  /** Writes `screenshots/<language>/<name>.png`. */
+  /** Writes `screenshots/<language>/<name>.png` at `TEXT_SCALE`, and audits the screen. */
   async saveScreenshot(name) {
     await this.page.evaluate(() => document.fonts.ready);
+    if (TEXT_SCALE !== 1) {
+      await this.page.evaluate(scaleText, TEXT_SCALE);
+    }
+    expect.soft(await this.page.evaluate(listScreenFaults), name).toEqual([]);
     await this.page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, this.language, `${name}.png`),
       animations: 'disabled',

@@ -23,7 +23,6 @@ import { webDocumentsFeature } from './features/webDocuments/index.js';
 export const features: Feature[] = [
   healthFeature,
   authFeature,
-  membersFeature,
   invitesFeature,
   listsFeature,
   filesFeature,
@@ -39,6 +38,7 @@ export const features: Feature[] = [
   machineryFeature,
   signedDocumentsFeature,
   findingsFeature,
+  membersFeature,
   reportsFeature,
   maintenanceFeature,
 ];

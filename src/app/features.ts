@@ -23,7 +23,6 @@ import type { Feature } from '../shared/feature/feature';
 /** The components of a slot render in this order. */
 export const features: Feature[] = [
   authFeature,
-  membersFeature,
   invitesFeature,
   listsFeature,
   credentialsFeature,
@@ -41,5 +40,6 @@ export const features: Feature[] = [
   machineryFeature,
   signedDocumentsFeature,
   findingsFeature,
+  membersFeature,
   reportsFeature,
 ];

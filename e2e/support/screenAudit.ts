@@ -1,0 +1,59 @@
+// These functions run in the page, so each is self-contained.
+
+/** Returns the accessibility and layout faults of the screen on top, as sentences. */
+export function listScreenFaults() {
+  const MIN_TARGET_PX = 47.5;
+  const RAW_VALUE =
+    /[0-9a-f]{8}-[0-9a-f]{4}-|\b(undefined|null|NaN)\b|\{\{|\[object|\d{4}-\d\d-\d\dT|\b[a-z]+_[a-z_]+\b|\b[a-z]+\.[a-z]+[A-Z]\w+/;
+  const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const isShown = element => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const getName = element =>
+    (element.ariaLabel || element.innerText || '').replace(/[\ue000-\uf8ff]/g, '').trim();
+  const isInHorizontalScroller = element =>
+    element &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      isInHorizontalScroller(element.parentElement));
+  const faults = [];
+
+  const controls = root.querySelectorAll('button, input, textarea, select, [tabindex="0"]');
+  for (const control of [...controls].filter(isShown)) {
+    const { width, height } = control.getBoundingClientRect();
+    const name = getName(control);
+    if (!name) {
+      faults.push(`A control has no name: ${control.outerHTML.slice(0, 120)}`);
+    }
+    if (control.tagName === 'DIV' && !control.role) {
+      faults.push(`"${name}" has no role`);
+    }
+    if (Math.min(width, height) < MIN_TARGET_PX) {
+      faults.push(`"${name}" is ${Math.round(width)} x ${Math.round(height)}, under 48`);
+    }
+  }
+  for (const element of [...root.querySelectorAll('[dir=auto]')].filter(isShown)) {
+    const { left, right } = element.getBoundingClientRect();
+    if (RAW_VALUE.test(element.textContent)) {
+      faults.push(`"${element.textContent}" shows a raw value`);
+    }
+    if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element)) {
+      faults.push(`"${element.textContent}" extends past the screen`);
+    }
+  }
+  return faults;
+}
+
+/** Scales text as the phone's font size setting does. Icons and decorative text keep their size. */
+export function scaleText(scale) {
+  const elements = [...document.querySelectorAll('[dir=auto], input, textarea')].filter(
+    element => !element.closest('[aria-hidden=true]') && !element.dataset.isScaled,
+  );
+  const styles = elements.map(element => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { fontSize, lineHeight };
+  });
+  elements.forEach((element, index) => {
+    element.dataset.isScaled = 'true';
+    for (const [property, value] of Object.entries(styles[index])) {
+      element.style[property] = `${parseFloat(value) * scale}px`;
+    }
+  });
+}
