@@ -62,7 +62,6 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
       form={{ invalidSubmitCount, errorMessage }}
       footer={
         <>
-          {' '}
           <SignaturePad
             ref={padRef}
             title={isWitnessed ? t('signatureOf', { name: request.userName }) : ownPadTitle}
