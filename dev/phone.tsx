@@ -4,9 +4,11 @@ import { App } from '../src/app/App';
 import { saveCredentials } from '../src/shared/session/preferences';
 import { createDevSession } from './devApi';
 import { createBrowserDevice } from './standIns/browserDevice';
+import { applyFontScale } from './standIns/fontScale';
 import { phoneControls } from './standIns/phoneControls';
 
 async function main(): Promise<void> {
+  applyFontScale();
   const device = createBrowserDevice();
   const phone = new URLSearchParams(location.search).get('phone');
   if (phone) {

@@ -4,6 +4,10 @@ import { captureScreens, expect } from '../support/phone';
 captureScreens('admin home and alerts', async openPhone => {
   const phone = await openPhone(seededUsers.admin);
   await phone.saveScreenshot('home-admin');
+  await phone.page.mouse.move(160, 400);
+  await phone.page.mouse.wheel(0, 5000);
+  await expect(phone.getButton(phone.t('alerts:title'))).not.toBeInViewport();
+  await phone.saveScreenshot('home-admin-tiles');
   await phone.pressButton(phone.t('alerts:title'));
   await phone.saveScreenshot('alerts');
 });

@@ -123,6 +123,7 @@ export const test = baseTest.extend({
         contexts.push(context);
         const page = await context.newPage();
         page.on('pageerror', error => pageErrors.push(error.stack));
+        await page.addInitScript(scale => sessionStorage.setItem('fontScale', scale), TEXT_SCALE);
         const devTools = await context.newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
         const query = user ? `?phone=${encodeURIComponent(user.phone)}` : '';

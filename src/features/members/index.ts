@@ -16,7 +16,7 @@ export const membersFeature: Feature = {
   ],
   slots: {
     settingsRows: [MembersRow],
-    adminTiles: [MembersTile],
+    adminSecondaryTiles: [MembersTile],
     background: [MembershipEndToast],
   },
 };

@@ -15,7 +15,7 @@ export const rollCallFeature: Feature = {
   ],
   slots: {
     adminBanners: [AdminBanner],
-    adminTiles: [AdminTile],
+    adminSecondaryTiles: [AdminTile],
     workerBanners: [WorkerBanner],
     background: [AnswerPrompt],
   },

@@ -16,7 +16,7 @@ export const stopWorkFeature: Feature = {
   slots: {
     adminCounts: [AdminCount],
     adminBanners: [AdminBanner],
-    adminTiles: [AdminTile],
+    adminSecondaryTiles: [AdminTile],
     workerBanners: [WorkerBanners],
     workerLinks: [WorkerLink],
     workerFooter: [DangerButton],

@@ -15,5 +15,5 @@ export const webDocumentsFeature: Feature = {
     { name: 'WebDocuments', component: WebDocumentsScreen, access: 'member' },
     { name: 'WebDocument', component: WebDocumentScreen, access: 'member' },
   ],
-  slots: { workerSections: [TodayDocuments], adminTiles: [DocumentsTile] },
+  slots: { workerSections: [TodayDocuments], adminSecondaryTiles: [DocumentsTile] },
 };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useTextColumnStyle } from '../theme';
 
 /** A narrow secondary action beside the main one, which takes the remaining width. */
 export function ButtonRow({
@@ -10,15 +10,15 @@ export function ButtonRow({
   secondary: ReactNode;
   children: ReactNode;
 }): ReactNode {
+  const columnStyle = useTextColumnStyle(140);
   return (
     <View style={styles.row}>
       {secondary}
-      <View style={styles.main}>{children}</View>
+      <View style={columnStyle}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  main: { flexGrow: 1, flexBasis: 160 },
 });

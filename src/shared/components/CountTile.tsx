@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, useTextColumnStyle } from '../theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -17,8 +17,9 @@ interface Props {
 
 /** Half of a row in Admin home's tile grid. */
 export function CountTile({ icon, count, label, badge, onPress }: Props): ReactNode {
+  const columnStyle = useTextColumnStyle(130);
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, columnStyle]}>
       <View style={styles.corner} />
       <View style={styles.top}>
         <IconBadge icon={icon} isSolid size={36} />
@@ -35,7 +36,7 @@ export function CountTile({ icon, count, label, badge, onPress }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: 14 },
+  tile: { gap: spacing.sm, padding: 14 },
   corner: {
     position: 'absolute',
     right: -48,

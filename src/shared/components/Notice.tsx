@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, tones, type Tone } from '../theme';
+import { colors, radius, spacing, tones, useTextColumnStyle, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { RowContent } from './Row';
@@ -17,11 +17,12 @@ interface NoticeProps {
 /** One tinted line, such as "Pending sync" or why a save failed. */
 export function Notice({ tone, icon, text, action }: NoticeProps): ReactNode {
   const { text: color, fill } = tones[tone];
+  const columnStyle = useTextColumnStyle(100);
   const style = [styles.notice, { backgroundColor: fill }];
   const content = (
     <>
       <Icon name={icon} size={18} color={color} />
-      <ThemedText variant="label" color={color} style={styles.text} aria-live="polite">
+      <ThemedText variant="label" color={color} style={columnStyle} aria-live="polite">
         {text}
       </ThemedText>
     </>
@@ -74,13 +75,13 @@ export function Banner({ tone, icon, title, message, onPress }: BannerProps): Re
 
 const styles = StyleSheet.create({
   notice: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.control,
   },
-  text: { flex: 1 },
   banner: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

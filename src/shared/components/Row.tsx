@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, useTextColumnStyle } from '../theme';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -23,16 +23,19 @@ export function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactNode {
+  const columnStyle = useTextColumnStyle(84);
   return (
     <View style={styles.content}>
       {leading}
-      <View style={styles.text}>
-        <ThemedText variant="rowTitle" color={titleColor}>
-          {title}
-        </ThemedText>
-        {subtitle ? <ThemedText variant="secondary">{subtitle}</ThemedText> : null}
+      <View style={styles.wrapping}>
+        <View style={[styles.text, columnStyle]}>
+          <ThemedText variant="rowTitle" color={titleColor}>
+            {title}
+          </ThemedText>
+          {subtitle ? <ThemedText variant="secondary">{subtitle}</ThemedText> : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -68,8 +71,16 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-  trailing: { maxWidth: '45%' },
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { gap: 2 },
+  trailing: { maxWidth: '100%' },
   row: {
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, useTextColumnStyle } from '../theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
@@ -18,9 +18,10 @@ interface SummaryCountProps {
 }
 
 export function SummaryCount({ count, label, tone, onPress }: SummaryCountProps): ReactNode {
+  const columnStyle = useTextColumnStyle(72);
   const toneColor = tone === 'danger' ? colors.onDarkDanger : colors.onDarkWarning;
   return (
-    <Touchable aria-label={`${label} ${count}`} onPress={() => onPress()} style={styles.count}>
+    <Touchable aria-label={`${label} ${count}`} onPress={() => onPress()} style={columnStyle}>
       <ThemedText variant="header" color={count > 0 ? toneColor : colors.onDark}>
         {count}
       </ThemedText>
@@ -40,5 +41,4 @@ const styles = StyleSheet.create({
     borderColor: colors.onDarkBorder,
     backgroundColor: colors.onDarkFill,
   },
-  count: { flex: 1 },
 });

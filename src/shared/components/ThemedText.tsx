@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, typography, type TextVariant } from '../theme';
 
-const MAX_FONT_SCALE = 2;
+/** Headings grow less than body text, as they do in both platforms' own apps. */
+const MAX_FONT_SCALES = { heading: 1.5, body: 2 };
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -13,9 +14,10 @@ interface Props extends TextProps {
 
 export function ThemedText({ variant = 'body', color, align, style, ...props }: Props): ReactNode {
   const defaultColor = variant === 'secondary' ? colors.textSecondary : colors.text;
+  const isHeading = typography[variant].fontSize >= typography.header.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isHeading ? MAX_FONT_SCALES.heading : MAX_FONT_SCALES.body}
       lineBreakStrategyIOS="hangul-word"
       style={[typography[variant], { color: color ?? defaultColor, textAlign: align }, style]}
       {...props}

@@ -26,8 +26,9 @@ export interface SlotProps {
   adminCounts: object;
   adminBanners: object;
   adminSections: object;
-  /** `CountTile`s. */
+  /** `CountTile`s: the four daily tasks, then the rest. */
   adminTiles: object;
+  adminSecondaryTiles: object;
   /** Worker home, top to bottom. The first is inside the header's summary panel. */
   workerSummary: object;
   workerBanners: object;

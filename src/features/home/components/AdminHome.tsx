@@ -32,12 +32,13 @@ export function AdminHome(): ReactNode {
       <Slot name="adminSections" />
       <View style={styles.tiles}>
         <Slot name="adminTiles" />
+        <Slot name="adminSecondaryTiles" />
       </View>
     </HomeFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: spacing.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });
