@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Slot } from '../../../shared/feature/Slot';
 import { useSite } from '../../../shared/session/SessionContext';
+import { useFeedState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { spacing } from '../../../shared/theme';
 import { formatDate } from '../../../shared/utils/siteTime';
@@ -13,7 +14,8 @@ export function AdminHome(): ReactNode {
   useTranslation();
   const { siteName } = useSite();
   const today = useToday();
-  const summary = (
+  // Before the first sync, a count of 0 would say that nothing is wrong.
+  const summary = useFeedState().isLoaded && (
     <>
       <Slot name="adminSummary" />
       <View style={styles.counts}>

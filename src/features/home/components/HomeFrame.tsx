@@ -66,7 +66,7 @@ export function HomeFrame({
               onPress={() => navigation.navigate('Settings')}
             />
           </View>
-          <SummaryPanel>{summary}</SummaryPanel>
+          {summary ? <SummaryPanel>{summary}</SummaryPanel> : null}
         </HeaderFrame>
         <SyncBanner />
         <View style={contentStyle}>

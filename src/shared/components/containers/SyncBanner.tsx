@@ -13,15 +13,13 @@ import { Notice } from '../Notice';
 /** A write that is accepted sooner than this never shows the banner. */
 const PENDING_DISPLAY_DELAY_MS = 700;
 
-function useIsPendingShown(hasPendingWrites: boolean): boolean {
+function useIsPendingShown(hasPendingWrites: boolean, isOffline: boolean): boolean {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(
-      () => setHasDelayElapsed(hasPendingWrites),
-      hasPendingWrites ? PENDING_DISPLAY_DELAY_MS : 0,
-    );
+    const delayMs = hasPendingWrites && !isOffline ? PENDING_DISPLAY_DELAY_MS : 0;
+    const timer = setTimeout(() => setHasDelayElapsed(hasPendingWrites), delayMs);
     return () => clearTimeout(timer);
-  }, [hasPendingWrites]);
+  }, [hasPendingWrites, isOffline]);
   return hasPendingWrites && hasDelayElapsed;
 }
 
@@ -37,7 +35,7 @@ function SiteSyncBanner(): ReactNode {
   );
   const refusedCount = writes.filter(write => write.refusalCode).length;
   const pendingCount = writes.length - refusedCount;
-  const isPendingShown = useIsPendingShown(pendingCount > 0) || (pendingCount > 0 && !!staleSince);
+  const isPendingShown = useIsPendingShown(pendingCount > 0, !!staleSince);
   const action = { label: t('view'), onPress: () => navigation.navigate('Queue') };
 
   if (!isPendingShown && refusedCount === 0 && !staleSince) {

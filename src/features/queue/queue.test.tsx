@@ -1,0 +1,54 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+
+const CREATE_ROUTE = 'POST /stop-work-requests';
+
+async function queueStopWorkRequest() {
+  await pressButton('Danger · Stop work');
+  await userEvent.press(screen.getByRole('radio', { name: 'Fall risk' }));
+  await userEvent.paste(screen.getByLabelText('Where?'), 'Tower 102');
+  await pressButton('Send request');
+  await pressButton('Send without a photo');
+}
+
+async function openRefusedWrite() {
+  const { api } = await renderApp();
+  api.setHandler(CREATE_ROUTE, () => createProblemResponse(403, 'forbidden'));
+  await queueStopWorkRequest();
+  await pressButton(/Not accepted · 1/);
+}
+
+it('sends a pending write on "Send now"', async () => {
+  const { api } = await renderApp();
+  api.isOnline = false;
+  await queueStopWorkRequest();
+  await pressButton(/Pending sync · 1/);
+  await screen.findByText('Waiting to send');
+  api.setHandler(CREATE_ROUTE, ({ body }) => ({
+    status: 201,
+    data: api.saveRecord('stopWorkRequest', { ...body, status: 'sent', responses: [], createdAt: body.occurredAt, receivedAt: body.occurredAt }),
+  }));
+
+  api.isOnline = true;
+  await pressButton('Send now');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it('says why a write was refused', async () => {
+  await openRefusedWrite();
+
+  expect(await screen.findByText('Your role cannot do this.')).toBeOnTheScreen();
+});
+
+it('dismisses a refused write after a confirmation', async () => {
+  await openRefusedWrite();
+  await pressButton('Dismiss');
+  await screen.findByText('Dismiss this record?');
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
