@@ -2,7 +2,7 @@ import { createSite } from './support/api';
 import { expect, test } from './support/phone';
 import { publishDocument, registerWork } from './support/webDocuments';
 
-test('acceptance check 2: an added work appears on Admin home and in the TBM work picker', async ({
+test('acceptance 2: an added work appears on Admin home and in the TBM work picker', async ({
   openPhone,
 }) => {
   const site = await createSite();

@@ -17,7 +17,7 @@ async function openChecklist(openPhone, site) {
   return phone;
 }
 
-test('acceptance check 3: blocks a submit with one unanswered item, and highlights it', async ({
+test('acceptance 3: blocks a submit with one unanswered item, and highlights it', async ({
   openPhone,
 }) => {
   const site = await createSite();

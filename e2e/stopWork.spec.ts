@@ -14,7 +14,7 @@ function getLoadedPhotos(phone) {
   return phone.page.getByRole('button', { name: /^Photo \d/ }).locator('img');
 }
 
-test('check 8: a request with 2 photos shows as sent, and resolving needs a response', async ({
+test('acceptance 8: a request with 2 photos shows as sent, and resolving needs a response', async ({
   openPhone,
 }) => {
   const site = await createSite();

@@ -2,7 +2,7 @@ import { createSite } from './support/api';
 import { expect, test } from './support/phone';
 import { deleteDocument, publishDocument, registerWork } from './support/webDocuments';
 
-test('acceptance check 11: the viewer of a site with no documents shows the empty state', async ({
+test('acceptance 11: the viewer of a site with no documents shows the empty state', async ({
   openPhone,
 }) => {
   const site = await createSite();

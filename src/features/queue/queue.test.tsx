@@ -28,7 +28,13 @@ it('sends a pending write on "Send now"', async () => {
   await screen.findByText('Waiting to send');
   api.setHandler(CREATE_ROUTE, ({ body }) => ({
     status: 201,
-    data: api.saveRecord('stopWorkRequest', { ...body, status: 'sent', responses: [], createdAt: body.occurredAt, receivedAt: body.occurredAt }),
+    data: api.saveRecord('stopWorkRequest', {
+      ...body,
+      status: 'sent',
+      responses: [],
+      createdAt: body.occurredAt,
+      receivedAt: body.occurredAt,
+    }),
   }));
 
   api.isOnline = true;
