@@ -7,6 +7,7 @@ import type { SignedInState } from '../shared/session/Session';
 import { useSignedInState } from '../shared/session/SessionContext';
 import { colors } from '../shared/theme';
 import { features } from './features';
+import { overrideStackRouter } from './stackRouter';
 
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
@@ -41,7 +42,11 @@ export function MainNavigator(): ReactNode {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{ headerShown: false }}
+        UNSTABLE_router={overrideStackRouter}
+      >
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />
         ))}

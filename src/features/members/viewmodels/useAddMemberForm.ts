@@ -58,9 +58,7 @@ export function useAddMemberForm(): { form: Form<AddMemberValues>; isNameTaken: 
       showToast(
         t('add.done', { name: cache.getRecord(siteId, 'member', id)?.name ?? values.name }),
       );
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     },
   });
   const nameKey = toSearchKey(form.values.name);

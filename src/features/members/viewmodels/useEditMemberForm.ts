@@ -37,9 +37,7 @@ export function useEditMemberForm(member: Member): Form<EditMemberValues> {
         throw error;
       }
       showToast(t('saved'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     },
   });
   return form;

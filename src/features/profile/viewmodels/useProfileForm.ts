@@ -32,9 +32,7 @@ export function useProfileForm(): Form<ProfileValues> {
         await api.put('/profile', { body: { siteId, ...toProfileInput(values) } }),
       ]);
       showToast(t('saved'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     },
   });
 }
