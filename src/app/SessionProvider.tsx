@@ -46,6 +46,7 @@ export function SessionProvider(): ReactNode {
     signedIn?.account.user.id,
     signedIn?.membership?.siteId,
     signedIn?.membership?.role,
+    signedIn?.selectionCount,
   ].join();
   return (
     <SessionContext value={session}>

@@ -1,4 +1,4 @@
-import { SqlitePhone } from '../../../test/sqlitePhone';
+import { SqlitePhone, waitUntil } from '../../../test/sqlitePhone';
 
 let phone;
 
@@ -54,4 +54,23 @@ it('signs out with no connection', async () => {
   await phone.session.signOut();
 
   expect(await phone.device.tokenStore.readToken()).toBeNull();
+});
+
+it('ignores an account response that arrives after a newer one', async () => {
+  await phone.signIn();
+  let sendStaleResponse;
+  const staleResponse = { status: 200, data: { ...phone.api.account, memberships: [] } };
+  phone.api.setHandler(
+    'GET /account',
+    () => new Promise(resolve => (sendStaleResponse = () => resolve(staleResponse))),
+  );
+  const staleRefresh = phone.session.refreshAccount();
+  await waitUntil(() => sendStaleResponse);
+  phone.api.setHandler('GET /account');
+  await phone.session.refreshAccount();
+
+  sendStaleResponse();
+  await staleRefresh;
+
+  expect(phone.session.state.getValue().membership).toBeDefined();
 });

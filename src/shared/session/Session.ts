@@ -13,6 +13,8 @@ export interface SignedInState {
   membership?: Schemas['Membership'];
   /** Opens above Home when the site is entered. */
   destination?: Destination;
+  /** Rises when a site is selected, also the current one, and so resets the navigation stack. */
+  selectionCount: number;
   services: UserServices;
 }
 
@@ -31,6 +33,8 @@ export class Session {
   readonly state = new Store<SessionState>({ status: 'loading' });
   /** For the routes that need no token. */
   readonly publicApi: ApiClient;
+  private accountRequestCount = 0;
+  private newestAccountResponse?: { requestNumber: number; account: Schemas['Account'] };
 
   constructor(private readonly device: Device) {
     this.publicApi = createApiClient(device);
@@ -68,7 +72,7 @@ export class Session {
   /** Reads the memberships again. With `selection`, it also enters that site. */
   async refreshAccount(selection?: { siteId: string; destination?: Destination }): Promise<void> {
     const services = this.getSignedInState()?.services;
-    const account = await services?.api.get('/account');
+    const account = services && (await this.fetchAccount(services));
     if (!services || !account?.user || services !== this.getSignedInState()?.services) {
       return;
     }
@@ -76,7 +80,13 @@ export class Session {
     const current = this.getSignedInState();
     if (current && (selection || JSON.stringify(account) !== JSON.stringify(current.account))) {
       const membership = findMembership(account, selection?.siteId ?? current.membership?.siteId);
-      this.state.setValue({ ...current, account, membership, destination: selection?.destination });
+      this.state.setValue({
+        ...current,
+        account,
+        membership,
+        destination: selection?.destination,
+        selectionCount: current.selectionCount + (selection ? 1 : 0),
+      });
       await savePreference(this.device, 'siteId', membership?.siteId ?? null);
       await this.eraseSites(
         services,
@@ -93,6 +103,7 @@ export class Session {
         ...current,
         membership: findMembership(current.account, siteId),
         destination,
+        selectionCount: current.selectionCount + 1,
       });
       await savePreference(this.device, 'siteId', siteId);
     }
@@ -110,6 +121,16 @@ export class Session {
     return state.status === 'signedIn' ? state : undefined;
   }
 
+  /** A response that arrives after that of a later request is out of date, and yields to it. */
+  private async fetchAccount({ api }: UserServices): Promise<Schemas['Account']> {
+    const requestNumber = ++this.accountRequestCount;
+    const account = await api.get('/account');
+    if (!this.newestAccountResponse || requestNumber > this.newestAccountResponse.requestNumber) {
+      this.newestAccountResponse = { requestNumber, account };
+    }
+    return this.newestAccountResponse.account;
+  }
+
   private async openSession(account: Schemas['Account'], token: string): Promise<void> {
     const services = await openUserServices(this.device, {
       userId: account.user.id,
@@ -123,7 +144,7 @@ export class Session {
       onAccessChanged: () => void this.refreshAccount().catch(() => undefined),
     });
     const membership = findMembership(account, await readPreference(this.device, 'siteId'));
-    this.state.setValue({ status: 'signedIn', account, membership, services });
+    this.state.setValue({ status: 'signedIn', account, membership, selectionCount: 0, services });
   }
 
   private async closeSession(isExpired: boolean): Promise<void> {
