@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pickPhotos } from '../../../test/pickedFiles';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { openTable } from '../../shared/database/databases';
@@ -46,6 +47,21 @@ it('erases unsent records when the account is deleted', async () => {
 
   await screen.findByText('Your account is deleted');
   expect(queuedWrites.getEntries()).toEqual([]);
+});
+
+it("erases a draft's photos when the account is deleted", async () => {
+  const { device } = await renderApp();
+  await pressButton('Danger · Stop work');
+  await pickPhotos(device);
+  await waitFor(() => expect(device.fileStore.names.size).toBe(1));
+  await pressButton('Back');
+  await pressButton('Settings');
+
+  await pressButton('Delete my account');
+  await pressButton('Delete permanently');
+
+  await screen.findByText('Your account is deleted');
+  expect(device.fileStore.names.size).toBe(0);
 });
 
 it('tells the last administrator why the account is not deleted', async () => {
