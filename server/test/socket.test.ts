@@ -86,6 +86,18 @@ it("keeps the socket of the user's other phone after a sign-out", async () => {
   await otherSocket.waitForMessage(await pushInvalidation(instance, [worker.userId]));
 });
 
+it('closes the socket of a member who is removed', async () => {
+  const instance = await startInstance(server);
+  const { admin, worker } = await server.createSite();
+  const socket = await openAuthenticatedSocket(instance, worker.token);
+
+  await createClient(instance.url, admin.token)
+    .post(`/members/${worker.membershipId}/remove`)
+    .expect(200);
+
+  expect(await socket.closeCode).toBe(4403);
+});
+
 it("stops delivering a site's messages to a removed member", async () => {
   const instance = await startInstance(server);
   const { siteId, admin, worker } = await server.createSite();

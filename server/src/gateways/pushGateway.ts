@@ -4,7 +4,9 @@ export type PushPayload =
   /** The user has a new alert row. */
   | { type: 'alert'; siteId: string; kind: string }
   /** The user's sessions or memberships changed; sockets are authenticated again. */
-  | { type: 'accessChanged' };
+  | { type: 'accessChanged' }
+  /** The user lost a membership; their sockets are closed after this message. */
+  | { type: 'membershipEnded' };
 
 export interface PushGateway {
   notify(userIds: string[], payload: PushPayload): Promise<void>;

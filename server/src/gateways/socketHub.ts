@@ -7,6 +7,7 @@ const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const MAX_MESSAGE_BYTES = 1024;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
+const MEMBERSHIP_ENDED_CLOSE_CODE = 4403;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 interface Connection {
@@ -104,6 +105,8 @@ export function createSocketHub(
           socket.send(text);
           if (payload.type === 'accessChanged') {
             void authenticateSocket(socket, token);
+          } else if (payload.type === 'membershipEnded') {
+            socket.close(MEMBERSHIP_ENDED_CLOSE_CODE);
           }
         });
       }

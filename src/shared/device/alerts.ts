@@ -2,7 +2,8 @@ export type PushMessage =
   /** The connection is open and authenticated; messages may have been missed before it. */
   | { type: 'ready' }
   | { type: 'invalidation' | 'alert'; siteId: string }
-  | { type: 'accessChanged' };
+  | { type: 'accessChanged' }
+  | { type: 'membershipEnded' };
 
 export interface PushGateway {
   /** Receives the messages of the session `token` until the returned function is called. */

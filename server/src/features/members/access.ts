@@ -87,6 +87,7 @@ export async function endMembership(
   if (membership.removalReason !== 'accountDeleted') {
     const removedAt = membership.removedAt ?? write.now;
     await updateAccess(write, membership, { removedAt, removalReason });
+    write.pushMessages.push({ userIds: [membership.userId], payload: { type: 'membershipEnded' } });
   }
 }
 
