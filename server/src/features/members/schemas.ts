@@ -83,7 +83,7 @@ export const addMemberInputSchema = profileSchema
   .meta({ id: 'AddMemberInput' });
 
 export const memberProfileInputSchema = profileSchema
-  .extend({ version: z.int() })
+  .extend({ version: z.int().min(0) })
   .meta({ id: 'MemberProfileInput' });
 
 export const memberHealthConsentInputSchema = healthConsentSchema.meta({
