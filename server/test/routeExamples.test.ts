@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createExampleSite } from './exampleSite.js';
+import { prepareExample } from './exampleSite.js';
 import { operations, routeExamples, sendRequest } from './routeExamples/index.js';
 import { useTestServer } from './testServer.js';
 
@@ -10,10 +10,9 @@ it('has one example for each operation of openapi.json', () => {
 });
 
 it.each(Object.keys(routeExamples))('accepts the example of %s', async operationId => {
-  const site = await createExampleSite(server);
-  const request = await routeExamples[operationId](site);
+  const { client, request } = await prepareExample(server, operationId);
 
-  const response = await sendRequest(site[request.caller], operationId, request);
+  const response = await sendRequest(client, operationId, request);
 
   expect(response.status, response.text).toBe(operations[operationId].successStatus);
 });

@@ -52,7 +52,8 @@ export const memberExamples = {
   },
 
   async updateSiteList({ worker }) {
-    const [{ id, version, entries }] = await readRecords(worker, 'siteList');
+    const lists = await readRecords(worker, 'siteList');
+    const { id, version, entries } = lists.find(list => list.kind === 'jobs');
     return { caller: 'admin', params: { id }, body: { version, entries } };
   },
 };
