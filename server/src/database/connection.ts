@@ -17,6 +17,23 @@ export function createUnreachableError(cause: unknown): StartupError {
   );
 }
 
+/**
+ * Drizzle's `transaction` on a pool never releases a client whose `begin` fails, so a restart of
+ * PostgreSQL under load would exhaust the pool. Transactions therefore check out their own client.
+ */
+function createDatabase(pool: pg.Pool): Database {
+  const config = { casing: 'snake_case' } as const;
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const database = drizzle(pool, config);
+  database.transaction = async (callback, transactionConfig) => {
+    const client = await pool.connect();
+    const clientDatabase = databasesByClient.get(client) ?? drizzle(client, config);
+    databasesByClient.set(client, clientDatabase);
+    return clientDatabase.transaction(callback, transactionConfig).finally(() => client.release());
+  };
+  return database;
+}
+
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -33,5 +50,5 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     await pool.end();
     throw createUnreachableError(error);
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return createDatabase(pool);
 }
