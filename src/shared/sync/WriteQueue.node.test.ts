@@ -98,6 +98,19 @@ describe('sending', () => {
     expect(getWriteRoutes()).toEqual([`POST ${CHECK_IN}`, `POST ${FINDINGS}`]);
   });
 
+  it('does not restore a write that was superseded during its request', async () => {
+    let answerRequest;
+    phone.api.setHandler(`POST ${FINDINGS}`, () => new Promise(resolve => (answerRequest = resolve)));
+    const superseded = await phone.enqueueWrite(FINDINGS);
+    await waitUntil(() => answerRequest);
+    await enqueueOffline(FINDINGS, { body: { hazard: 'Edited' }, replacesId: superseded.id });
+
+    answerRequest(createProblemResponse(400, 'invalid_input'));
+    await superseded.waitForOutcome(OUTCOME_TIMEOUT_MS);
+
+    expect(phone.writes).toMatchObject([{ body: { hazard: 'Edited' } }]);
+  });
+
   it('sends an urgent write ahead of older ones', async () => {
     await enqueueOffline(CHECK_IN);
     await enqueueOffline(STOP_WORK, { isUrgent: true });
@@ -138,6 +151,16 @@ describe('a refused write', () => {
 
     const [first, second] = phone.api.getRequests(`POST ${CHECK_IN}`);
     expect(second.headers['Idempotency-Key']).not.toBe(first.headers['Idempotency-Key']);
+  });
+
+  it('is queued once when it is resent by a double tap', async () => {
+    const { queue } = phone.services;
+    const [{ id }] = phone.writes;
+    phone.api.isOnline = false;
+
+    await Promise.all([queue.resendWrite(id), queue.resendWrite(id)]);
+
+    expect(phone.writes).toHaveLength(1);
   });
 
   it('is removed by its correction', async () => {

@@ -86,12 +86,12 @@ export class WriteQueue {
   async resendWrite(id: string): Promise<void> {
     const write = this.options.table.getValue(id);
     if (write?.refusalCode) {
-      await this.replaceWrite(id, () => ({
+      await this.updateWrite(id, {
         ...write,
         id: createId(),
         refusalCode: undefined,
         hasReuploadedFiles: false,
-      }));
+      });
       this.startReadySteps();
     }
   }
@@ -191,13 +191,18 @@ export class WriteQueue {
     }
     const isComplete = write.isRecordAccepted && getRemainingFiles(write).length === 0;
     this.failureCounts.delete(write.id);
-    await this.replaceWrite(write.id, isComplete ? undefined : () => write);
+    await this.updateWrite(write.id, isComplete ? undefined : write);
+  }
+
+  /** Stores nothing if `id` was superseded or resent meanwhile, which would queue it twice. */
+  private updateWrite(id: string, write?: QueuedWrite): Promise<void> {
+    return this.replaceWrite(id, () => this.options.table.getValue(id) && write);
   }
 
   /** Removes `oldId` and stores the new write in one transaction, then deletes unused files. */
   private async replaceWrite(
     oldId: string | undefined,
-    createWrite?: () => QueuedWrite,
+    createWrite?: () => QueuedWrite | undefined,
   ): Promise<void> {
     const { table, fileStore } = this.options;
     const oldFiles = (oldId && table.getValue(oldId)?.files) || [];
