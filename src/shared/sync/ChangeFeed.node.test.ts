@@ -119,6 +119,19 @@ it('takes a new snapshot after 7 days', async () => {
   expect(phone.api.getRequests('GET /sync').at(-1).query.cursor).toBeUndefined();
 });
 
+it('keeps a record that was accepted while a snapshot was in transit', async () => {
+  await phone.services.feed.eraseSite(SITE_ID);
+  phone.api.setHandler('GET /sync', async (_request, respondByDefault) => {
+    const snapshot = respondByDefault();
+    await phone.services.cache.saveRecords('attendance', [phone.api.saveRecord('attendance', {})]);
+    return snapshot;
+  });
+
+  await phone.pullFeed();
+
+  expect(phone.getRecords('attendance')).toHaveLength(1);
+});
+
 it('coalesces pulls that are requested together', async () => {
   phone.api.requests = [];
 

@@ -129,6 +129,7 @@ export class ChangeFeed {
   }
 
   private async pullSnapshot(siteId: string): Promise<void> {
+    const earlierEntries = new Set(this.options.cache.getSiteEntries(siteId));
     let page = await this.fetchPage(siteId);
     let entries = toCacheEntries(siteId, page);
     while (page.hasMore) {
@@ -136,9 +137,15 @@ export class ChangeFeed {
       entries = entries.concat(toCacheEntries(siteId, page));
     }
     const position = this.createPosition(page, page.serverTime);
+    const newestVersion = entries.reduce((newest, { version }) => Math.max(newest, version), 0);
     // An interruption between the next two writes must not leave an old cursor on the new records.
     await this.options.positions.saveValue(siteId, null);
-    await this.options.cache.replaceSite(siteId, entries);
+    // A write that was accepted while the snapshot was in transit has left the queue already.
+    await this.options.cache.replaceSite(
+      siteId,
+      entries,
+      cached => cached.version > newestVersion && !earlierEntries.has(cached),
+    );
     await this.savePosition(siteId, position);
   }
 

@@ -67,17 +67,26 @@ export class RecordCache {
     this.publishEntries(newerEntries);
   }
 
-  /** Replaces all of a site's records in one transaction, whatever their versions. */
-  async replaceSite(siteId: string, entries: CacheEntry[]): Promise<void> {
-    let previous: [string, CacheEntry][] = [];
+  /** Replaces a site's records in one transaction, whatever their versions, unless `isRetained`. */
+  async replaceSite(
+    siteId: string,
+    entries: CacheEntry[],
+    isRetained: (cachedEntry: CacheEntry) => boolean = () => false,
+  ): Promise<void> {
+    let previous: CacheEntry[] = [];
     await this.table.applyChanges((): Changes<CacheEntry> => {
-      previous = this.table.getEntries().filter(([, entry]) => entry.siteId === siteId);
+      previous = this.getSiteEntries(siteId);
+      const next = [...entries, ...previous.filter(isRetained)];
       return [
-        ...previous.map(([key]): [string, null] => [key, null]),
-        ...entries.map((entry): [string, CacheEntry] => [getEntryKey(entry), entry]),
+        ...previous.map((entry): [string, null] => [getEntryKey(entry), null]),
+        ...next.map((entry): [string, CacheEntry] => [getEntryKey(entry), entry]),
       ];
     });
-    this.publishEntries([...previous.map(([, entry]) => entry), ...entries]);
+    this.publishEntries([...previous, ...entries]);
+  }
+
+  getSiteEntries(siteId: string): CacheEntry[] {
+    return this.table.getEntries().flatMap(([, entry]) => (entry.siteId === siteId ? entry : []));
   }
 
   getSiteIds(): Set<string> {
