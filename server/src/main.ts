@@ -25,6 +25,9 @@ function createFileStorage(config: StorageConfig): FileStorage {
 async function main(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  // graphile-worker does not await the query that stores a job's result, so by default a restart
+  // of PostgreSQL would end the process. The job is released and repeated a minute later.
+  process.on('unhandledRejection', error => logger.error({ error }, 'Unhandled rejection'));
   const server = await startServer({
     databaseUrl: config.DATABASE_URL,
     host: config.HOST,
