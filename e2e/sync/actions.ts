@@ -6,7 +6,10 @@ function buildEvent({ site }) {
 
 function buildPhotoWrite(context, photoCount, fields) {
   const files = Array.from({ length: photoCount }, () => context.phone.addPhoto());
-  return { files, body: { ...buildEvent(context), ...fields, photoIds: files.map(({ id }) => id) } };
+  return {
+    files,
+    body: { ...buildEvent(context), ...fields, photoIds: files.map(({ id }) => id) },
+  };
 }
 
 function buildCheckIn({ site, marker }, fields = {}) {

@@ -8,7 +8,8 @@ import { useTestServer } from './testServer.js';
 const server = useTestServer();
 
 /** These refer to no record, or are hints from a phone's cache whose unknown ids are ignored. */
-const UNCHECKED_ID_PATTERN = /^(headers\.|body\.id$|body\.expectedUserIds\.|body\.removedUserIds\.)/;
+const UNCHECKED_ID_PATTERN =
+  /^(headers\.|body\.id$|body\.expectedUserIds\.|body\.removedUserIds\.)/;
 
 function listReferences(operationId, request) {
   return listFields(operationId, request).filter(
@@ -28,7 +29,9 @@ describe.each(operationsWithInput)('$operationId', ({ operationId, method }) => 
     for (const [index, field] of listFields(operationId, example.request).entries()) {
       for (const valueIndex of listBoundaryValues(field).keys()) {
         example ??= await prepareExample(server, operationId);
-        const value = listBoundaryValues(listFields(operationId, example.request)[index])[valueIndex];
+        const value = listBoundaryValues(listFields(operationId, example.request)[index])[
+          valueIndex
+        ];
         const request = replaceValue(example.request, field.keys, value);
         const { status } = await sendRequest(example.client, operationId, request);
         if (status >= 500) {

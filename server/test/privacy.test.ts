@@ -85,7 +85,11 @@ it("sends another worker's socket only message types, site ids and their own ale
   const socket = await openAuthenticatedSocket(instance, otherWorker.token);
   const connectMember = member => ({ ...member, ...createClient(instance.url, member.token) });
 
-  await createPrivateRecords({ ...site, admin: connectMember(admin), worker: connectMember(worker) });
+  await createPrivateRecords({
+    ...site,
+    admin: connectMember(admin),
+    worker: connectMember(worker),
+  });
   await instance.dependencies.pushGateway.notify([otherWorker.userId], { type: 'accessChanged' });
   await socket.waitForMessage({ type: 'accessChanged' });
 

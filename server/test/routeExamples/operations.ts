@@ -15,7 +15,11 @@ export const operations = Object.fromEntries(
 );
 
 /** Returns the supertest request. With `file`, `body` is sent as multipart fields. */
-export function sendRequest(client, operationId, { params = {}, query = {}, headers = {}, body, file }) {
+export function sendRequest(
+  client,
+  operationId,
+  { params = {}, query = {}, headers = {}, body, file },
+) {
   const { method, path } = operations[operationId];
   const url = path.replaceAll(/\{(\w+)\}/g, (_match, name) => encodeURIComponent(params[name]));
   const request = client[method](url).query(query).set(headers);

@@ -15,7 +15,11 @@ const BURST_TIMEOUT_MS = 120_000;
 export async function createBusySite(dependencies, url, workerCount) {
   const { database } = dependencies;
   const now = new Date();
-  const siteId = await createSite(database, { name: 'Site', integrationKey: generateSecret(), now });
+  const siteId = await createSite(database, {
+    name: 'Site',
+    integrationKey: generateSecret(),
+    now,
+  });
   const fields = [{ role: 'admin' }, ...Array(workerCount).fill({})];
   const [admin, ...workers] = await Promise.all(
     (await insertMembers(dependencies, siteId, fields)).map(async member => ({
@@ -57,7 +61,9 @@ export async function startCheckInBurst({ siteId, admin, workers }) {
   async function sendRemainingCheckIns() {
     for (const [index, worker] of remainingWorkers) {
       const answer = index % 10 === 0 ? ABNORMAL : { healthStatus: 'normal' };
-      burst.responses.push(await sendUntilAnswered(worker, { id: randomUUID(), ...scan, ...answer }));
+      burst.responses.push(
+        await sendUntilAnswered(worker, { id: randomUUID(), ...scan, ...answer }),
+      );
     }
   }
   burst.completion = Promise.all(

@@ -100,7 +100,10 @@ describe('sending', () => {
 
   it('does not restore a write that was superseded during its request', async () => {
     let answerRequest;
-    phone.api.setHandler(`POST ${FINDINGS}`, () => new Promise(resolve => (answerRequest = resolve)));
+    phone.api.setHandler(
+      `POST ${FINDINGS}`,
+      () => new Promise(resolve => (answerRequest = resolve)),
+    );
     const superseded = await phone.enqueueWrite(FINDINGS);
     await waitUntil(() => answerRequest);
     await enqueueOffline(FINDINGS, { body: { hazard: 'Edited' }, replacesId: superseded.id });
