@@ -474,10 +474,15 @@ ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_requester_id
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_acknowledged_by_id_users_id_fk" FOREIGN KEY ("acknowledged_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stop_work_requests" ADD CONSTRAINT "stop_work_requests_resolved_by_id_users_id_fk" FOREIGN KEY ("resolved_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_site_id_user_id_version_index" ON "alerts" USING btree ("site_id","user_id","version");--> statement-breakpoint
+CREATE INDEX "alerts_site_id_user_id_created_at_index" ON "alerts" USING btree ("site_id","user_id","created_at");--> statement-breakpoint
+CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("site_id","user_id") WHERE "alerts"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "attendance_user_id_site_id_version_index" ON "attendance" USING btree ("user_id","site_id","version");--> statement-breakpoint
+CREATE INDEX "attendance_open_index" ON "attendance" USING btree ("site_id","user_id") WHERE "attendance"."check_out_at" is null;--> statement-breakpoint
 CREATE INDEX "attendance_site_id_version_index" ON "attendance" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "attendance_site_id_date_index" ON "attendance" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "health_flags_site_id_version_index" ON "health_flags" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "health_flags_site_id_date_index" ON "health_flags" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "health_flags_open_index" ON "health_flags" USING btree ("site_id") WHERE "health_flags"."follow_up_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "health_flags_declaration_unique" ON "health_flags" USING btree ("user_id","site_id","date","kind","note",coalesce("injury_part", '')) WHERE "health_flags"."source" <> 'report';--> statement-breakpoint
 CREATE INDEX "refused_scans_site_id_version_index" ON "refused_scans" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "refused_scans_site_id_date_index" ON "refused_scans" USING btree ("site_id","date");--> statement-breakpoint
@@ -490,6 +495,8 @@ CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","o
 CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
 CREATE INDEX "findings_site_id_version_index" ON "findings" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "findings_site_id_date_index" ON "findings" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "findings_site_id_resolved_at_index" ON "findings" USING btree ("site_id","resolved_at");--> statement-breakpoint
+CREATE INDEX "findings_open_index" ON "findings" USING btree ("site_id") WHERE "findings"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "invites_site_id_version_index" ON "invites" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "site_lists_site_id_version_index" ON "site_lists" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "machine_inspections_site_id_version_index" ON "machine_inspections" USING btree ("site_id","version");--> statement-breakpoint
@@ -507,14 +514,20 @@ CREATE INDEX "document_notes_doc_id_index" ON "document_notes" USING btree ("doc
 CREATE INDEX "signature_requests_site_id_version_index" ON "signature_requests" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "signature_requests_site_id_doc_date_index" ON "signature_requests" USING btree ("site_id","doc_date");--> statement-breakpoint
 CREATE INDEX "signature_requests_user_id_site_id_version_index" ON "signature_requests" USING btree ("user_id","site_id","version");--> statement-breakpoint
+CREATE INDEX "signature_requests_user_id_site_id_doc_date_index" ON "signature_requests" USING btree ("user_id","site_id","doc_date");--> statement-breakpoint
+CREATE INDEX "signature_requests_pending_index" ON "signature_requests" USING btree ("user_id") WHERE "signature_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "signed_documents_site_id_version_index" ON "signed_documents" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "signed_documents_site_id_date_index" ON "signed_documents" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "signed_documents_protected_work_id_index" ON "signed_documents" USING btree ("protected_work_id");--> statement-breakpoint
+CREATE INDEX "signed_documents_open_index" ON "signed_documents" USING btree ("site_id") WHERE "signed_documents"."status" <> 'locked';--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_version_index" ON "stop_work_requests" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "stop_work_requests_site_id_date_index" ON "stop_work_requests" USING btree ("site_id","date");--> statement-breakpoint
-CREATE INDEX "stop_work_requests_site_id_requester_id_index" ON "stop_work_requests" USING btree ("site_id","requester_id");--> statement-breakpoint
+CREATE INDEX "stop_work_requests_site_id_requester_id_version_index" ON "stop_work_requests" USING btree ("site_id","requester_id","version");--> statement-breakpoint
+CREATE INDEX "stop_work_requests_site_id_updated_at_index" ON "stop_work_requests" USING btree ("site_id","updated_at");--> statement-breakpoint
+CREATE INDEX "stop_work_requests_open_index" ON "stop_work_requests" USING btree ("site_id") WHERE "stop_work_requests"."status" <> 'resolved';--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_version_index" ON "web_documents" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_date_index" ON "web_documents" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "web_documents_site_id_linked_work_plan_id_index" ON "web_documents" USING btree ("site_id","linked_work_plan_id");--> statement-breakpoint
+CREATE INDEX "web_documents_last_date_index" ON "web_documents" USING btree ("site_id",coalesce("valid_until", "date"));--> statement-breakpoint
 CREATE INDEX "audit_log_site_id_created_at_index" ON "audit_log" USING btree ("site_id","created_at");--> statement-breakpoint
 CREATE INDEX "tombstones_site_id_version_index" ON "tombstones" USING btree ("site_id","version");

@@ -4,15 +4,16 @@ import { generateRandomCode } from './features/auth/index.js';
 import { createDirectoryFileStorage } from './gateways/directoryFileStorage.js';
 import type { FileStorage } from './gateways/fileStorage.js';
 import { createKannelSmsGateway } from './gateways/kannelSmsGateway.js';
-import { createS3FileStorage } from './gateways/s3FileStorage.js';
 import { createLogger } from './logger.js';
 import { startServer, stopOnSignal } from './server.js';
 import { exitWithError } from './startupError.js';
 
-function createFileStorage(config: StorageConfig): FileStorage {
+async function createFileStorage(config: StorageConfig): Promise<FileStorage> {
   if (config.FILE_STORAGE !== 's3') {
     return createDirectoryFileStorage(config.FILE_DIRECTORY);
   }
+  // Loaded on demand, because the S3 client holds memory.
+  const { createS3FileStorage } = await import('./gateways/s3FileStorage.js');
   return createS3FileStorage({
     endpoint: config.S3_ENDPOINT,
     region: config.S3_REGION,
@@ -35,7 +36,7 @@ async function main(): Promise<void> {
     logger,
     clock: systemClock,
     generateVerificationCode: generateRandomCode,
-    fileStorage: createFileStorage(config),
+    fileStorage: await createFileStorage(config),
     smsGateway: createKannelSmsGateway({
       url: config.KANNEL_URL,
       username: config.KANNEL_USERNAME,

@@ -1,6 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import type { Request } from 'express';
 import { defineBatchedQuery } from '../database/batchedQuery.js';
+import { buildBulkInsert } from '../database/bulkInsert.js';
 import type { SiteWrite } from '../records/siteWrite.js';
 import { idempotencyKeys } from '../records/tables.js';
 import { computeSha256 } from '../utils/secrets.js';
@@ -22,7 +23,7 @@ const findStoredOutcome = defineBatchedQuery<string, StoredOutcome | undefined>(
 );
 
 const storeOutcome = defineBatchedQuery<StoredOutcome, void>(async (transaction, rows) => {
-  await transaction.insert(idempotencyKeys).values([...rows]);
+  await transaction.execute(buildBulkInsert(idempotencyKeys, rows));
   return rows.map(() => undefined);
 });
 

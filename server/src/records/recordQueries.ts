@@ -4,10 +4,10 @@ import type { Queryable } from '../database/connection.js';
 import { getFirstRow } from '../database/rows.js';
 import { notFound, ProblemError } from '../http/problem.js';
 import { SerializedJson } from '../http/serializedJson.js';
-import type { Member } from './member.js';
+import type { Member, Viewer } from './member.js';
 import type { RecordType } from './recordType.js';
 
-export function buildVisibilityFilter(type: RecordType, member: Member): SQL | undefined {
+export function buildVisibilityFilter(type: RecordType, member: Viewer): SQL | undefined {
   return and(eq(type.table.siteId, member.siteId), sql`(${type.isVisibleTo(member)})`);
 }
 

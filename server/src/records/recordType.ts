@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import type { Member } from './member.js';
+import type { Viewer } from './member.js';
 
 export type RecordTable = PgTable & { id: PgColumn; siteId: PgColumn; version: PgColumn };
 
@@ -16,9 +16,9 @@ interface RecordTypeDefinition<Schema extends z.ZodObject> {
   schema: Schema;
   computedFields?: Partial<Record<keyof Schema['shape'], SQL>>;
   /** The one visibility rule, for the feed and the `GET` routes. */
-  isVisibleTo(member: Member): SQL | undefined;
+  isVisibleTo(member: Viewer): SQL | undefined;
   /** Limits a first sync to rows from `firstDate` on and rows still open. Default: every row. */
-  isInSnapshot?(firstDate: string, member: Member): SQL | undefined;
+  isInSnapshot?(firstDate: string, member: Viewer): SQL | undefined;
 }
 
 export interface RecordType<Schema extends z.ZodObject = z.ZodObject> extends Omit<
@@ -51,10 +51,10 @@ export function allowEveryMember(): SQL {
   return sql`true`;
 }
 
-export function allowAdministrators(member: Member): SQL {
+export function allowAdministrators(member: Viewer): SQL {
   return member.role === 'admin' ? sql`true` : sql`false`;
 }
 
-export function allowAdministratorsAndOwner(member: Member, ownerColumn: PgColumn): SQL {
+export function allowAdministratorsAndOwner(member: Viewer, ownerColumn: PgColumn): SQL {
   return member.role === 'admin' ? sql`true` : eq(ownerColumn, member.userId);
 }

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { defineBatchedQuery } from '../database/batchedQuery.js';
+import { buildBulkInsert } from '../database/bulkInsert.js';
 import type { Queryable } from '../database/connection.js';
 import { getFirstRow } from '../database/rows.js';
 import type { Dependencies } from '../dependencies.js';
@@ -114,7 +115,7 @@ export async function recordDeletions(
 
 const insertAuditEntry = defineBatchedQuery<typeof auditLog.$inferInsert, void>(
   async (transaction, entries) => {
-    await transaction.insert(auditLog).values([...entries]);
+    await transaction.execute(buildBulkInsert(auditLog, entries));
     return entries.map(() => undefined);
   },
 );

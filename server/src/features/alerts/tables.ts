@@ -1,3 +1,4 @@
+import { isNull } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn, createRecordColumns } from '../../database/columns.js';
 import { users } from '../auth/tables.js';
@@ -15,5 +16,9 @@ export const alerts = pgTable(
     createdAt: createInstantColumn().notNull(),
     readAt: createInstantColumn(),
   },
-  table => [index().on(table.siteId, table.userId, table.version)],
+  table => [
+    index().on(table.siteId, table.userId, table.version),
+    index().on(table.siteId, table.userId, table.createdAt),
+    index('alerts_unread_index').on(table.siteId, table.userId).where(isNull(table.readAt)),
+  ],
 );

@@ -2,6 +2,7 @@ import { and, desc, eq, gte, isNull, lte, notExists, gt, sql } from 'drizzle-orm
 import type { SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { defineBatchedQuery } from '../../database/batchedQuery.js';
+import { buildBulkInsert } from '../../database/bulkInsert.js';
 import type { Queryable } from '../../database/connection.js';
 import { getFirstRow } from '../../database/rows.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
@@ -28,11 +29,7 @@ async function executeReturningRecords(
 
 const insertRow = defineBatchedQuery<typeof attendance.$inferInsert, Attendance | undefined>(
   async (transaction, rows) => {
-    const statement = transaction
-      .insert(attendance)
-      .values([...rows])
-      .onConflictDoNothing()
-      .returning();
+    const statement = sql`(${buildBulkInsert(attendance, rows)} on conflict do nothing returning *)`;
     const records = await executeReturningRecords(transaction, statement);
     return rows.map(row =>
       records.find(record => record.userId === row.userId && record.date === row.date),

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -65,6 +65,8 @@ export const attendance = pgTable(
   },
   table => [
     unique().on(table.userId, table.siteId, table.date),
+    index().on(table.userId, table.siteId, table.version),
+    index('attendance_open_index').on(table.siteId, table.userId).where(isNull(table.checkOutAt)),
     index().on(table.siteId, table.version),
     index().on(table.siteId, table.date),
   ],
@@ -119,6 +121,7 @@ export const healthFlags = pgTable(
   table => [
     index().on(table.siteId, table.version),
     index().on(table.siteId, table.date),
+    index('health_flags_open_index').on(table.siteId).where(isNull(table.followUpAt)),
     // A report is exempt: a worker who reports the same symptom again needs attention again.
     uniqueIndex('health_flags_declaration_unique')
       .on(

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn, createRecordColumns } from '../../database/columns.js';
 import { users } from '../auth/tables.js';
@@ -30,5 +31,12 @@ export const findings = pgTable(
     resolverId: uuid().references(() => users.id),
     resolverName: text(),
   },
-  table => [index().on(table.siteId, table.version), index().on(table.siteId, table.date)],
+  table => [
+    index().on(table.siteId, table.version),
+    index().on(table.siteId, table.date),
+    index().on(table.siteId, table.resolvedAt),
+    index('findings_open_index')
+      .on(table.siteId)
+      .where(sql`${table.status} = 'open'`),
+  ],
 );

@@ -1,5 +1,6 @@
 import { gte, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { isInSubquery } from '../../database/conditions.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import {
   allowAdministratorsAndOwner,
@@ -67,9 +68,12 @@ export const rollCallEntryType = defineRecordType({
     })
     .meta({ id: 'RollCallEntry' }),
   isVisibleTo: member => allowAdministratorsAndOwner(member, rollCallEntries.userId),
-  isInSnapshot: (firstDate, member) => sql`${rollCallEntries.rollCallId} in (
-    select ${rollCalls.id} from ${rollCalls}
-    where ${rollCalls.siteId} = ${member.siteId} and ${isOpenOrEndedSince(firstDate)})`,
+  isInSnapshot: (firstDate, member) =>
+    isInSubquery(
+      rollCallEntries.rollCallId,
+      sql`select ${rollCalls.id} from ${rollCalls}
+          where ${rollCalls.siteId} = ${member.siteId} and ${isOpenOrEndedSince(firstDate)}`,
+    ),
 });
 
 export type RollCall = z.output<typeof rollCallType.schema>;

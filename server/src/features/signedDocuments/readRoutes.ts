@@ -1,4 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { isInMonth } from '../../database/conditions.js';
 import { defineRoute } from '../../http/route.js';
 import { createListSchema, idParamsSchema, siteDateQuerySchema } from '../../http/schemas.js';
 import { getRecord, listRecords } from '../../records/recordQueries.js';
@@ -91,7 +92,7 @@ export const readRoutes = [
         caller,
         and(
           eq(signatureRequests.userId, caller.userId),
-          sql`to_char(${signatureRequests.docDate}, 'YYYY-MM') = ${query.month}`,
+          isInMonth(signatureRequests.docDate, query.month),
         ),
       ),
   }),

@@ -1,8 +1,9 @@
 import { eq, gte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import { isInSubquery } from '../../database/conditions.js';
 import { dateSchema, instantSchema } from '../../http/schemas.js';
-import type { Member } from '../../records/member.js';
+import type { Viewer } from '../../records/member.js';
 import {
   allowAdministratorsAndOwner,
   defineRecordType,
@@ -18,7 +19,7 @@ import {
 } from './kinds.js';
 import { documentNotes, signatureRequests, signatures, signedDocuments } from './tables.js';
 
-function allowAdministratorsAndSigners(member: Member, docId: PgColumn): SQL {
+function allowAdministratorsAndSigners(member: Viewer, docId: PgColumn): SQL {
   return member.role === 'admin'
     ? sql`true`
     : sql`exists (select from ${signatureRequests} own
@@ -26,19 +27,24 @@ function allowAdministratorsAndSigners(member: Member, docId: PgColumn): SQL {
 }
 
 /** Recent and open documents, and older ones that `member` has yet to sign. */
-function isDocumentInSnapshot(firstDate: string, member: Member): SQL | undefined {
+function isDocumentInSnapshot(firstDate: string, member: Viewer): SQL | undefined {
   return or(
     gte(signedDocuments.date, firstDate),
     ne(signedDocuments.status, 'locked'),
-    sql`${signedDocuments.id} in (select own.doc_id from ${signatureRequests} own
-                                  where own.user_id = ${member.userId} and own.status = 'pending')`,
+    isInSubquery(
+      signedDocuments.id,
+      sql`select own.doc_id from ${signatureRequests} own
+          where own.user_id = ${member.userId} and own.status = 'pending'`,
+    ),
   );
 }
 
-function belongsToSnapshotDocument(docId: PgColumn, firstDate: string, member: Member): SQL {
-  return sql`${docId} in (select ${signedDocuments.id} from ${signedDocuments}
-                          where ${eq(signedDocuments.siteId, member.siteId)}
-                            and ${isDocumentInSnapshot(firstDate, member)})`;
+function belongsToSnapshotDocument(docId: PgColumn, firstDate: string, member: Viewer): SQL {
+  return isInSubquery(
+    docId,
+    sql`select ${signedDocuments.id} from ${signedDocuments}
+        where ${eq(signedDocuments.siteId, member.siteId)} and ${isDocumentInSnapshot(firstDate, member)}`,
+  );
 }
 
 export const signedDocumentType = defineRecordType({

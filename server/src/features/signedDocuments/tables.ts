@@ -68,6 +68,9 @@ export const signedDocuments = pgTable(
     index().on(table.siteId, table.version),
     index().on(table.siteId, table.date),
     index().on(table.protectedWorkId),
+    index('signed_documents_open_index')
+      .on(table.siteId)
+      .where(sql`${table.status} <> 'locked'`),
     check(
       'signed_documents_hash_unless_draft',
       sql`(${table.status} = 'draft') = (${table.contentSha256} is null)`,
@@ -103,6 +106,10 @@ export const signatureRequests = pgTable(
     index().on(table.siteId, table.version),
     index().on(table.siteId, table.docDate),
     index().on(table.userId, table.siteId, table.version),
+    index().on(table.userId, table.siteId, table.docDate),
+    index('signature_requests_pending_index')
+      .on(table.userId)
+      .where(sql`${table.status} = 'pending'`),
   ],
 );
 

@@ -42,7 +42,11 @@ export const stopWorkRequests = pgTable(
   table => [
     index().on(table.siteId, table.version),
     index().on(table.siteId, table.date),
-    index().on(table.siteId, table.requesterId),
+    index().on(table.siteId, table.requesterId, table.version),
+    index().on(table.siteId, table.updatedAt),
+    index('stop_work_requests_open_index')
+      .on(table.siteId)
+      .where(sql`${table.status} <> 'resolved'`),
     check(
       'stop_work_requests_resolved_has_response',
       sql`${table.status} <> 'resolved' or ${table.response} is not null`,

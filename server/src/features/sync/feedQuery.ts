@@ -1,11 +1,15 @@
-import { and, eq, gt, gte, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
+import { createParameter, definePreparedQuery } from '../../database/preparedQuery.js';
 import { getFirstRow } from '../../database/rows.js';
-import type { Member } from '../../records/member.js';
+import type { Member, Role, Viewer } from '../../records/member.js';
 import { buildVisibilityFilter } from '../../records/recordQueries.js';
 import type { RecordType } from '../../records/recordType.js';
 import { siteCounters, tombstones } from '../../records/tables.js';
 import type { Cursor } from './cursor.js';
+
+export const PAGE_SIZE = 2000;
+const PAGE_LIMIT = sql.raw(String(PAGE_SIZE));
 
 export interface Change {
   version: number;
@@ -15,25 +19,30 @@ export interface Change {
   record: object | null;
 }
 
-export interface FeedRequest {
-  member: Member;
-  cursor?: Cursor;
+type Position = Pick<Cursor, 'lastRow' | 'snapshot'> & { version: number | SQL };
+
+interface FeedFilter {
+  member: Viewer;
+  cursor?: Position;
   /** The first date of the snapshot, during a first sync. */
   firstDate?: string;
-  maxRowCount: number;
 }
 
-type FeedRows = { epoch: string; siteVersion: number; changes: Change[] };
+export type QueryFeed = (
+  database: Queryable,
+  request: FeedFilter & { member: Member; cursor?: Cursor },
+) => Promise<{ epoch: string; siteVersion: number; changes: Change[] }>;
 
 /** Orders by version, type and id, so that a page can end inside one version and skip nothing. */
 function isAfterCursor(
-  cursor: Cursor | undefined,
+  cursor: Position | undefined,
   version: SQLWrapper,
   type: SQLWrapper,
   id: SQLWrapper,
 ): SQL | undefined {
   if (!cursor?.lastRow) {
-    return cursor && gt(version, cursor.version);
+    // The upper bound excludes no row. It makes the planner expect few rows, and use the index.
+    return cursor && and(gt(version, cursor.version), lte(version, siteCounters.version));
   }
   return and(
     gte(version, cursor.version),
@@ -44,7 +53,7 @@ function isAfterCursor(
 /** A row that changes while the snapshot is paged is delivered whatever its date. */
 function buildSnapshotFilter(
   type: RecordType,
-  { member, cursor, firstDate }: FeedRequest,
+  { member, cursor, firstDate }: FeedFilter,
 ): SQL | undefined {
   if (!firstDate || !type.isInSnapshot) {
     return undefined;
@@ -55,19 +64,22 @@ function buildSnapshotFilter(
   );
 }
 
-function selectChangedRecords(type: RecordType, request: FeedRequest): SQL {
+function selectChangedRecords(type: RecordType, feedFilter: FeedFilter): SQL {
   const { version, id } = type.table;
   const typeName = sql`${type.name}::text`;
+  const snapshotFilter = buildSnapshotFilter(type, feedFilter);
   const filter = and(
-    buildVisibilityFilter(type, request.member),
-    isAfterCursor(request.cursor, version, typeName, id),
-    buildSnapshotFilter(type, request),
+    buildVisibilityFilter(type, feedFilter.member),
+    isAfterCursor(feedFilter.cursor, version, typeName, id),
+    snapshotFilter,
   );
+  // A snapshot sorts by an expression: a scan in the index's order would read all history first.
+  const sortKey = snapshotFilter ? sql`${version} + 0` : version;
   return sql`(select ${version}, ${typeName}, ${id}, row_to_json(record) from ${type.source}
-              where ${filter} order by ${version}, ${id} limit ${request.maxRowCount})`;
+              where ${filter} order by ${sortKey}, ${id} limit ${PAGE_LIMIT})`;
 }
 
-function selectTombstones({ member, cursor }: FeedRequest): SQL {
+function selectTombstones({ member, cursor }: FeedFilter): SQL {
   const { version, recordType, recordId } = tombstones;
   const filter = and(
     eq(tombstones.siteId, member.siteId),
@@ -79,22 +91,44 @@ function selectTombstones({ member, cursor }: FeedRequest): SQL {
 }
 
 /** One statement, so the changes and the site's version come from one database snapshot. */
-export async function queryFeed(
-  database: Queryable,
-  types: RecordType[],
-  request: FeedRequest,
-): Promise<FeedRows> {
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type.
+function selectFeed(database: Queryable, types: RecordType[], filter: FeedFilter) {
   const branches = [
-    ...types.map(type => selectChangedRecords(type, request)),
-    selectTombstones(request),
+    ...types.map(type => selectChangedRecords(type, filter)),
+    selectTombstones(filter),
   ];
-  const { rows } = await database.execute<FeedRows>(sql`
-    select ${siteCounters.epoch}, ${siteCounters.version}::float8 as "siteVersion", (
-      select coalesce(json_agg(page), '[]') from (
-        select * from (${sql.join(branches, sql` union all `)}) change (version, type, id, record)
-        order by version, type collate "C", id limit ${request.maxRowCount}
-      ) page
-    ) as changes
-    from ${siteCounters} where ${eq(siteCounters.siteId, request.member.siteId)}`);
-  return getFirstRow(rows);
+  const changes = sql<Change[]>`(
+    select coalesce(json_agg(page), '[]') from (
+      select * from (${sql.join(branches, sql` union all `)}) change (version, type, id, record)
+      order by version, type collate "C", id limit ${PAGE_LIMIT}
+    ) page)`;
+  return database
+    .select({ epoch: siteCounters.epoch, siteVersion: siteCounters.version, changes })
+    .from(siteCounters)
+    .where(eq(siteCounters.siteId, filter.member.siteId));
+}
+
+/** Every phone asks for the changes after a whole version all day, so that form is prepared. */
+export function createFeedQuery(types: RecordType[]): QueryFeed {
+  const defineRoleQuery = (role: Role) =>
+    definePreparedQuery(database =>
+      selectFeed(database, types, {
+        member: {
+          role,
+          siteId: createParameter('siteId', 'uuid'),
+          userId: createParameter('userId', 'uuid'),
+        },
+        cursor: { version: createParameter('version', 'bigint') },
+      }).prepare(`${role}_feed`),
+    );
+  const preparedQueries = { admin: defineRoleQuery('admin'), worker: defineRoleQuery('worker') };
+
+  return async (database, request) => {
+    const { member, cursor, firstDate } = request;
+    const rows =
+      cursor && !cursor.lastRow && !firstDate
+        ? preparedQueries[member.role](database).execute({ ...member, version: cursor.version })
+        : selectFeed(database, types, request);
+    return getFirstRow(await rows);
+  };
 }

@@ -3,9 +3,11 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { instantSchema, siteQuerySchema } from '../../http/schemas.js';
 import type { RecordType } from '../../records/recordType.js';
 import { cursorExpired } from './cursor.js';
+import { createFeedQuery } from './feedQuery.js';
 import { readSyncPage, type SyncPage } from './service.js';
 
 export function createSyncRoute(types: RecordType[]): Route {
+  const queryFeed = createFeedQuery(types);
   const recordsShape = Object.fromEntries(
     types.map(type => [type.name, z.array(type.schema).optional()]),
   );
@@ -30,6 +32,6 @@ export function createSyncRoute(types: RecordType[]): Route {
     response: pageSchema as z.ZodType<SyncPage>,
     problems: [cursorExpired],
     handle: ({ dependencies, caller, query }) =>
-      readSyncPage(dependencies, types, caller, query.cursor),
+      readSyncPage(dependencies, queryFeed, caller, query.cursor),
   });
 }

@@ -1,12 +1,10 @@
 import type { Dependencies } from '../../dependencies.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Member } from '../../records/member.js';
-import type { RecordType } from '../../records/recordType.js';
 import { addDays, getSiteDate } from '../../utils/siteTime.js';
 import { cursorExpired, decodeCursor, encodeCursor, type Cursor } from './cursor.js';
-import { queryFeed } from './feedQuery.js';
+import { PAGE_SIZE, type QueryFeed } from './feedQuery.js';
 
-export const PAGE_SIZE = 2000;
 const SNAPSHOT_DAY_COUNT = 7;
 
 export interface SyncPage {
@@ -19,7 +17,7 @@ export interface SyncPage {
 
 export async function readSyncPage(
   { database, clock }: Dependencies,
-  types: RecordType[],
+  queryFeed: QueryFeed,
   member: Member,
   cursorText?: string,
 ): Promise<SyncPage> {
@@ -27,11 +25,10 @@ export async function readSyncPage(
   const firstDate = cursor
     ? cursor.snapshot?.firstDate
     : addDays(getSiteDate(clock.now()), 1 - SNAPSHOT_DAY_COUNT);
-  const { epoch, siteVersion, changes } = await queryFeed(database, types, {
+  const { epoch, siteVersion, changes } = await queryFeed(database, {
     member,
     cursor,
     firstDate,
-    maxRowCount: PAGE_SIZE,
   });
   const { accessVersion } = member;
   if (

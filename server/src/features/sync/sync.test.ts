@@ -9,7 +9,7 @@ import { DAY_MS } from '../../utils/siteTime.js';
 import { alertUsers } from '../alerts/index.js';
 import { alertType } from '../alerts/schemas.js';
 import { alerts } from '../alerts/tables.js';
-import { PAGE_SIZE } from './service.js';
+import { PAGE_SIZE } from './feedQuery.js';
 
 const server = useTestServer();
 

@@ -1,5 +1,6 @@
 import { or, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { isInSubquery } from '../../database/conditions.js';
 import { dateSchema, instantSchema, siteQuerySchema } from '../../http/schemas.js';
 import { allowEveryMember, defineRecordType, recordSchema } from '../../records/recordType.js';
 import { isValidOnOrAfter } from './queries.js';
@@ -34,9 +35,11 @@ export const webDocumentType = defineRecordType({
   isInSnapshot: (firstDate, { siteId }) =>
     or(
       isValidOnOrAfter(firstDate),
-      sql`${webDocuments.linkedWorkPlanId} in (
-        select ${webDocuments.id} from ${webDocuments}
-        where ${webDocuments.siteId} = ${siteId} and ${isValidOnOrAfter(firstDate)})`,
+      isInSubquery(
+        webDocuments.linkedWorkPlanId,
+        sql`select ${webDocuments.id} from ${webDocuments}
+            where ${webDocuments.siteId} = ${siteId} and ${isValidOnOrAfter(firstDate)}`,
+      ),
     ),
 });
 

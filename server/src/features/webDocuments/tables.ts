@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn, createRecordColumns } from '../../database/columns.js';
 
@@ -42,5 +43,9 @@ export const webDocuments = pgTable(
     index().on(table.siteId, table.version),
     index().on(table.siteId, table.date),
     index().on(table.siteId, table.linkedWorkPlanId),
+    index('web_documents_last_date_index').on(
+      table.siteId,
+      sql`coalesce(${table.validUntil}, ${table.date})`,
+    ),
   ],
 );
