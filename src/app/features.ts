@@ -1,5 +1,6 @@
 import { alertsFeature } from '../features/alerts';
 import { attendanceFeature } from '../features/attendance';
+import { attentionFeature } from '../features/attention';
 import { authFeature } from '../features/auth';
 import { credentialsFeature } from '../features/credentials';
 import { dailyWorksFeature } from '../features/dailyWorks';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   attendanceFeature,
   rollCallFeature,
   stopWorkFeature,
+  attentionFeature,
   signaturesFeature,
   webDocumentsFeature,
   dailyWorksFeature,

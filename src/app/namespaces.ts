@@ -1,5 +1,6 @@
 import { alertsTranslations } from '../features/alerts/i18n';
 import { attendanceTranslations } from '../features/attendance/i18n';
+import { attentionTranslations } from '../features/attention/i18n';
 import { authTranslations } from '../features/auth/i18n';
 import { callsTranslations } from '../features/calls/i18n';
 import { credentialsTranslations } from '../features/credentials/i18n';
@@ -27,6 +28,7 @@ export const namespaces = {
   common: commonTranslations,
   alerts: alertsTranslations,
   attendance: attendanceTranslations,
+  attention: attentionTranslations,
   auth: authTranslations,
   calls: callsTranslations,
   credentials: credentialsTranslations,

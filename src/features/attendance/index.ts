@@ -16,7 +16,8 @@ import { WorkerDayScreen } from './screens/WorkerDayScreen';
 import { alertPresenters, queuedWritePresenters } from './services/presenters';
 
 export { describeFlag } from './services/descriptions';
-export { listMissedCheckOuts } from './services/shifts';
+export { groupOpenScans, type ScanGroup } from './services/scanGroups';
+export { getOnSiteUserIds, listMissedCheckOuts, listOpenShifts } from './services/shifts';
 export { useOnSiteUserIds } from './viewmodels/useOnSiteUserIds';
 
 export const attendanceFeature: Feature = {

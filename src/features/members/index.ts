@@ -7,6 +7,8 @@ import { EditMemberScreen } from './screens/EditMemberScreen';
 import { MemberDetailScreen } from './screens/MemberDetailScreen';
 import { MembersScreen } from './screens/MembersScreen';
 
+export { MEMBER_FILTERS } from './services/memberFilters';
+
 export const membersFeature: Feature = {
   screens: [
     { name: 'Members', component: MembersScreen, access: 'admin' },

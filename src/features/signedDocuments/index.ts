@@ -12,6 +12,8 @@ import { SignedDocumentScreen } from './screens/SignedDocumentScreen';
 import { SignedDocumentsScreen } from './screens/SignedDocumentsScreen';
 import { TbmWorkPickerScreen } from './screens/TbmWorkPickerScreen';
 
+export { findWorkLog } from './services/progress';
+
 export const signedDocumentsFeature: Feature = {
   screens: [
     { name: 'SignedDocuments', component: SignedDocumentsScreen, access: 'admin' },

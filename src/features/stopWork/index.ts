@@ -7,6 +7,9 @@ import { StopWorkFormScreen } from './screens/StopWorkFormScreen';
 import { StopWorkListScreen } from './screens/StopWorkListScreen';
 import { alertPresenters, queuedWritePresenters } from './services/presenters';
 
+export { describeAge, getRequesterName, isOpen, type StopWorkRequest } from './services/requests';
+export { useRequests } from './viewmodels/useRequests';
+
 export const stopWorkFeature: Feature = {
   screens: [
     { name: 'StopWorkForm', component: StopWorkFormScreen, access: 'member' },

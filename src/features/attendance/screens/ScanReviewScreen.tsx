@@ -8,7 +8,8 @@ import { useFeedState } from '../../../shared/sync/useRecords';
 import { formatDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { RefusedScanCard } from '../components/RefusedScanCard';
-import { useOpenScanGroups, type ScanGroup } from '../viewmodels/useScanReview';
+import type { ScanGroup } from '../services/scanGroups';
+import { useOpenScanGroups } from '../viewmodels/useScanReview';
 
 export function ScanReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNode {
   const { t } = useTranslation(['attendance', 'common']);

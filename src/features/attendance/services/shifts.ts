@@ -24,7 +24,7 @@ export function isCheckInInReview(scan: RefusedScan, now: Date): boolean {
   );
 }
 
-function listOpenShifts(records: readonly Attendance[], now: Date): Attendance[] {
+export function listOpenShifts(records: readonly Attendance[], now: Date): Attendance[] {
   const latestByUserId = new Map<string, Attendance>();
   for (const record of records) {
     if (record.date > (latestByUserId.get(record.userId)?.date ?? '')) {

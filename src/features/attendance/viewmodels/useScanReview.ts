@@ -3,29 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../shared/components/Toast';
 import { useUserServices } from '../../../shared/session/SessionContext';
 import { useRecords } from '../../../shared/sync/useRecords';
-import { groupBy, sortBy } from '../../../shared/utils/collections';
+import { groupOpenScans, type ScanGroup } from '../services/scanGroups';
 import type { RefusedScan } from '../services/types';
 
 type Decision = 'accept' | 'reject';
 
-export interface ScanGroup extends Pick<RefusedScan, 'userId' | 'workerName' | 'date'> {
-  /** Oldest first, so that a check-in is accepted before its check-out. */
-  scans: RefusedScan[];
-}
-
-/** The open scans by worker and date, newest date first. */
 export function useOpenScanGroups(): ScanGroup[] {
-  const openScans = sortBy(
-    useRecords('refusedScan').filter(scan => scan.status === 'open'),
-    scan => Date.parse(scan.correctedAt),
-  );
-  const groups = [...groupBy(openScans, scan => `${scan.userId} ${scan.date}`).values()].flatMap(
-    scans =>
-      scans
-        .slice(0, 1)
-        .map(({ userId, workerName, date }) => ({ userId, workerName, date, scans })),
-  );
-  return sortBy(groups, group => group.date, 'desc');
+  return groupOpenScans(useRecords('refusedScan'));
 }
 
 interface ScanDecision {

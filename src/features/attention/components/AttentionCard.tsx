@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../shared/components/Icon';
+import { IconBadge } from '../../../shared/components/IconBadge';
+import { Pill } from '../../../shared/components/Pill';
+import { Row, RowGroup } from '../../../shared/components/Row';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { spacing } from '../../../shared/theme';
+import { CATEGORIES, countItems } from '../services/groups';
+import { useAttentionGroups } from '../viewmodels/useAttentionGroups';
+
+/** The total and the most urgent category. It renders nothing while there are no items. */
+export function AttentionCard(): ReactNode {
+  const { t } = useTranslation('attention');
+  const navigation = useStackNavigation();
+  const groups = useAttentionGroups();
+  const [firstGroup] = groups;
+  if (!firstGroup) {
+    return null;
+  }
+  const hasDanger = groups.some(({ category }) => CATEGORIES[category].tone === 'danger');
+  const tone = hasDanger ? 'danger' : 'warning';
+  return (
+    <RowGroup>
+      <Row
+        title={t('title')}
+        subtitle={t('categoryCount', {
+          category: t(`categories.${firstGroup.category}`),
+          total: firstGroup.items.length,
+        })}
+        leading={<IconBadge icon="list" tone={tone} />}
+        trailing={
+          <View style={styles.trailing}>
+            <Pill tone={tone} label={String(countItems(groups))} />
+            <Icon name="chevron-right" />
+          </View>
+        }
+        onPress={() => navigation.navigate('Attention')}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
