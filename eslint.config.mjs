@@ -24,7 +24,7 @@ const importZones = [
 
 const nativeLibraries = {
   regex:
-    '^(react-native-(vision-camera|image-picker|keychain|otp-verify|localize)|@notifee|@dr\\.pogodin|@bam\\.tech|@react-native-documents|@react-native-community)',
+    '^(react-native-(vision-camera|image-picker|keychain|otp-verify|localize)|@notifee|@sayem314|@dr\\.pogodin|@bam\\.tech|@react-native-documents|@react-native-community)',
   message: 'Only src/native imports a native-only library.',
 };
 

@@ -36,6 +36,17 @@ function createFakeFileStore() {
   };
 }
 
+function createFakeWakeLock() {
+  const wakeLock = {
+    isHeld: false,
+    acquireLock() {
+      wakeLock.isHeld = true;
+      return () => void (wakeLock.isHeld = false);
+    },
+  };
+  return wakeLock;
+}
+
 /** A `Device` of fakes. `api` and each `emit…` function are the test's controls. */
 export function createFakeDevice(createDatabaseAdapter) {
   const clock = { time: TEST_START_TIME, now: () => clock.time };
@@ -84,6 +95,7 @@ export function createFakeDevice(createDatabaseAdapter) {
       openAppSettings: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
+    screenWakeLock: createFakeWakeLock(),
     // Read the current props from `mock.lastCall[0]`.
     QrScanner: jest.fn(() => null),
     DateTimePicker: jest.fn(() => null),

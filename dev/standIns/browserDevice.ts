@@ -69,6 +69,8 @@ export function createBrowserDevice(): Device {
     pushGateway: createPushGateway(),
     notifier,
     launcher,
+    // The preview leaves the computer's display settings alone.
+    screenWakeLock: { acquireLock: () => () => undefined },
     smsCodeListener: { listenForCode: phoneControls.smsCodes.subscribe },
     camera: { hasPermission: isCameraPermitted, requestPermission: isCameraPermitted },
     photoPicker: browserPhotoPicker,

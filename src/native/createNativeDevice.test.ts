@@ -9,6 +9,7 @@ jest.mock('@nozbe/watermelondb/adapters/sqlite', () => jest.fn());
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));

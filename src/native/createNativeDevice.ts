@@ -12,6 +12,7 @@ import { createNetworkStatus } from './networkStatus';
 import { createNotifier } from './notifier';
 import { photoPicker } from './photoPicker';
 import { QrScanner } from './QrScanner';
+import { screenWakeLock } from './screenWakeLock';
 import { smsCodeListener } from './smsCodeListener';
 import { tokenStore } from './tokenStore';
 
@@ -32,6 +33,7 @@ export function createNativeDevice(apiUrl: string): Device {
     documentPicker,
     fileStore,
     launcher,
+    screenWakeLock,
     QrScanner,
     DateTimePicker,
     // The JSI mode needs native code that the Android project does not link.

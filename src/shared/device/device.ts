@@ -61,6 +61,11 @@ export interface Launcher {
   shareText(text: string): Promise<void>;
 }
 
+export interface ScreenWakeLock {
+  /** Keeps the display on until the returned function is called. One holder at a time. */
+  acquireLock(): () => void;
+}
+
 export interface DatabaseOptions {
   dbName: string;
   schema: AppSchema;
@@ -82,6 +87,7 @@ export interface Device {
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   launcher: Launcher;
+  screenWakeLock: ScreenWakeLock;
   /** Fills its parent with the camera's picture. */
   QrScanner: ComponentType<QrScannerProps>;
   /** Open for as long as it is mounted. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DarkScreen } from '../../../shared/components/containers/DarkScreen';
 import { SummaryPanel } from '../../../shared/components/SummaryPanel';
 import { ThemedText } from '../../../shared/components/ThemedText';
+import { useScreenWakeLock } from '../../../shared/device/useScreenWakeLock';
 import { useSite } from '../../../shared/session/SessionContext';
 import { colors, spacing } from '../../../shared/theme';
 import { SiteCodeCard } from '../components/SiteCodeCard';
@@ -14,6 +15,7 @@ export function SiteCodeScreen(): ReactNode {
   const { t } = useTranslation('attendance');
   const { siteName } = useSite();
   const { checkedInCount, workerCount } = useTodayCounts();
+  useScreenWakeLock();
   return (
     <DarkScreen header={{ title: t('siteCode.title') }}>
       <View>
