@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing, type Tone } from '../theme';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { KeyboardPaddingView } from './KeyboardPaddingView';
 import { ThemedText } from './ThemedText';
 
 export interface DialogProps {
@@ -28,7 +29,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardPaddingView style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -51,7 +52,7 @@ export function Dialog({
             {children}
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardPaddingView>
     </Modal>
   );
 }

@@ -5,11 +5,10 @@ import type { FormStatus } from '../../forms/useForm';
 import { spacing } from '../../theme';
 import { Notice } from '../Notice';
 import { contentStyle, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface Props extends ScreenFrameProps {
   form: FormStatus;
-  /** Turn scrolling off during a gesture, as on the signature pad. */
-  isScrollEnabled?: boolean;
   children: ReactNode;
 }
 
@@ -24,15 +23,10 @@ function measureTop(field: View, content: View): Promise<number> {
 }
 
 /** A form screen. A refused submit scrolls to the first invalid field; a failed one says why. */
-export function FormContainer({
-  form,
-  isScrollEnabled = true,
-  footer,
-  children,
-  ...frame
-}: Props): ReactNode {
+export function FormContainer({ form, footer, children, ...frame }: Props): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const scrollProps = useScrollToFocusedInput(scrollRef, contentRef);
   const [invalidFields] = useState(() => new Set<View>());
 
   useEffect(() => {
@@ -52,11 +46,7 @@ export function FormContainer({
   );
   return (
     <ScreenFrame hasSyncBanner={false} {...frame} footer={footerWithError}>
-      <ScrollView
-        ref={scrollRef}
-        scrollEnabled={isScrollEnabled}
-        keyboardShouldPersistTaps="handled"
-      >
+      <ScrollView ref={scrollRef} {...scrollProps} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} collapsable={false} style={contentStyle}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
 import { useIsKeyboardVisible } from '../../utils/useIsKeyboardVisible';
+import { KeyboardPaddingView } from '../KeyboardPaddingView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SyncBanner } from './SyncBanner';
 
@@ -13,7 +14,7 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   hasSyncBanner?: boolean;
 }
 
-/** The page, with its footer. Android 15 does not resize the window for the keyboard, so it pads. */
+/** The page, with its footer, above the keyboard. */
 export function PageFrame({
   footer,
   children,
@@ -24,14 +25,14 @@ export function PageFrame({
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardPaddingView style={styles.page}>
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardPaddingView>
   );
 }
 
