@@ -10,8 +10,27 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(async uri => ({ uri: `${uri}.jpg`, size: 300_000 })),
 }));
 
-const pickPhotos = (source, maxCount = 5) =>
+beforeEach(() => jest.useFakeTimers());
+
+const startPicker = (source, maxCount = 5) =>
   photoPicker.pickPhotos({ source, maxCount, maxEdgePx: 1920 });
+
+async function pickPhotos(source, maxCount?) {
+  const [photos] = await Promise.all([startPicker(source, maxCount), jest.runAllTimersAsync()]);
+  return photos;
+}
+
+it('resolves only after the iOS gallery has closed', async () => {
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+  const onResolve = jest.fn();
+
+  void startPicker('gallery').then(onResolve);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onResolve).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+
+  expect(onResolve).toHaveBeenCalledWith([]);
+});
 
 it('returns a JPEG for each gallery photo, whatever its label', async () => {
   launchImageLibrary.mockResolvedValue({
