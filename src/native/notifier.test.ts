@@ -94,6 +94,16 @@ it('reports the notification that launched the Android app', async () => {
   await waitFor(() => expect(handler.mock.calls).toEqual([[target]]));
 });
 
+it('reports a launching press once when Android also sends it as an event', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification: { data: target } });
+  const { handler } = subscribeToPresses(createNotifier());
+  await waitFor(() => expect(handler).toHaveBeenCalled());
+
+  await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);
+
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
 it('reports an earlier press to the first subscriber only', async () => {
   const notifier = createNotifier();
   await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);

@@ -55,10 +55,17 @@ export function createNotifier(): Notifier {
   const handlers = new Set<(target: NotificationTarget) => void>();
   /** A press that launches the app arrives before any screen has subscribed. */
   let pendingTarget: NotificationTarget | undefined;
+  /** Android reports a launching press twice: as an event, and as the initial notification. */
+  let lastPressedAlertId: string | undefined;
 
   function reportPress(notification?: Notification): void {
     const { siteId, alertId } = notification?.data ?? {};
-    if (typeof siteId === 'string' && typeof alertId === 'string') {
+    if (
+      typeof siteId === 'string' &&
+      typeof alertId === 'string' &&
+      alertId !== lastPressedAlertId
+    ) {
+      lastPressedAlertId = alertId;
       pendingTarget = handlers.size === 0 ? { siteId, alertId } : undefined;
       handlers.forEach(handler => handler({ siteId, alertId }));
     }
