@@ -5,6 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { CodeField } from '../../../shared/forms/CodeField';
+import { useAndroidBackButton } from '../../../shared/navigation/useAndroidBackButton';
 import { colors, spacing } from '../../../shared/theme';
 import { formatPhone } from '../../../shared/utils/text';
 import { CODE_LENGTH } from '../services/signInInput';
@@ -20,6 +21,7 @@ export function CodeStep({
   sentCode: SentCode;
 }): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
+  useAndroidBackButton(model.editPhone);
   return (
     <>
       <View style={styles.heading}>
