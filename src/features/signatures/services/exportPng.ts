@@ -13,7 +13,12 @@ export function exportPng(svg: Pick<Svg, 'toDataURL'>): Promise<string> {
     );
     svg.toDataURL(base64 => {
       clearTimeout(timer);
-      resolve(base64);
+      // iOS calls back with no argument when it cannot encode the image.
+      if (base64) {
+        resolve(base64);
+      } else {
+        reject(new Error('toDataURL called back with no data'));
+      }
     });
   });
 }
