@@ -24,8 +24,6 @@ export async function uploadFile(
     method: 'post',
     path: '/files',
     body,
-    // Without this, axios sends a FormData from React Native as URL-encoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeoutMs: REQUEST_TIMEOUT_MS + Math.ceil(file.size / MIN_UPLOAD_BYTES_PER_MS),
   });
   if ((result as { id?: string } | undefined)?.id !== file.id) {
