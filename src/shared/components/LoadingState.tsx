@@ -29,7 +29,7 @@ export function LoadingState({ loadState }: { loadState: LoadState }): ReactNode
     );
   }
   return (
-    <View role="progressbar" aria-label={t('loading')} style={styles.rows}>
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.rows}>
       {SKELETON_ROW_KEYS.map(key => (
         <Card key={key} style={styles.row}>
           <View style={styles.disc} />

@@ -22,7 +22,12 @@ export function Notice({ tone, icon, text, action }: NoticeProps): ReactNode {
   const content = (
     <>
       <Icon name={icon} size={18} color={color} />
-      <ThemedText variant="label" color={color} style={columnStyle} aria-live="polite">
+      <ThemedText
+        variant="label"
+        color={color}
+        style={columnStyle}
+        accessibilityLiveRegion="polite"
+      >
         {text}
       </ThemedText>
     </>

@@ -21,6 +21,7 @@ export function ProgressBar({
   const percentage = max > 0 ? Math.min(100, (100 * value) / max) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -28,10 +28,14 @@ export function SelectField({ options, value, onChange, ...field }: Props): Reac
   // A stored value stays selectable after its entry is removed from the site's list.
   const isListed = value === '' || options.some(option => option.value === value);
   const allOptions = isListed ? options : [{ value, label: value }, ...options];
+  const selectedLabel = allOptions.find(option => option.value === value)?.label;
+  // On Android a label replaces the picker's text, so TalkBack would not read the selection.
+  const accessibilityLabel =
+    Platform.OS === 'android' ? `${field.label}: ${selectedLabel ?? t('choose')}` : field.label;
 
   const picker = (
     <Picker
-      accessibilityLabel={field.label}
+      accessibilityLabel={accessibilityLabel}
       prompt={field.label}
       selectedValue={value}
       onValueChange={newValue => newValue !== value && onChange(newValue)}
@@ -50,7 +54,7 @@ export function SelectField({ options, value, onChange, ...field }: Props): Reac
       <View>
         <PickerBox
           label={field.label}
-          text={allOptions.find(option => option.value === value)?.label}
+          text={selectedLabel}
           isInvalid={!!field.error}
           onPress={hasWheel ? () => setIsWheelOpen(true) : undefined}
         />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/Button';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
@@ -33,6 +33,11 @@ export function ScannerStep({
   const settings = useAction(() => launcher.openAppSettings());
   const { isSending, hasWrongCode, errorMessage } = viewModel;
   const header = { title, subtitle: t('scanner.step'), onBack: viewModel.closeScanner };
+  useEffect(() => {
+    if (hasWrongCode) {
+      AccessibilityInfo.announceForAccessibility(t('errors.invalid_site_code'));
+    }
+  }, [hasWrongCode, t]);
 
   if (permission === 'denied') {
     return (
@@ -84,7 +89,12 @@ export function ScannerStep({
       </View>
       <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         {error && <Notice tone="danger" icon="alert-circle" text={error} />}
-        <ThemedText variant="rowTitle" color={colors.onDark} align="center" aria-live="polite">
+        <ThemedText
+          variant="rowTitle"
+          color={colors.onDark}
+          align="center"
+          accessibilityLiveRegion="polite"
+        >
           {isSending ? t('scanner.sending') : instruction}
         </ThemedText>
         <Button

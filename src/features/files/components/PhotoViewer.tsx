@@ -47,7 +47,7 @@ export function PhotoViewer({ files, initialIndex = 0, title, onClose }: Props):
               label={t('previous')}
               onPress={() => changePhoto(-1)}
             />
-            <ThemedText variant="rowTitle" color={colors.onDark} aria-live="polite">
+            <ThemedText variant="rowTitle" color={colors.onDark} accessibilityLiveRegion="polite">
               {`${index + 1} / ${fileCount}`}
             </ThemedText>
             <HeaderButton icon="chevron-right" label={t('next')} onPress={() => changePhoto(1)} />
