@@ -8,6 +8,7 @@ import { useSignedInState } from '../shared/session/SessionContext';
 import { colors } from '../shared/theme';
 import { features } from './features';
 import { overrideStackRouter } from './stackRouter';
+import { useIsReduceMotionEnabled } from './useIsReduceMotionEnabled';
 
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
@@ -27,6 +28,7 @@ function getAccessLevels(signedIn: SignedInState | null): ScreenAccess[] {
 /** The one native stack. It holds only the screens that the current user may open. */
 export function MainNavigator(): ReactNode {
   const signedIn = useSignedInState();
+  const animation = useIsReduceMotionEnabled() ? 'none' : 'default';
   const accessLevels = getAccessLevels(signedIn);
   const screens = allScreens.filter(screen => accessLevels.includes(screen.access));
   const initialRouteName = screens.find(
@@ -44,8 +46,8 @@ export function MainNavigator(): ReactNode {
     >
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        screenOptions={{ headerShown: false }}
         UNSTABLE_router={overrideStackRouter}
+        screenOptions={{ headerShown: false, animation }}
       >
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType<object>} />
