@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import {
@@ -32,6 +33,15 @@ async function createTruncatedImage(format) {
 
 async function downloadImage(member, id, query?) {
   return sharp((await member.get(`/files/${id}`, query).expect(200)).body);
+}
+
+/** Overwrites the width, the height and the checksum of the IHDR chunk. */
+async function createHugePng() {
+  const png = await createImage().png().toBuffer();
+  png.writeUInt32BE(100_000, 16);
+  png.writeUInt32BE(100_000, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
 }
 
 it('returns a FileRef whose path serves the stored bytes', async () => {
@@ -90,6 +100,7 @@ it.each([
   ['a truncated JPEG', () => createTruncatedImage('jpeg'), 400, 'file_damaged'],
   ['a truncated PNG', () => createTruncatedImage('png'), 400, 'file_damaged'],
   ['a truncated PDF', () => PDF_CONTENT.subarray(0, 30), 400, 'file_damaged'],
+  ['a small PNG that declares 10 gigapixels', createHugePng, 413, 'image_too_large'],
   ['64 megapixels', () => createImage(8000, 8000).jpeg().toBuffer(), 413, 'image_too_large'],
 ])('rejects %s', async (_title, createContent, status, code) => {
   const { worker } = await server.createSite();
