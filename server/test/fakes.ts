@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { SmsError } from '../src/gateways/smsGateway.js';
 
 /**
@@ -58,6 +59,10 @@ export class MemoryFileStorage {
 
   async writeObject(key, content) {
     this.objects.set(key, content);
+  }
+
+  async writeStream(key, content) {
+    this.objects.set(key, await buffer(content));
   }
 
   async openObject(key) {

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
 
@@ -14,6 +15,16 @@ export function testFileStorageContract(createStorage) {
     await storage.writeObject(key, content);
 
     expect(content.equals(await buffer(await storage.openObject(key)))).toBe(true);
+  });
+
+  it('returns the bytes of a streamed object unchanged', async () => {
+    const storage = createStorage();
+    const key = generateKey();
+    const chunks = [randomBytes(100_000), randomBytes(50_000)];
+
+    await storage.writeStream(key, Readable.from(chunks), 150_000);
+
+    expect(Buffer.concat(chunks).equals(await buffer(await storage.openObject(key)))).toBe(true);
   });
 
   it('accepts concurrent writes of one object', async () => {

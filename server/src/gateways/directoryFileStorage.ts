@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
 import type { FileStorage } from './fileStorage.js';
 
 /** Makes new entries survive a power failure. Windows cannot flush a directory. */
@@ -12,8 +13,7 @@ async function flushDirectory(directory: string): Promise<void> {
 }
 
 export function createDirectoryFileStorage(rootDirectory: string): FileStorage {
-  return {
-    async writeObject(key, content) {
+  async function writeObject(key: string, content: Buffer | Readable): Promise<void> {
       const filePath = path.join(rootDirectory, key);
       // A crash must not leave a partial file under the final name.
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
@@ -21,7 +21,11 @@ export function createDirectoryFileStorage(rootDirectory: string): FileStorage {
       await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
       await rename(temporaryPath, filePath);
       await flushDirectory(path.dirname(filePath));
-    },
+  }
+
+  return {
+    writeObject,
+    writeStream: writeObject,
     async openObject(key) {
       const handle = await open(path.join(rootDirectory, key));
       return handle.createReadStream();

@@ -4,6 +4,8 @@ import type { Readable } from 'node:stream';
 export interface FileStorage {
   /** Resolves when the object is durable. */
   writeObject(key: string, content: Buffer): Promise<void>;
+  /** As `writeObject`, for content of exactly `byteCount` bytes that is too large for memory. */
+  writeStream(key: string, content: Readable, byteCount: number): Promise<void>;
   openObject(key: string): Promise<Readable>;
   /** Also resolves when the object does not exist. */
   deleteObject(key: string): Promise<void>;

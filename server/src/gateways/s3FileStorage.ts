@@ -49,6 +49,9 @@ export function createS3FileStorage(options: S3Options): FileStorage {
     async writeObject(key, content) {
       await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content }));
     },
+    async writeStream(key, content, byteCount) {
+      await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content, ContentLength: byteCount }));
+    },
     async openObject(key) {
       const object = await client.send(new GetObjectCommand({ Bucket: bucket, Key: key }));
       return object.Body as Readable;
