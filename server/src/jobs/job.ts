@@ -6,8 +6,11 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A crontab schedule in UTC, for a job that recurs with no payload. */
   schedule?: string;
-  /** A rejection retries the job with exponential backoff, so `run` must be safe to repeat. */
-  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+  /**
+   * A rejection retries the job with exponential backoff, so `run` must be safe to repeat.
+   * `shutdownSignal` aborts a few seconds after the server begins to stop.
+   */
+  run(dependencies: Dependencies, payload: Payload, shutdownSignal: AbortSignal): Promise<void>;
 }
 
 export interface JobOptions {

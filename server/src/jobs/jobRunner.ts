@@ -10,9 +10,9 @@ const LOCK_CHECK_INTERVAL_MS = 5000;
 export const silentJobLogger = new Logger(() => () => {});
 
 export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): RunnerOptions {
-  async function runJob(job: Job, payload: unknown): Promise<void> {
+  async function runJob(job: Job, payload: unknown, helpers: JobHelpers): Promise<void> {
     try {
-      await job.run(dependencies, payload);
+      await job.run(dependencies, payload, helpers.abortSignal);
     } catch (error) {
       dependencies.logger.error({ error, jobName: job.name }, 'Job failed');
       throw error;
@@ -24,7 +24,7 @@ export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): Ru
     logger: silentJobLogger,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      jobs.map(job => [job.name, (payload: unknown) => runJob(job, payload)]),
+      jobs.map(job => [job.name, (payload: unknown, helpers: JobHelpers) => runJob(job, payload, helpers)]),
     ),
   };
 }
