@@ -21,7 +21,7 @@ export const cleanupJob: Job = {
       const deletedLinks = await transaction
         .delete(downloadLinks)
         .where(lt(downloadLinks.expiresAt, now))
-        .returning({ storageKey: downloadLinks.storageKey });
-      await enqueueObjectDeletion(transaction, [...deletedFiles, ...deletedLinks]);
+        .returning({ storageKey: downloadLinks.storageKey, ownsObject: downloadLinks.ownsObject });
+      await enqueueObjectDeletion(transaction, [...deletedFiles, ...deletedLinks.filter(link => link.ownsObject)]);
     }),
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
+import type { Queryable } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Callers } from '../../http/route.js';
@@ -8,6 +9,7 @@ import { computeSha256, generateSecret } from '../../utils/secrets.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/siteTime.js';
 import { sessions } from '../auth/tables.js';
 import { memberships } from '../members/tables.js';
+import { enqueueObjectDeletion } from './objects.js';
 import { linkExpired } from './problems.js';
 import type { DownloadLink } from './schemas.js';
 import { downloadLinks } from './tables.js';
@@ -20,26 +22,56 @@ export interface Download {
   fileName: string;
 }
 
-/** Stores `download`, and returns a path that serves it for 5 minutes with no bearer token. */
-export async function createDownloadLink(
-  { database, fileStorage, clock }: Dependencies,
+interface StoredDownload extends Omit<Download, 'content'> {
+  storageKey: string;
+}
+
+async function insertLink(
+  { database, clock }: Dependencies,
   { sessionId, membershipId, accessVersion }: Callers['member'],
-  { content, mime, fileName }: Download,
+  target: StoredDownload & { ownsObject: boolean },
 ): Promise<DownloadLink> {
   const token = generateSecret();
-  const storageKey = `downloads/${randomUUID()}`;
   await database.insert(downloadLinks).values({
+    ...target,
     tokenHash: computeSha256(token),
     expiresAt: addMilliseconds(clock.now(), LINK_LIFETIME_MS),
     sessionId,
     membershipId,
     accessVersion,
-    storageKey,
-    mime,
-    fileName,
   });
-  await fileStorage.writeObject(storageKey, content);
   return { path: `/downloads/${token}` };
+}
+
+/** Stores `content`, and returns a path that serves it for 5 minutes with no bearer token. */
+export async function createDownloadLink(
+  dependencies: Dependencies,
+  caller: Callers['member'],
+  { content, ...download }: Download,
+): Promise<DownloadLink> {
+  const storageKey = `downloads/${randomUUID()}`;
+  const link = await insertLink(dependencies, caller, { ...download, storageKey, ownsObject: true });
+  await dependencies.fileStorage.writeObject(storageKey, content);
+  return link;
+}
+
+/** As `createDownloadLink`, for an existing object. Delete it with `deleteLinkedObjects`. */
+export function createObjectLink(
+  dependencies: Dependencies,
+  caller: Callers['member'],
+  download: StoredDownload,
+): Promise<DownloadLink> {
+  return insertLink(dependencies, caller, { ...download, ownsObject: false });
+}
+
+/** Deletes the objects of `rows` and ends their links. */
+export async function deleteLinkedObjects(
+  database: Queryable,
+  rows: { storageKey: string | null }[],
+): Promise<void> {
+  const storageKeys = rows.flatMap(row => row.storageKey ?? []);
+  await database.delete(downloadLinks).where(inArray(downloadLinks.storageKey, storageKeys));
+  await enqueueObjectDeletion(database, rows);
 }
 
 /** A link also ends with its session, and with its member's removal or change of role. */

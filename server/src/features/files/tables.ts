@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../../database/columns.js';
 import { users } from '../auth/tables.js';
 
@@ -24,13 +24,15 @@ export const files = pgTable(
   table => [index().on(table.siteId, table.ownerId), index().on(table.usage, table.uploadedAt)],
 );
 
-/** Each link owns a temporary object. `sessionId` has no foreign key, so cleanup still finds it. */
+/** `sessionId` has no foreign key, so that cleanup still finds the link's object. */
 export const downloadLinks = pgTable('download_links', {
   tokenHash: text().primaryKey(),
   sessionId: uuid().notNull(),
   membershipId: uuid().notNull(),
   accessVersion: integer().notNull(),
   storageKey: text().notNull(),
+  /** True when the object is temporary, and is deleted with the link. */
+  ownsObject: boolean().notNull().default(true),
   mime: text().notNull(),
   fileName: text().notNull(),
   expiresAt: createInstantColumn().notNull(),
