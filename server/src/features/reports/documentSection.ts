@@ -1,30 +1,18 @@
 import type { Content } from 'pdfmake/interfaces.js';
 import type { SignedDocumentRow } from '../signedDocuments/tables.js';
 import { formatInstant, KIND_TITLES } from './formats.js';
-import { createJpeg, createTable, createText, splitIntoRows } from './pdf/elements.js';
+import { createText } from './pdf/elements.js';
 import type { PdfSection } from './pdf/renderPdf.js';
+import { createPhotoTable } from './photos.js';
 import { createRecordForm } from './recordForm.js';
 import type { DocumentReport } from './reportData.js';
 import { createTbmForm } from './tbmForm.js';
-
-const PHOTO_WIDTH_PT = 250;
-const PHOTO_HEIGHT_PT = 188;
 
 function formatStatus({ lockedAt, lockedByName }: SignedDocumentRow): string {
   if (!lockedAt) {
     return '서명 진행 중';
   }
   return `확정 ${formatInstant(lockedAt)} (${lockedByName ?? '전원 서명'})`;
-}
-
-function createPhotoTable({ document, images }: DocumentReport): Content {
-  const photos = document.photoIds.flatMap(photoId => images.get(photoId) ?? []);
-  const rows = splitIntoRows(photos, 2).map(row =>
-    row.map(photo => (photo ? createJpeg(photo, PHOTO_WIDTH_PT, PHOTO_HEIGHT_PT) : '')),
-  );
-  return rows.length > 0
-    ? createTable({ heading: '사진', widthPercentages: [50, 50], rows, keepsRowsWhole: true })
-    : [];
 }
 
 function createProvenance({ copy, contentSha256 }: SignedDocumentRow): Content {
@@ -48,7 +36,7 @@ export function createDocumentSection(report: DocumentReport): PdfSection {
         marginBottom: 4,
       },
       document.kind === 'tbm' ? createTbmForm(report) : createRecordForm(report),
-      createPhotoTable(report),
+      createPhotoTable('사진', document.photoIds, report.images),
       createProvenance(document),
     ],
   };

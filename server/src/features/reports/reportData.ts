@@ -10,6 +10,7 @@ import {
   type SignedDocumentRow,
 } from '../signedDocuments/tables.js';
 import { sites } from '../sites/tables.js';
+import { loadPhotos } from './photos.js';
 
 export interface Signer {
   request: typeof signatureRequests.$inferSelect;
@@ -65,10 +66,7 @@ export async function loadDocumentReports(
   const signatureFileIds = signers.flatMap(({ signature }) => signature?.fileId ?? []);
   const images = new Map([
     ...(await readFileContents(dependencies, signatureFileIds, 'thumbnail')),
-    ...(await readFileContents(
-      dependencies,
-      documents.flatMap(document => document.photoIds),
-    )),
+    ...(await loadPhotos(dependencies, documents.flatMap(document => document.photoIds))),
   ]);
   return documents.map(document => ({
     siteName: site.name,

@@ -1,15 +1,13 @@
-// JavaScript, because a worker thread does not inherit the TypeScript loader of tsx or Vitest.
-import { parentPort, workerData } from 'node:worker_threads';
+import { serveParentProcess } from '../../../utils/serveParentProcess.js';
 import pdfmake from 'pdfmake';
 
-/** @type {import('./renderPdf.js').PdfJob} */
-const { definition, fonts, fontPaths } = workerData;
-
+/** @param {import('./renderPdf.js').PdfJob} job */
+function createPdf({ definition, fonts, fontPaths, pageOffset }) {
 pdfmake.setFonts(fonts);
 pdfmake.setLocalAccessPolicy(path => fontPaths.includes(path));
 pdfmake.setUrlAccessPolicy(() => false);
 
-// Table layouts and the footer are functions, which cannot be passed between threads.
+// Table layouts and the footer are functions, which cannot be passed between processes.
 pdfmake.setTableLayouts({
   form: {
     hLineWidth: () => 0.5,
@@ -23,11 +21,14 @@ pdfmake.setTableLayouts({
 const document = pdfmake.createPdf({
   ...definition,
   footer: (pageNumber, pageCount) => ({
-    text: `${pageNumber} / ${pageCount}`,
+    text: pageOffset === undefined ? `${pageNumber} / ${pageCount}` : `${pageOffset + pageNumber}`,
     style: 'caption',
     alignment: 'center',
     marginTop: 14,
   }),
 });
 
-parentPort?.postMessage(await document.getBuffer());
+return document.getBuffer();
+}
+
+serveParentProcess(createPdf);

@@ -1,13 +1,12 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import type { Content, TDocumentDefinitions, TFontDictionary } from 'pdfmake/interfaces.js';
 import { createConcurrencyLimit } from '../../../utils/concurrencyLimit.js';
+import { LOW_MEMORY_FLAGS, runChildProcess } from '../../../utils/runChildProcess.js';
 import { createText, styles } from './elements.js';
 import { fontPaths, fonts } from './fonts.js';
 
 const MAX_WORKER_COUNT = 2;
 /** pdfmake allocates objects for each Hangul syllable; a larger young generation collects less often. */
-const WORKER_LIMITS = { maxYoungGenerationSizeMb: 192 };
+const HIGH_SPEED_FLAGS = ['--max-semi-space-size=64'];
 const SIDE_MARGIN_PT = 36;
 
 /** One document within a PDF. It starts on a new page, and `header` repeats on each of its pages. */
@@ -20,6 +19,8 @@ export interface PdfJob {
   definition: TDocumentDefinitions;
   fonts: TFontDictionary;
   fontPaths: string[];
+  /** Set for a part of a long PDF, whose footer has no page count. */
+  pageOffset?: number;
 }
 
 const runLimited = createConcurrencyLimit(MAX_WORKER_COUNT);
@@ -39,15 +40,19 @@ function createDefinition(title: string, sections: PdfSection[]): TDocumentDefin
   };
 }
 
-/** Lays out `sections` (at least one) in a worker thread, so that other requests do not wait. */
+function runPdfWorker(job: PdfJob, flags: string[]): Promise<Buffer> {
+  const workerUrl = new URL('./pdfWorker.js', import.meta.url);
+  return runLimited(() => runChildProcess(workerUrl, job, flags));
+}
+
+/** Lays out `sections` (at least one) in a child process, so that other requests do not wait. */
 export function renderPdf(title: string, sections: PdfSection[]): Promise<Buffer> {
-  const workerData: PdfJob = { definition: createDefinition(title, sections), fonts, fontPaths };
-  return runLimited(async () => {
-    const worker = new Worker(new URL('./pdfWorker.js', import.meta.url), {
-      workerData,
-      resourceLimits: WORKER_LIMITS,
-    });
-    const [bytes] = (await once(worker, 'message')) as [Uint8Array];
-    return Buffer.from(bytes);
-  });
+  const definition = createDefinition(title, sections);
+  return runPdfWorker({ definition, fonts, fontPaths }, HIGH_SPEED_FLAGS);
+}
+
+/** As `renderPdf` with less memory, for the pages that follow `pageOffset` pages of a long PDF. */
+export function renderPdfPart(sections: PdfSection[], pageOffset: number): Promise<Buffer> {
+  const definition = createDefinition('', sections);
+  return runPdfWorker({ definition, fonts, fontPaths, pageOffset }, LOW_MEMORY_FLAGS);
 }
