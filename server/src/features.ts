@@ -6,6 +6,7 @@ import { authFeature } from './features/auth/index.js';
 import { credentialsFeature } from './features/credentials/index.js';
 import { dailyWorksFeature } from './features/dailyWorks/index.js';
 import { escalationFeature } from './features/escalation/index.js';
+import { exportsFeature } from './features/exports/index.js';
 import { filesFeature } from './features/files/index.js';
 import { findingsFeature } from './features/findings/index.js';
 import { healthFeature } from './features/health/index.js';
@@ -40,5 +41,6 @@ export const features: Feature[] = [
   findingsFeature,
   membersFeature,
   reportsFeature,
+  exportsFeature,
   maintenanceFeature,
 ];

@@ -8,6 +8,7 @@ export async function createExampleSite(server) {
     ...(await server.createSite()),
     anonymous: server.anonymous,
     now: server.clock.now(),
+    runJobs: () => server.runJobs(),
     readVerificationCode: phone => /\d{6}/.exec(server.smsGateway.getTextsTo(phone).at(-1))[0],
   };
 }

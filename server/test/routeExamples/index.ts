@@ -1,5 +1,6 @@
 import { accountExamples } from './accounts.js';
 import { attendanceExamples } from './attendance.js';
+import { exportExamples } from './exports.js';
 import { fileExamples } from './files.js';
 import { memberExamples } from './members.js';
 import { safetyRecordExamples } from './safetyRecords.js';
@@ -13,7 +14,7 @@ export { operations, sendRequest } from './operations.js';
  * HTTP, and returns a valid request for `sendRequest`: `{ caller, params, query, body, file }`.
  *
  * Its argument is `{ siteId, admin, worker, otherWorker, integration, anonymous, now,
- * readVerificationCode }`, and `caller` names one of those clients. A member is a `createClient`
+ * runJobs, readVerificationCode }`, and `caller` names one of those clients. A member is a `createClient`
  * result with `siteId`, `userId` and `membershipId`. `now` is the server's time, as a `Date`.
  *
  * An example or its request can check in, remove or sign out `worker` and `otherWorker`, so each
@@ -27,4 +28,5 @@ export const routeExamples = {
   ...safetyRecordExamples,
   ...workExamples,
   ...signedDocumentExamples,
+  ...exportExamples,
 };

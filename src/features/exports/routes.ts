@@ -1,0 +1,8 @@
+import '../../shared/navigation/routes';
+
+declare module '../../shared/navigation/routes' {
+  interface RouteParams {
+    Exports: undefined;
+    ExportForm: undefined;
+  }
+}
