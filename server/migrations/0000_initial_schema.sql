@@ -135,12 +135,33 @@ CREATE TABLE "escalation_throttles" (
 	CONSTRAINT "escalation_throttles_site_id_reporter_id_pk" PRIMARY KEY("site_id","reporter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "record_exports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"format" text NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"includes_health_notes" boolean NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"requester_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"progress_percentage" integer DEFAULT 0 NOT NULL,
+	"byte_count" bigint,
+	"storage_key" text,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"lease_expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "download_links" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
 	"membership_id" uuid NOT NULL,
 	"access_version" integer NOT NULL,
 	"storage_key" text NOT NULL,
+	"owns_object" boolean DEFAULT true NOT NULL,
 	"mime" text NOT NULL,
 	"file_name" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -448,6 +469,7 @@ ALTER TABLE "health_flags" ADD CONSTRAINT "health_flags_follow_up_author_id_user
 ALTER TABLE "refused_scans" ADD CONSTRAINT "refused_scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refused_scans" ADD CONSTRAINT "refused_scans_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_exports" ADD CONSTRAINT "record_exports_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "findings" ADD CONSTRAINT "findings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "findings" ADD CONSTRAINT "findings_resolver_id_users_id_fk" FOREIGN KEY ("resolver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -491,6 +513,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "verification_codes_phone_sent_at_index" ON "verification_codes" USING btree ("phone","sent_at");--> statement-breakpoint
 CREATE INDEX "daily_works_site_id_version_index" ON "daily_works" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "daily_works_site_id_date_index" ON "daily_works" USING btree ("site_id","date");--> statement-breakpoint
+CREATE INDEX "record_exports_site_id_version_index" ON "record_exports" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "files_site_id_owner_id_index" ON "files" USING btree ("site_id","owner_id");--> statement-breakpoint
 CREATE INDEX "files_usage_uploaded_at_index" ON "files" USING btree ("usage","uploaded_at");--> statement-breakpoint
 CREATE INDEX "findings_site_id_version_index" ON "findings" USING btree ("site_id","version");--> statement-breakpoint

@@ -76,6 +76,7 @@ export const ACCESS_TABLE = {
   createSignedDocument: [401, 403, 403, 403, 403],
   listFindings: [401, 403, 403, 403, 403],
   createFinding: [401, 403, 403, 403, 403],
+  createExport: [401, 403, 403, 403, 403],
 
   // Administrators, by record id. An outsider does not learn that the record exists.
   saveMemberProfile: [401, 404, 403, 403, 404],
@@ -108,6 +109,8 @@ export const ACCESS_TABLE = {
   createSignedDocumentPdfLink: [401, 404, 403, 403, 404],
   resolveFinding: [401, 404, 403, 403, 404],
   deleteFinding: [401, 404, 403, 403, 404],
+  deleteExport: [401, 404, 403, 403, 404],
+  createExportLink: [401, 404, 403, 403, 404],
 
   // The companion web system. A session token is not an integration key.
   saveWebDocument: [401, 401, 401, 401, 401],

@@ -4,6 +4,7 @@ import { attentionFeature } from '../features/attention';
 import { authFeature } from '../features/auth';
 import { credentialsFeature } from '../features/credentials';
 import { dailyWorksFeature } from '../features/dailyWorks';
+import { exportsFeature } from '../features/exports';
 import { findingsFeature } from '../features/findings';
 import { homeFeature } from '../features/home';
 import { invitesFeature } from '../features/invites';
@@ -44,4 +45,5 @@ export const features: Feature[] = [
   findingsFeature,
   membersFeature,
   reportsFeature,
+  exportsFeature,
 ];

@@ -5,6 +5,7 @@ import { authTranslations } from '../features/auth/i18n';
 import { callsTranslations } from '../features/calls/i18n';
 import { credentialsTranslations } from '../features/credentials/i18n';
 import { dailyWorksTranslations } from '../features/dailyWorks/i18n';
+import { exportsTranslations } from '../features/exports/i18n';
 import { filesTranslations } from '../features/files/i18n';
 import { findingsTranslations } from '../features/findings/i18n';
 import { homeTranslations } from '../features/home/i18n';
@@ -33,6 +34,7 @@ export const namespaces = {
   calls: callsTranslations,
   credentials: credentialsTranslations,
   dailyWorks: dailyWorksTranslations,
+  exports: exportsTranslations,
   files: filesTranslations,
   findings: findingsTranslations,
   home: homeTranslations,

@@ -14,13 +14,13 @@ async function flushDirectory(directory: string): Promise<void> {
 
 export function createDirectoryFileStorage(rootDirectory: string): FileStorage {
   async function writeObject(key: string, content: Buffer | Readable): Promise<void> {
-      const filePath = path.join(rootDirectory, key);
-      // A crash must not leave a partial file under the final name.
-      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(filePath), { recursive: true });
-      await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
-      await rename(temporaryPath, filePath);
-      await flushDirectory(path.dirname(filePath));
+    const filePath = path.join(rootDirectory, key);
+    // A crash must not leave a partial file under the final name.
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
+    await rename(temporaryPath, filePath);
+    await flushDirectory(path.dirname(filePath));
   }
 
   return {

@@ -50,7 +50,9 @@ export function createS3FileStorage(options: S3Options): FileStorage {
       await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content }));
     },
     async writeStream(key, content, byteCount) {
-      await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content, ContentLength: byteCount }));
+      await client.send(
+        new PutObjectCommand({ Bucket: bucket, Key: key, Body: content, ContentLength: byteCount }),
+      );
     },
     async openObject(key) {
       const object = await client.send(new GetObjectCommand({ Bucket: bucket, Key: key }));

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { Logger, run, type RunnerOptions } from 'graphile-worker';
+import { Logger, run, type JobHelpers, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
 import type { Job } from './job.js';
 
@@ -24,7 +24,10 @@ export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): Ru
     logger: silentJobLogger,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      jobs.map(job => [job.name, (payload: unknown, helpers: JobHelpers) => runJob(job, payload, helpers)]),
+      jobs.map(job => [
+        job.name,
+        (payload: unknown, helpers: JobHelpers) => runJob(job, payload, helpers),
+      ]),
     ),
   };
 }

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 
 /** Makes V8 collect garbage more often, which trades speed for a smaller heap. */
-export const LOW_MEMORY_FLAGS = ['--max-semi-space-size=4', '--max-old-space-size=512'];
+export const LOW_MEMORY_FLAGS = ['--max-semi-space-size=8', '--max-old-space-size=512'];
 
 /**
  * Passes `input` to a script that calls `serveParentProcess`, and returns its output. Unlike a
@@ -17,7 +17,9 @@ export function runChildProcess(scriptUrl: URL, input: object, flags: string[]):
     });
     child.on('error', reject);
     child.on('close', (code, signal) =>
-      output ? resolve(output) : reject(new Error(`${scriptUrl.href} ended with ${code ?? signal}`)),
+      output
+        ? resolve(output)
+        : reject(new Error(`${scriptUrl.href} ended with ${code ?? signal}`)),
     );
     child.send(input);
   });

@@ -1,36 +1,45 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { getSiteDate } from '../../src/utils/siteTime.js';
-import { readExport } from '../exports.js';
-import { waitUntil } from '../waitUntil.js';
 import { runExample } from './requests.js';
 
-async function createReadyExport(site) {
-  const { id } = await runExample(exportExamples, 'createExport', site);
-  await site.runJobs();
-  await waitUntil(async () => {
-    const { status } = await readExport(site.admin, id);
-    if (status !== 'ready') {
-      throw new Error(`Expected export ${id} to be ready, but its status is ${status}`);
+const POLL_INTERVAL_MS = 100;
+const MAX_POLL_COUNT = 250;
+
+/** A reused site would reach its limit of unfinished exports, so each example deletes the last. */
+const lastExportIdsBySiteId = new Map();
+
+async function waitUntilReady(admin, id) {
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+    if ((await admin.post(`/exports/${id}/links`)).ok) {
+      return;
     }
-  });
-  return { caller: 'admin', params: { id } };
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Export ${id} is not ready after ${MAX_POLL_COUNT} polls`);
 }
 
 export const exportExamples = {
-  createExport: ({ siteId, now }) => ({
-    caller: 'admin',
-    body: {
-      id: randomUUID(),
-      siteId,
-      format: 'xlsx',
-      firstDate: getSiteDate(now),
-      lastDate: getSiteDate(now),
-      includesHealthNotes: true,
-    },
-  }),
+  async createExport({ siteId, admin, now }) {
+    if (lastExportIdsBySiteId.has(siteId)) {
+      await admin.delete(`/exports/${lastExportIdsBySiteId.get(siteId)}`);
+    }
+    const id = randomUUID();
+    lastExportIdsBySiteId.set(siteId, id);
+    const range = { firstDate: getSiteDate(now), lastDate: getSiteDate(now) };
+    const body = { id, siteId, ...range, format: 'xlsx', includesHealthNotes: true };
+    return { caller: 'admin', body };
+  },
+
   async deleteExport(site) {
     const { id } = await runExample(exportExamples, 'createExport', site);
     return { caller: 'admin', params: { id } };
   },
-  createExportLink: createReadyExport,
+
+  async createExportLink(site) {
+    const { id } = await runExample(exportExamples, 'createExport', site);
+    await site.runJobs?.();
+    await waitUntilReady(site.admin, id);
+    return { caller: 'admin', params: { id } };
+  },
 };

@@ -14,8 +14,9 @@ export { operations, sendRequest } from './operations.js';
  * HTTP, and returns a valid request for `sendRequest`: `{ caller, params, query, body, file }`.
  *
  * Its argument is `{ siteId, admin, worker, otherWorker, integration, anonymous, now,
- * runJobs, readVerificationCode }`, and `caller` names one of those clients. A member is a `createClient`
+ * readVerificationCode }`, and `caller` names one of those clients. A member is a `createClient`
  * result with `siteId`, `userId` and `membershipId`. `now` is the server's time, as a `Date`.
+ * A server with no job runner also passes `runJobs`.
  *
  * An example or its request can check in, remove or sign out `worker` and `otherWorker`, so each
  * call needs two new workers with health consent. The other arguments can be reused.

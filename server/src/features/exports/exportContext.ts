@@ -32,4 +32,3 @@ export function listDates({ firstDate, lastDate }: DateRange): string[] {
   }
   return dates;
 }
-

@@ -74,8 +74,7 @@ async function runAttempt(
 }
 
 /**
- * Runs the queued exports of all sites. The schedule restarts an interrupted export, because
- * graphile-worker keeps the job of a crashed process locked for 4 hours.
+ * Runs the queued exports of all sites. The schedule restarts an export that was interrupted.
  */
 export const exportJob: Job = {
   name: 'runQueuedExports',

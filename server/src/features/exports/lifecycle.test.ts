@@ -89,7 +89,12 @@ describe('request', () => {
     await createExportLink(admin, record);
 
     const entry = { actorId: admin.userId, recordId: record.id };
-    const details = { format: 'xlsx', firstDate: TODAY, lastDate: TODAY, includesHealthNotes: true };
+    const details = {
+      format: 'xlsx',
+      firstDate: TODAY,
+      lastDate: TODAY,
+      includesHealthNotes: true,
+    };
     expect((await readAuditLog(server, siteId)).slice(-2)).toMatchObject([
       { ...entry, action: 'createExport', details },
       { ...entry, action: 'createExportLink' },

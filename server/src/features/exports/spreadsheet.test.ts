@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { ABNORMAL, createAttendanceSite, createInstant, INJURED } from '../../../test/attendance.js';
+import {
+  ABNORMAL,
+  createAttendanceSite,
+  createInstant,
+  INJURED,
+} from '../../../test/attendance.js';
 import { readSheets } from '../../../test/exports.js';
 import {
   createTbmDraft,

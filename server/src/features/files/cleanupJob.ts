@@ -22,6 +22,9 @@ export const cleanupJob: Job = {
         .delete(downloadLinks)
         .where(lt(downloadLinks.expiresAt, now))
         .returning({ storageKey: downloadLinks.storageKey, ownsObject: downloadLinks.ownsObject });
-      await enqueueObjectDeletion(transaction, [...deletedFiles, ...deletedLinks.filter(link => link.ownsObject)]);
+      await enqueueObjectDeletion(transaction, [
+        ...deletedFiles,
+        ...deletedLinks.filter(link => link.ownsObject),
+      ]);
     }),
 };

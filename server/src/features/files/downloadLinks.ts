@@ -50,7 +50,11 @@ export async function createDownloadLink(
   { content, ...download }: Download,
 ): Promise<DownloadLink> {
   const storageKey = `downloads/${randomUUID()}`;
-  const link = await insertLink(dependencies, caller, { ...download, storageKey, ownsObject: true });
+  const link = await insertLink(dependencies, caller, {
+    ...download,
+    storageKey,
+    ownsObject: true,
+  });
   await dependencies.fileStorage.writeObject(storageKey, content);
   return link;
 }

@@ -92,10 +92,9 @@ export async function readFileContents(
     rows.map(({ id, storageKey }) =>
       runLimited(async () => {
         if (storageKey) {
-          contents.set(
-            id,
-            await buffer(await fileStorage.openObject(getObjectKey(storageKey, size))),
-          );
+          const stream = await fileStorage.openObject(getObjectKey(storageKey, size));
+          // `buffer` of `node:stream/consumers` copies through a Blob, which doubles the memory.
+          contents.set(id, Buffer.concat((await stream.toArray()) as Buffer[]));
         }
       }),
     ),

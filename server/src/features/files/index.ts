@@ -4,7 +4,12 @@ import { deleteObjectJob } from './objects.js';
 import { fileRoutes } from './routes.js';
 
 export { claimFiles, eraseFiles, reserveFiles } from './claims.js';
-export { createDownloadLink, createObjectLink, deleteLinkedObjects, type Download } from './downloadLinks.js';
+export {
+  createDownloadLink,
+  createObjectLink,
+  deleteLinkedObjects,
+  type Download,
+} from './downloadLinks.js';
 export { readFileContent, readFileContents } from './downloads.js';
 export { fileProblems } from './problems.js';
 export {

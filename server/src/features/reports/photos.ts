@@ -9,11 +9,18 @@ const PHOTO_HEIGHT_PT = 188;
 /** 230 dpi at the printed width. */
 const PHOTO_EDGE_PX = 800;
 
-/** Returns the photos at print size by file id, without those that are not uploaded yet. */
+/** A `thumbnail` has half the resolution, and needs no decoding and little memory. */
+export type PhotoSize = 'print' | 'thumbnail';
+
+/** Returns the photos by file id, without those that are not uploaded yet. */
 export async function loadPhotos(
   dependencies: Dependencies,
   photoIds: string[],
+  photoSize: PhotoSize,
 ): Promise<Map<string, Buffer>> {
+  if (photoSize === 'thumbnail') {
+    return readFileContents(dependencies, photoIds, 'thumbnail');
+  }
   const photos = new Map<string, Buffer>();
   for (const [photoId, original] of await readFileContents(dependencies, photoIds)) {
     const photo = await sharp(original)

@@ -10,7 +10,7 @@ import {
   type SignedDocumentRow,
 } from '../signedDocuments/tables.js';
 import { sites } from '../sites/tables.js';
-import { loadPhotos } from './photos.js';
+import { loadPhotos, type PhotoSize } from './photos.js';
 
 export interface Signer {
   request: typeof signatureRequests.$inferSelect;
@@ -33,6 +33,7 @@ export async function loadDocumentReports(
   dependencies: Dependencies,
   siteId: string,
   filter: SQL | undefined,
+  photoSize: PhotoSize = 'print',
 ): Promise<DocumentReport[]> {
   const { site, documents, signers, notes } = await dependencies.database.transaction(
     async transaction => {
@@ -66,7 +67,11 @@ export async function loadDocumentReports(
   const signatureFileIds = signers.flatMap(({ signature }) => signature?.fileId ?? []);
   const images = new Map([
     ...(await readFileContents(dependencies, signatureFileIds, 'thumbnail')),
-    ...(await loadPhotos(dependencies, documents.flatMap(document => document.photoIds))),
+    ...(await loadPhotos(
+      dependencies,
+      documents.flatMap(document => document.photoIds),
+      photoSize,
+    )),
   ]);
   return documents.map(document => ({
     siteName: site.name,

@@ -70,15 +70,17 @@ export const ExportCard = memo(function ExportCardContent({
       {status === 'failed' && (
         <Notice tone="danger" icon="alert-circle" text={retry.errorMessage ?? t('failedHelp')} />
       )}
-      <ButtonRow secondary={
-        <Button
-          label={t('common:delete')}
-          icon="trash-2"
-          variant="secondary"
-          size="compact"
-          onPress={() => model.setIsDeleting(true)}
-        />
-}>
+      <ButtonRow
+        secondary={
+          <Button
+            label={t('common:delete')}
+            icon="trash-2"
+            variant="secondary"
+            size="compact"
+            onPress={() => model.setIsDeleting(true)}
+          />
+        }
+      >
         {status === 'ready' && (
           <Button
             label={t('open')}

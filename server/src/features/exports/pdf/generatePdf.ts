@@ -20,6 +20,8 @@ type LoadSections = () => Promise<PdfSection[]>;
 
 function listDayLoaders(context: ExportContext, date: string, day: RangeRecords): LoadSections[] {
   const { dependencies, request } = context;
+  // At print size, the photos of a large site's week exceed the server's memory budget.
+  const photoSize = request.firstDate === request.lastDate ? 'print' : 'thumbnail';
   if (Object.values(day).flat().length === 0) {
     return [];
   }
@@ -27,18 +29,21 @@ function listDayLoaders(context: ExportContext, date: string, day: RangeRecords)
     () => Promise.resolve([createDaySection(date, day)]),
     ...day.documents.map(({ id }) => async () => {
       const filter = eq(signedDocuments.id, id);
-      const reports = await loadDocumentReports(dependencies, request.siteId, filter);
+      const reports = await loadDocumentReports(dependencies, request.siteId, filter, photoSize);
       return reports.map(createDocumentSection);
     }),
     ...day.inspections.map(inspection => async () => [
-      createInspectionSection(inspection, await loadPhotos(dependencies, inspection.photoIds)),
+      createInspectionSection(
+        inspection,
+        await loadPhotos(dependencies, inspection.photoIds, photoSize),
+      ),
     ]),
     ...day.findings.map(finding => async () => {
       const photoIds = [...finding.photoIds, ...finding.afterPhotoIds];
-      return [createFindingSection(finding, await loadPhotos(dependencies, photoIds))];
+      return [createFindingSection(finding, await loadPhotos(dependencies, photoIds, photoSize))];
     }),
     ...day.stopWorkRequests.map(stopWork => async () => [
-      createStopWorkSection(stopWork, await loadPhotos(dependencies, stopWork.photoIds)),
+      createStopWorkSection(stopWork, await loadPhotos(dependencies, stopWork.photoIds, photoSize)),
     ]),
   ];
 }

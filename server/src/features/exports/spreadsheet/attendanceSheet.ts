@@ -46,7 +46,11 @@ function formatRemarks(row: Row, includesReasons: boolean): string {
 
 function listColumns(includesHealthNotes: boolean): Column<Row>[] {
   const healthColumns: Column<Row>[] = [
-    createColumn('건강 상태', 10, row => row.healthStatus && HEALTH_STATUS_LABELS[row.healthStatus]),
+    createColumn(
+      '건강 상태',
+      10,
+      row => row.healthStatus && HEALTH_STATUS_LABELS[row.healthStatus],
+    ),
     createColumn('부상', 8, row => (row.injured === null ? null : row.injured ? '있음' : '없음')),
   ];
   return [

@@ -57,5 +57,9 @@ export async function* generateWorkbook(context: ExportContext): AsyncGenerator<
     sheets.push(createSheet('건강 이상·부상', HEALTH_COLUMNS, await loadHealthFlags(context)));
   }
   sheets.push(createInfoSheet(context));
-  yield await runChildProcess(new URL('./workbookWorker.js', import.meta.url), sheets, LOW_MEMORY_FLAGS);
+  yield await runChildProcess(
+    new URL('./workbookWorker.js', import.meta.url),
+    sheets,
+    LOW_MEMORY_FLAGS,
+  );
 }
