@@ -6,13 +6,12 @@ import {
 } from '../../../test/attendanceFactories';
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import * as avatarModule from '../../shared/components/Avatar';
 
 const worker = createMemberFields({ name: 'Nguyễn Văn An', crew: 'Daehan' });
 const { userId } = worker;
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openBoard(saveRecords = () => {}, workerFields = {}) {
   const app = await renderApp({
@@ -130,4 +129,14 @@ it("selects the site code by the server's clock, from the cache, with no connect
   await pressButton('Site code');
 
   expect(await screen.findByText('New code in 3:00')).toBeOnTheScreen();
+});
+
+it("shows a worker's number when the phone cannot start a call", async () => {
+  const { device } = await openBoard();
+  device.launcher.openUrl.mockRejectedValue(new Error('No Activity found'));
+  await pressButton(/Nguyễn Văn An/);
+
+  await pressButton('Call');
+
+  expect(await screen.findByText(/Dial 010-1234-5679/)).toBeOnTheScreen();
 });

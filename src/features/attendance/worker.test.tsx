@@ -6,11 +6,11 @@ import {
   YESTERDAY,
 } from '../../../test/attendanceFactories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const CHECK_IN_ROUTE = 'POST /attendance/check-in';
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const pressRadio = async name => userEvent.press(await screen.findByRole('radio', { name }));
 
 function renderWorkerApp({ record, ...options } = {}) {
@@ -36,6 +36,13 @@ async function scanCode(device, payload = QR_PAYLOAD) {
 async function openScanner() {
   await pressButton('Check in');
   await pressRadio('Normal');
+}
+
+async function sendHealthReport() {
+  await pressButton(/Report illness or injury/);
+  await pressRadio('Unwell');
+  await pressRadio('My chest hurts');
+  await pressButton('Tell the administrators');
 }
 
 describe('check-in', () => {
@@ -202,11 +209,26 @@ it('requires the body part of an injury', async () => {
 it('says that nobody has been alerted while a health report is queued', async () => {
   const { api } = await renderWorkerApp();
   api.isOnline = false;
-  await pressButton(/Report illness or injury/);
-  await pressRadio('Unwell');
-  await pressRadio('My chest hurts');
-
-  await pressButton('Tell the administrators');
+  await sendHealthReport();
 
   expect(await screen.findByText(/have not been alerted yet/)).toBeOnTheScreen();
+});
+
+it('offers a call to 119 while a health report is queued', async () => {
+  const { api, device } = await renderWorkerApp();
+  api.isOnline = false;
+  await sendHealthReport();
+  await screen.findByText('Report saved');
+
+  await pressButton('Call 119');
+
+  expect(device.launcher.openUrl).toHaveBeenCalledWith('tel:119');
+});
+
+it('offers a call to 119 for a health report without consent', async () => {
+  await renderWorkerApp({ member: { healthConsentAt: null } });
+
+  await pressButton(/Report illness or injury/);
+
+  expect(await screen.findByRole('button', { name: 'Call 119' })).toBeOnTheScreen();
 });

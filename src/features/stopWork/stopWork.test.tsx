@@ -1,12 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const CREATE_ROUTE = 'POST /stop-work-requests';
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 function createRequestFields(fields = {}) {
   const createdAt = '2027-01-10T22:10:00+00:00';

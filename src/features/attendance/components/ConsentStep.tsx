@@ -7,14 +7,15 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useFeedState } from '../../../shared/sync/useRecords';
 import { HealthConsentCard } from '../../profile';
 
-/** Replaces a health question until the worker consents. `alternative` follows a refusal. */
-export function ConsentStep({
-  title,
-  alternative,
-}: {
+interface Props {
   title: string;
+  /** What to do after declining. */
   alternative: string;
-}): ReactNode {
+  footer?: ReactNode;
+}
+
+/** Replaces a health question until the worker consents. */
+export function ConsentStep({ title, alternative, footer }: Props): ReactNode {
   const { t } = useTranslation(['attendance', 'common']);
   const navigation = useStackNavigation();
   const feedState = useFeedState();
@@ -27,7 +28,7 @@ export function ConsentStep({
     <HealthConsentCard onDeclined={() => setHasDeclined(true)} />
   );
   return (
-    <DetailContainer title={title} loadState={feedState}>
+    <DetailContainer title={title} loadState={feedState} footer={footer}>
       {feedState.isLoaded && content}
     </DetailContainer>
   );

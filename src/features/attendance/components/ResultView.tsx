@@ -10,6 +10,7 @@ import { ThemedText } from '../../../shared/components/ThemedText';
 import { translateErrorCode } from '../../../shared/i18n/errorMessages';
 import { colors, spacing } from '../../../shared/theme';
 import { formatTime } from '../../../shared/utils/siteTime';
+import { EmergencyCallButtons } from '../../calls';
 import { isKeptByServer } from '../services/attendanceWrites';
 import type { WriteResult } from '../viewmodels/useWriteResult';
 
@@ -44,12 +45,15 @@ export function ResultView({
     ? isKeptByServer(refusalCode) && refusalCode !== 'health_consent_required'
     : !isPending;
   const banner = instruction && (
-    <Banner
-      tone="danger"
-      icon="flag"
-      title={instruction}
-      message={t(isAlerted ? 'result.administratorsAlerted' : 'result.administratorsNotAlerted')}
-    />
+    <View style={styles.buttons}>
+      <Banner
+        tone="danger"
+        icon="flag"
+        title={instruction}
+        message={t(isAlerted ? 'result.administratorsAlerted' : 'result.administratorsNotAlerted')}
+      />
+      {!isAlerted && <EmergencyCallButtons />}
+    </View>
   );
   if (!refusalCode) {
     return (

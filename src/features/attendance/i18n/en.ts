@@ -169,7 +169,6 @@ export const en = {
     notInjured: 'Not injured',
     noRecordTitle: 'No check-in on this date',
     noRecordHelp: 'Choose another date to see other records.',
-    call: 'Call',
     recordTitle: 'Attendance record',
     enteredBy: 'Entered by {{name}}',
     title: 'Worker’s day',

@@ -171,7 +171,6 @@ export const ko: Translation<typeof en> = {
     notInjured: '부상 없음',
     noRecordTitle: '이 날은 출근 기록이 없습니다',
     noRecordHelp: '다른 날짜를 선택해 기록을 볼 수 있습니다.',
-    call: '전화',
     recordTitle: '출퇴근 기록',
     enteredBy: '{{name}} 입력',
     title: '근로자 일일 기록',

@@ -171,7 +171,6 @@ export const vi: Translation<typeof en> = {
     notInjured: 'Không bị thương',
     noRecordTitle: 'Ngày này chưa chấm công',
     noRecordHelp: 'Chọn ngày khác để xem.',
-    call: 'Gọi',
     recordTitle: 'Bản ghi chấm công',
     enteredBy: 'Do {{name}} nhập',
     title: 'Ngày làm việc',

@@ -169,7 +169,6 @@ export const zh: Translation<typeof en> = {
     notInjured: '未受伤',
     noRecordTitle: '当天没有签到记录',
     noRecordHelp: '可选择其他日期查看记录。',
-    call: '拨打电话',
     recordTitle: '考勤记录',
     enteredBy: '由 {{name}} 录入',
     title: '工人当日记录',

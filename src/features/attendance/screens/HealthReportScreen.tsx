@@ -5,6 +5,7 @@ import { Card } from '../../../shared/components/Card';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
 import { FieldError } from '../../../shared/forms/FieldFrame';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { EmergencyCallButtons } from '../../calls';
 import { useHasHealthConsent } from '../../profile';
 import { AnswerCard, AnswerCards } from '../components/AnswerCards';
 import { ConsentStep } from '../components/ConsentStep';
@@ -30,7 +31,13 @@ export function HealthReportScreen({ navigation }: ScreenProps<'HealthReport'>):
     );
   }
   if (!hasConsent) {
-    return <ConsentStep title={t('report.title')} alternative={t('report.withoutConsent')} />;
+    return (
+      <ConsentStep
+        title={t('report.title')}
+        alternative={t('report.withoutConsent')}
+        footer={<EmergencyCallButtons />}
+      />
+    );
   }
   return (
     <FormContainer
@@ -47,6 +54,7 @@ export function HealthReportScreen({ navigation }: ScreenProps<'HealthReport'>):
         />
       }
     >
+      <EmergencyCallButtons />
       <AnswerCards question={t('report.question')}>
         <AnswerCard
           icon="thermometer"

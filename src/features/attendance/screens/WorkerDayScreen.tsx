@@ -11,10 +11,10 @@ import { WorkerDaySections } from '../components/WorkerDaySections';
 import { useWorkerDayViewModel } from '../viewmodels/useWorkerDayViewModel';
 
 export function WorkerDayScreen({ navigation, route }: ScreenProps<'WorkerDay'>): ReactNode {
-  const { t } = useTranslation(['attendance', 'common']);
+  const { t } = useTranslation(['attendance', 'calls', 'common']);
   const { userId, date } = route.params;
   const viewModel = useWorkerDayViewModel(userId, date);
-  const { day, call, nextEntryMode } = viewModel;
+  const { day, callWorker, nextEntryMode } = viewModel;
   return (
     <DetailContainer
       title={t(viewModel.isAdmin ? 'day.title' : 'home.myRecord')}
@@ -26,7 +26,7 @@ export function WorkerDayScreen({ navigation, route }: ScreenProps<'WorkerDay'>)
             maximumDate={viewModel.today}
             onChange={newDate => navigation.setParams({ date: newDate })}
           />
-          {call && <HeaderButton icon="phone" label={t('day.call')} onPress={call.run} />}
+          {callWorker && <HeaderButton icon="phone" label={t('calls:call')} onPress={callWorker} />}
         </>
       }
       footer={

@@ -1,9 +1,8 @@
-import { useDevice } from '../../../shared/device/DeviceContext';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
-import { useAction, type Action } from '../../../shared/utils/useAction';
+import { usePhoneCall } from '../../calls';
 import type { EntryMode } from '../services/manualEntry';
 import { buildWorkerDay, type WorkerDay } from '../services/workerDay';
 import { useAttendanceData, useCurrentTime, useDateLoadState } from './useAttendanceData';
@@ -17,7 +16,7 @@ export interface WorkerDayViewModel {
   /** The entry that an administrator can make next. */
   nextEntryMode?: 'checkIn' | 'checkOut';
   /** Undefined for a worker's own day and for a member with no phone number. */
-  call?: Action<[]>;
+  callWorker?(): void;
   openEntry(mode: EntryMode): void;
 }
 
@@ -33,7 +32,7 @@ function getNextEntryMode(
 
 export function useWorkerDayViewModel(userId: string, date: string): WorkerDayViewModel {
   const navigation = useStackNavigation();
-  const { launcher } = useDevice();
+  const callPhone = usePhoneCall();
   const isAdmin = useSite().role === 'admin';
   const loadState = useDateLoadState(date);
   const { records, flags, scans } = useAttendanceData();
@@ -46,14 +45,14 @@ export function useWorkerDayViewModel(userId: string, date: string): WorkerDayVi
     scans: scans.filter(isOwn),
   };
   const day = member && loadState.isLoaded ? buildWorkerDay(member, data, date, now) : undefined;
-  const call = useAction(() => launcher.openUrl(`tel:${member?.phone}`));
+  const phone = member?.phone;
   return {
     day,
     today: useToday(),
     isAdmin,
     loadState,
     nextEntryMode: isAdmin && day ? getNextEntryMode(day, date) : undefined,
-    call: isAdmin && member?.phone ? call : undefined,
+    callWorker: isAdmin && phone ? () => callPhone(phone) : undefined,
     openEntry: mode =>
       navigation.navigate('AttendanceEntry', {
         userId,

@@ -19,7 +19,6 @@ export const en = {
   invite: 'Invite',
   unnamed: 'No name yet',
   phone: 'Mobile number',
-  call: 'Call',
   job: 'Job',
   notSet: 'Not set',
   noConsent: 'No consent',

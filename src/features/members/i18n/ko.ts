@@ -22,7 +22,6 @@ export const ko: Translation<typeof en> = {
   invite: '초대',
   unnamed: '이름 미입력',
   phone: '휴대폰 번호',
-  call: '전화 걸기',
   job: '직종',
   notSet: '미입력',
   noConsent: '동의 안 함',

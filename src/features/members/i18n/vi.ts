@@ -22,7 +22,6 @@ export const vi: Translation<typeof en> = {
   invite: 'Mời',
   unnamed: 'Chưa có tên',
   phone: 'Số điện thoại',
-  call: 'Gọi điện',
   job: 'Nghề',
   notSet: 'Chưa có',
   noConsent: 'Chưa đồng ý',

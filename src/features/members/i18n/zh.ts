@@ -22,7 +22,6 @@ export const zh: Translation<typeof en> = {
   invite: '邀请',
   unnamed: '未填写姓名',
   phone: '手机号码',
-  call: '拨打电话',
   job: '工种',
   notSet: '未填写',
   noConsent: '未同意',

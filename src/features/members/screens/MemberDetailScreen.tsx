@@ -3,26 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Notice } from '../../../shared/components/Notice';
-import { useDevice } from '../../../shared/device/DeviceContext';
 import { Slot } from '../../../shared/feature/Slot';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useFeedState } from '../../../shared/sync/useRecords';
-import { useAction } from '../../../shared/utils/useAction';
+import { usePhoneCall } from '../../calls';
 import { MemberActionRows } from '../components/MemberActionRows';
 import { MemberProfileCard } from '../components/MemberProfileCard';
 import { MissingMember } from '../components/MissingMember';
 import { useMember } from '../viewmodels/useMember';
 
 export function MemberDetailScreen({ navigation, route }: ScreenProps<'MemberDetail'>): ReactNode {
-  const { t } = useTranslation(['members', 'common']);
+  const { t } = useTranslation(['members', 'calls', 'common']);
   const { userId } = route.params;
-  const { launcher } = useDevice();
+  const callPhone = usePhoneCall();
   const feedState = useFeedState();
   const member = useMember(userId);
-  const call = useAction(() => launcher.openUrl(`tel:${member?.phone}`));
   if (!member) {
     return <MissingMember />;
   }
+  const { phone } = member;
   return (
     <DetailContainer
       title={member.name || t('unnamed')}
@@ -30,7 +29,9 @@ export function MemberDetailScreen({ navigation, route }: ScreenProps<'MemberDet
       loadState={feedState}
       headerActions={
         <>
-          {member.phone && <HeaderButton icon="phone" label={t('call')} onPress={call.run} />}
+          {phone && (
+            <HeaderButton icon="phone" label={t('calls:call')} onPress={() => callPhone(phone)} />
+          )}
           {!member.removedAt && (
             <HeaderButton
               icon="edit-2"
@@ -41,7 +42,6 @@ export function MemberDetailScreen({ navigation, route }: ScreenProps<'MemberDet
         </>
       }
     >
-      {call.errorMessage && <Notice tone="danger" icon="alert-circle" text={call.errorMessage} />}
       {member.removedAt && (
         <Notice
           tone="neutral"
