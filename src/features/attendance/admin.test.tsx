@@ -9,6 +9,7 @@ import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import * as avatarModule from '../../shared/components/Avatar';
+import { createId } from '../../shared/utils/ids';
 
 const worker = createMemberFields({ name: 'Nguyễn Văn An', crew: 'Daehan' });
 const { userId } = worker;
@@ -139,4 +140,37 @@ it("shows a worker's number when the phone cannot start a call", async () => {
   await pressButton('Call');
 
   expect(await screen.findByText(/Dial 010-1234-5679/)).toBeOnTheScreen();
+});
+
+it('finds a worker by the translated name of their crew', async () => {
+  const entries = [{ name: '대한건설', translations: { en: 'Daehan' }, children: [] }];
+  await openBoard(api => api.saveRecord('siteList', { kind: 'crews', entries }), {
+    crew: '대한건설',
+  });
+
+  await userEvent.paste(screen.getByLabelText('Search name or crew'), 'daehan');
+
+  expect(screen.getByText('Nguyễn Văn An')).toBeOnTheScreen();
+  expect(screen.queryByText('Li Wei')).toBeNull();
+});
+
+it('keeps the selected crew filter visible after its last member changes crew', async () => {
+  const id = createId();
+  const { api, pushInvalidation } = await openBoard(undefined, { id });
+  await userEvent.press(screen.getByRole('radio', { name: 'Daehan' }));
+
+  api.saveRecord('member', { ...worker, id, crew: 'Seoil' });
+  await pushInvalidation();
+
+  await screen.findByText('No matches');
+  expect(screen.getByRole('radio', { name: 'Daehan' })).toBeChecked();
+});
+
+it('names the author of an entry who has no name', async () => {
+  const history = [{ action: 'manualCheckIn', actorName: '', changedAt: createInstant('06:50') }];
+  await openBoard(api => api.saveRecord('attendance', createAttendanceFields({ userId, history })));
+
+  await pressButton(/Nguyễn Văn An/);
+
+  expect(screen.getByText('Checked in by Unnamed member')).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ export {
   type ListItem,
   type ListKind,
 } from './services/listLabels';
+export { useMemberLabels } from './viewmodels/useMemberLabels';
 export { useListLabel, useListOptions, useSiteList } from './viewmodels/useSiteList';
 
 export const listsFeature: Feature = {

@@ -1,17 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../shared/components/Avatar';
 import { Card } from '../../../shared/components/Card';
 import { Pill } from '../../../shared/components/Pill';
-import { RowContent } from '../../../shared/components/Row';
 import { spacing } from '../../../shared/theme';
 import { joinDetails } from '../../../shared/utils/text';
 import { LicenseNotice } from '../../credentials';
-import { useListLabel } from '../../lists';
 import { getAttentionTone } from '../services/board';
-import { describeFlag, formatTimeOnDate, STATUS_TONES } from '../services/descriptions';
+import { describeFlag, formatTimeOnDate } from '../services/descriptions';
 import { isSameWorkerDay, type WorkerDay } from '../services/workerDay';
+import { WorkerRowContent } from './WorkerRowContent';
 
 interface Props {
   day: WorkerDay;
@@ -21,8 +19,7 @@ interface Props {
 
 function BoardRowContent({ day, date, onPress }: Props): ReactNode {
   const { t } = useTranslation('attendance');
-  const getJobLabel = useListLabel('jobs');
-  const { member, name, status, record, flags, scans } = day;
+  const { member, status, record, flags, scans } = day;
   const tone = getAttentionTone(day, date);
   const time =
     record &&
@@ -36,12 +33,7 @@ function BoardRowContent({ day, date, onPress }: Props): ReactNode {
   );
   return (
     <Card stripTone={tone} onPress={() => onPress(member.userId)} style={styles.card}>
-      <RowContent
-        title={name || t('board.unnamed')}
-        subtitle={joinDetails(member.lowerJob && getJobLabel(member.lowerJob), time ?? member.crew)}
-        leading={<Avatar name={name} tone={tone ?? (record ? 'info' : 'neutral')} />}
-        trailing={<Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
-      />
+      <WorkerRowContent day={day} time={time} avatarTone={tone ?? (record ? 'info' : 'neutral')} />
       {flags.map(flag => (
         <Pill
           key={flag.id}

@@ -7,13 +7,16 @@ import type { BoardViewModel } from '../viewmodels/useBoardViewModel';
 export function BoardToolbar({
   criteria,
   filterCounts,
+  loadState,
   updateCriteria,
 }: BoardViewModel): ReactNode {
   const { t } = useTranslation('attendance');
-  const options = filterCounts.map(({ filter, count }) => ({
-    value: filter,
-    label: `${t(filter === 'all' || filter === 'flagged' ? `board.${filter}` : `status.${filter}`)} ${count}`,
-  }));
+  const options = filterCounts.map(({ filter, count }) => {
+    const label = t(
+      filter === 'all' || filter === 'flagged' ? `board.${filter}` : `status.${filter}`,
+    );
+    return { value: filter, label: loadState.isLoaded ? `${label} ${count}` : label };
+  });
   return (
     <>
       <SearchField
@@ -32,10 +35,7 @@ export function BoardToolbar({
 
 export function CrewFilter({ criteria, crews, updateCriteria }: BoardViewModel): ReactNode {
   const { t } = useTranslation('attendance');
-  const options = [
-    { value: null, label: t('board.allCrews') },
-    ...crews.map(crew => ({ value: crew, label: crew })),
-  ];
+  const options = [{ value: null, label: t('board.allCrews') }, ...crews];
   return (
     <FilterChips
       options={options}

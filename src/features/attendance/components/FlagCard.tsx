@@ -6,6 +6,7 @@ import { IconBadge } from '../../../shared/components/IconBadge';
 import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
@@ -39,7 +40,7 @@ export function FlagCard({
             tone="success"
             icon="check"
             label={t('followUp.by', {
-              name: flag.followUpAuthorName,
+              name: getDisplayName(flag.followUpAuthorName),
               time: formatDateTime(flag.followUpAt, today),
             })}
           />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { describeValues } from '../services/descriptions';
 import type { Attendance } from '../services/types';
@@ -27,7 +28,7 @@ export function HistorySection({
           return (
             <Row
               key={index}
-              title={t(`history.${action}`, { name: actorName })}
+              title={t(`history.${action}`, { name: getDisplayName(actorName) })}
               subtitle={lines.filter(Boolean).join('\n')}
             />
           );

@@ -5,6 +5,7 @@ import { IconBadge } from '../../../shared/components/IconBadge';
 import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import {
   describeHealthAnswer,
   describeInjuryAnswer,
@@ -72,7 +73,7 @@ export function RecordCard({ record, date }: { record: Attendance; date: string 
           isStrip
           tone="info"
           icon="edit-3"
-          label={t('day.enteredBy', { name: lastChange.actorName })}
+          label={t('day.enteredBy', { name: getDisplayName(lastChange.actorName) })}
         />
       )}
     </Card>

@@ -1,23 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../shared/components/Avatar';
 import { Card } from '../../../shared/components/Card';
-import { Pill } from '../../../shared/components/Pill';
-import { RowContent } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { sortBy } from '../../../shared/utils/collections';
-import { joinDetails } from '../../../shared/utils/text';
 import { LicenseNotice } from '../../credentials';
-import { useListLabel } from '../../lists';
-import { STATUS_TONES } from '../services/descriptions';
 import type { WorkerDay } from '../services/workerDay';
 import type { WorkerDayViewModel } from '../viewmodels/useWorkerDayViewModel';
 import { FlagCard } from './FlagCard';
 import { HistorySection } from './HistorySection';
 import { RecordCard } from './RecordCard';
 import { RefusedScanCard } from './RefusedScanCard';
+import { WorkerRowContent } from './WorkerRowContent';
 
 interface Props {
   day: WorkerDay;
@@ -32,18 +27,12 @@ export function WorkerDaySections({
 }: Props): ReactNode {
   const { t } = useTranslation('attendance');
   const navigation = useStackNavigation();
-  const getJobLabel = useListLabel('jobs');
-  const { member, name, status, record, flags, scans } = day;
+  const { member, record, flags, scans } = day;
   const getTime = (event: { correctedAt: string }): number => Date.parse(event.correctedAt);
   return (
     <>
       <Card>
-        <RowContent
-          title={name || t('board.unnamed')}
-          subtitle={joinDetails(member.lowerJob && getJobLabel(member.lowerJob), member.crew)}
-          leading={<Avatar name={name} />}
-          trailing={<Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
-        />
+        <WorkerRowContent day={day} />
         <LicenseNotice member={member} today={date} />
       </Card>
       {sortBy(flags, getTime, 'desc').map(flag => (

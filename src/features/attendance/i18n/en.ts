@@ -144,7 +144,6 @@ export const en = {
     emptyTitle: 'No workers yet',
     emptyHelp: 'Workers appear here once they join with an invite code.',
     clearFilters: 'Show everyone',
-    unnamed: 'No name yet',
     outAt: 'out {{time}}',
   },
   flags: {

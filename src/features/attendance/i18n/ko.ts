@@ -146,7 +146,6 @@ export const ko: Translation<typeof en> = {
     emptyTitle: '아직 근로자가 없습니다',
     emptyHelp: '초대 코드로 참여한 근로자가 여기에 표시됩니다.',
     clearFilters: '전체 보기',
-    unnamed: '이름 미입력',
     outAt: '퇴근 {{time}}',
   },
   flags: {

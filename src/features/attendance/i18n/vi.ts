@@ -146,7 +146,6 @@ export const vi: Translation<typeof en> = {
     emptyTitle: 'Chưa có công nhân',
     emptyHelp: 'Công nhân sẽ hiện ở đây sau khi tham gia bằng mã mời.',
     clearFilters: 'Xem tất cả',
-    unnamed: 'Chưa có tên',
     outAt: 'ra {{time}}',
   },
   flags: {

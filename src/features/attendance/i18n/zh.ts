@@ -144,7 +144,6 @@ export const zh: Translation<typeof en> = {
     emptyTitle: '还没有工人',
     emptyHelp: '工人用邀请码加入后会显示在这里。',
     clearFilters: '显示全部',
-    unnamed: '未填姓名',
     outAt: '签退 {{time}}',
   },
   flags: {

@@ -16,7 +16,7 @@ export function AttendanceBoardScreen({
   navigation,
   route,
 }: ScreenProps<'AttendanceBoard'>): ReactNode {
-  const { t } = useTranslation(['attendance', 'common']);
+  const { t } = useTranslation(['attendance', 'common', 'invites']);
   const viewModel = useBoardViewModel(route.params?.filter);
   const { date, today, loadState } = viewModel;
   const isLive = date === today && !loadState.errorCode;
@@ -34,7 +34,13 @@ export function AttendanceBoardScreen({
       />
     </StateMessage>
   ) : (
-    <StateMessage icon="users" title={t('board.emptyTitle')} message={t('board.emptyHelp')} />
+    <StateMessage icon="users" title={t('board.emptyTitle')} message={t('board.emptyHelp')}>
+      <Button
+        label={t('invites:bannerTitle')}
+        icon="user-plus"
+        onPress={() => navigation.navigate('Invites')}
+      />
+    </StateMessage>
   );
   return (
     <ListContainer

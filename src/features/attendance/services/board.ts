@@ -2,6 +2,7 @@ import { groupBy, sortBy } from '../../../shared/utils/collections';
 import { addDays, getSiteDate } from '../../../shared/utils/siteTime';
 import { toSearchKey } from '../../../shared/utils/text';
 import { getLicenseStatus } from '../../credentials';
+import type { GetListLabel } from '../../lists';
 import type { AttendanceStatus, Member } from './types';
 import { buildWorkerDay, type AttendanceData, type WorkerDay } from './workerDay';
 
@@ -58,9 +59,15 @@ export function matchesFilter(day: WorkerDay, filter: BoardFilter): boolean {
   return filter === 'all' || (filter === 'flagged' ? day.flags.length > 0 : day.status === filter);
 }
 
-export function matchesSearch({ name, member }: WorkerDay, searchKey: string): boolean {
+export function matchesSearch(
+  { name, member }: WorkerDay,
+  searchKey: string,
+  getCrewLabel: GetListLabel,
+): boolean {
+  const crew = member.crew ?? '';
   return (
-    !searchKey || [name, member.crew ?? ''].some(text => toSearchKey(text).includes(searchKey))
+    !searchKey ||
+    [name, crew, getCrewLabel(crew)].some(text => toSearchKey(text).includes(searchKey))
   );
 }
 

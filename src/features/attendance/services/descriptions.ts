@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import type { IconName } from '../../../shared/components/Icon';
 import type { Tone } from '../../../shared/theme';
 import { formatDateTime, formatTime, getSiteDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
@@ -11,12 +12,12 @@ import {
 } from './declaration';
 import type { Attendance, AttendanceStatus, HealthFlag } from './types';
 
-export const STATUS_TONES: Record<AttendanceStatus, Tone> = {
-  notArrived: 'neutral',
-  onSite: 'success',
-  left: 'neutral',
-  noCheckOut: 'warning',
-  inReview: 'warning',
+export const STATUS_STYLES: Record<AttendanceStatus, { tone: Tone; icon: IconName }> = {
+  notArrived: { tone: 'neutral', icon: 'minus' },
+  onSite: { tone: 'success', icon: 'check' },
+  left: { tone: 'neutral', icon: 'log-out' },
+  noCheckOut: { tone: 'warning', icon: 'alert-triangle' },
+  inReview: { tone: 'warning', icon: 'clock' },
 };
 
 /** Only the time for an instant on `date`; otherwise its date too. */

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import type { AlertPresenter, Feature } from '../../../shared/feature/feature';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { getSiteDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import {
@@ -16,7 +17,9 @@ const healthAlertPresenter: AlertPresenter = {
   isUrgent: true,
   describeAlert: ({ parameters }) => ({
     title: i18next.t('attendance:alerts.title'),
-    body: i18next.t('attendance:alerts.body', { workerName: parameters.workerName }),
+    body: i18next.t('attendance:alerts.body', {
+      workerName: getDisplayName(parameters.workerName),
+    }),
   }),
   getDestination: ({ parameters, createdAt }) => ({
     name: 'WorkerDay',

@@ -1,8 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
+import type { SelectOption } from '../../../shared/forms/SelectField';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
+import { sortBy } from '../../../shared/utils/collections';
 import { toSearchKey } from '../../../shared/utils/text';
+import { useListLabel } from '../../lists';
 import { matchesFilter, matchesSearch, sortBoard, type BoardFilter } from '../services/board';
 import type { WorkerDay } from '../services/workerDay';
 import { useBoard, useDateLoadState } from './useAttendanceData';
@@ -27,7 +30,8 @@ export interface BoardViewModel {
   loadState: LoadState;
   criteria: BoardCriteria;
   filterCounts: { filter: BoardFilter; count: number }[];
-  crews: string[];
+  /** From the members, who keep a crew's name after the site's list changes. */
+  crews: SelectOption[];
   updateCriteria(changes: Partial<BoardCriteria>): void;
   selectDate(date: string): void;
   openWorkerDay(userId: string): void;
@@ -36,6 +40,7 @@ export interface BoardViewModel {
 export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardViewModel {
   const navigation = useStackNavigation();
   const today = useToday();
+  const getCrewLabel = useListLabel('crews');
   // Null follows today across midnight.
   const [pastDate, setPastDate] = useState<string | null>(null);
   const [criteria, setCriteria] = useState({ ...NO_CRITERIA, filter: initialFilter });
@@ -47,7 +52,9 @@ export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardView
   const searchKey = toSearchKey(criteria.searchText);
   // Before a date is loaded, every worker would wrongly read as not arrived.
   const searchedDays = (loadState.isLoaded ? sortedDays : []).filter(
-    day => (!criteria.crew || day.member.crew === criteria.crew) && matchesSearch(day, searchKey),
+    day =>
+      (!criteria.crew || day.member.crew === criteria.crew) &&
+      matchesSearch(day, searchKey, getCrewLabel),
   );
   const filterCounts = FILTERS.map(filter => ({
     filter,
@@ -55,6 +62,11 @@ export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardView
   })).filter(
     ({ filter, count }) =>
       count > 0 || filter === criteria.filter || PERMANENT_FILTERS.includes(filter),
+  );
+
+  // The selected crew stays listed after its last member leaves it, so the filter stays visible.
+  const crewNames = new Set(
+    [criteria.crew, ...allDays.map(day => day.member.crew)].filter(crew => crew !== null),
   );
 
   return {
@@ -66,7 +78,10 @@ export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardView
     loadState,
     criteria,
     filterCounts,
-    crews: [...new Set(allDays.flatMap(day => day.member.crew ?? []))].sort(),
+    crews: sortBy(
+      [...crewNames].map(value => ({ value, label: getCrewLabel(value) })),
+      crew => crew.label,
+    ),
     updateCriteria: changes => setCriteria(current => ({ ...current, ...changes })),
     selectDate: newDate => setPastDate(newDate < today ? newDate : null),
     openWorkerDay: useCallback(

@@ -5,6 +5,7 @@ import { Card } from '../../../shared/components/Card';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
+import { Notice } from '../../../shared/components/Notice';
 import { Section } from '../../../shared/components/Section';
 import { useToast } from '../../../shared/components/Toast';
 import { FieldError } from '../../../shared/forms/FieldFrame';
@@ -55,6 +56,9 @@ export function EntryForm({ list, entryName }: { list: SiteList; entryName?: str
           onChange={model.updateEntry}
         />
       </Card>
+      {entry && (kind === 'crews' || kind === 'jobs') && (
+        <Notice tone="info" icon="info" text={t('membersUnchanged')} />
+      )}
       {kind !== 'crews' && (
         <Section title={t(`kinds.${kind}.children`)}>
           {values.children.map((child, index) => (

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { Row } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
-import { useSignedInState } from '../../../shared/session/SessionContext';
+import { useSite } from '../../../shared/session/SessionContext';
 
 export function SiteListsRow(): ReactNode {
   const { t } = useTranslation('lists');
   const navigation = useStackNavigation();
-  const isAdministrator = useSignedInState()?.membership?.role === 'admin';
+  const { role } = useSite();
   return (
-    isAdministrator && (
+    role === 'admin' && (
       <Row
         title={t('title')}
         subtitle={t('summary')}

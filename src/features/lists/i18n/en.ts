@@ -2,6 +2,7 @@ export const en = {
   title: 'Site lists',
   summary: 'Crews, work types, jobs and checklists',
   recordsUnchanged: 'Changes apply from now on. Existing records keep their names.',
+  membersUnchanged: 'Members keep the earlier name until their profile is edited.',
   entryCount: '{{total}} in the list',
   search: 'Search this list',
   emptyTitle: 'No crews yet',
@@ -35,8 +36,8 @@ export const en = {
     },
     jobs: {
       title: 'Jobs',
-      add: 'Add an upper-level job',
-      children: 'Lower-level jobs',
+      add: 'Add a job category',
+      children: 'Jobs in this category',
     },
     machineTypes: {
       title: 'Machine checklists',

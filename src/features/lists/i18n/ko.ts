@@ -5,6 +5,7 @@ export const ko: Translation<typeof en> = {
   title: '현장 목록',
   summary: '협력업체, 공종, 직종, 점검표',
   recordsUnchanged: '변경 내용은 앞으로만 적용됩니다. 기존 기록은 그대로 남습니다.',
+  membersUnchanged: '구성원의 프로필은 직접 수정할 때까지 이전 이름으로 남습니다.',
   entryCount: '{{total}}개 등록됨',
   search: '목록 검색',
   emptyTitle: '등록된 협력업체가 없습니다',
@@ -38,8 +39,8 @@ export const ko: Translation<typeof en> = {
     },
     jobs: {
       title: '직종',
-      add: '상위 직종 추가',
-      children: '하위 직종',
+      add: '직종 대분류 추가',
+      children: '세부 직종',
     },
     machineTypes: {
       title: '장비 점검표',

@@ -5,6 +5,7 @@ import { IconBadge } from '../../../shared/components/IconBadge';
 import { Row, RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { useToast } from '../../../shared/components/Toast';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useSite, useUserServices } from '../../../shared/session/SessionContext';
 import { HealthConsentTerms } from '../../profile';
 import {
@@ -46,7 +47,7 @@ export function MemberActionRows({ member }: { member: Member }): ReactNode {
         <ConfirmDialog
           icon={MEMBER_ACTIONS[selectedName].icon}
           tone={MEMBER_ACTIONS[selectedName].tone}
-          title={member.name || t('unnamed')}
+          title={getDisplayName(member.name)}
           message={t(`actions.${selectedName}.message`)}
           confirmLabel={t(`actions.${selectedName}.label`)}
           onConfirm={() => runAction(selectedName)}

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../shared/components/Avatar';
 import { Card } from '../../../shared/components/Card';
 import { RowContent } from '../../../shared/components/Row';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { formatPhone } from '../../../shared/utils/text';
 import { LicenseNotice } from '../../credentials';
@@ -16,13 +16,12 @@ interface Props {
 }
 
 export const MemberCard = memo(function MemberCard({ member, details, today }: Props): ReactNode {
-  const { t } = useTranslation('members');
   const navigation = useStackNavigation();
   return (
     <Card onPress={() => navigation.navigate('MemberDetail', { userId: member.userId })}>
       <RowContent
         leading={<Avatar name={member.name} tone={member.removedAt ? 'neutral' : 'info'} />}
-        title={member.name || t('unnamed')}
+        title={getDisplayName(member.name)}
         subtitle={details || formatPhone(member.phone ?? '')}
         trailing={<MemberStatusPill member={member} />}
       />

@@ -17,7 +17,6 @@ export const en = {
     left: 'Left',
   },
   invite: 'Invite',
-  unnamed: 'No name yet',
   phone: 'Mobile number',
   job: 'Job',
   notSet: 'Not set',

@@ -20,7 +20,6 @@ export const ko: Translation<typeof en> = {
     left: '나감',
   },
   invite: '초대',
-  unnamed: '이름 미입력',
   phone: '휴대폰 번호',
   job: '직종',
   notSet: '미입력',

@@ -20,7 +20,6 @@ export const vi: Translation<typeof en> = {
     left: 'Đã rời',
   },
   invite: 'Mời',
-  unnamed: 'Chưa có tên',
   phone: 'Số điện thoại',
   job: 'Nghề',
   notSet: 'Chưa có',

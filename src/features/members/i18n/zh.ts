@@ -20,7 +20,6 @@ export const zh: Translation<typeof en> = {
     left: '已退出',
   },
   invite: '邀请',
-  unnamed: '未填写姓名',
   phone: '手机号码',
   job: '工种',
   notSet: '未填写',

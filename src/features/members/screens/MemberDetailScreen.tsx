@@ -4,6 +4,7 @@ import { DetailContainer } from '../../../shared/components/containers/DetailCon
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Notice } from '../../../shared/components/Notice';
 import { Slot } from '../../../shared/feature/Slot';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useFeedState } from '../../../shared/sync/useRecords';
 import { usePhoneCall } from '../../calls';
@@ -24,7 +25,7 @@ export function MemberDetailScreen({ navigation, route }: ScreenProps<'MemberDet
   const { phone } = member;
   return (
     <DetailContainer
-      title={member.name || t('unnamed')}
+      title={getDisplayName(member.name)}
       subtitle={t(`roles.${member.role}`)}
       loadState={feedState}
       headerActions={

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { sortBy } from '../../../shared/utils/collections';
 import { joinDetails, toSearchKey } from '../../../shared/utils/text';
-import { useListLabel } from '../../lists';
+import { useMemberLabels } from '../../lists';
 import {
   createMemberSearchKey,
   MEMBER_FILTERS,
@@ -29,22 +29,18 @@ interface MembersViewModel {
 export function useMembersViewModel(): MembersViewModel {
   const { t } = useTranslation('members');
   const members = useRecords('member');
-  const getJobLabel = useListLabel('jobs');
-  const getCrewLabel = useListLabel('crews');
+  const getLabels = useMemberLabels();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
 
   const allItems = useMemo(
     () =>
       sortBy(members, member => toSearchKey(member.name)).map(member => {
-        const job = member.lowerJob ?? member.upperJob;
-        const details = joinDetails(
-          job && getJobLabel(job),
-          member.crew && getCrewLabel(member.crew),
-        );
+        const { job, crew } = getLabels(member);
+        const details = joinDetails(job, crew);
         return { member, details, searchKey: createMemberSearchKey(member, details) };
       }),
-    [members, getJobLabel, getCrewLabel],
+    [members, getLabels],
   );
   const queryKey = toSearchKey(searchText);
 

@@ -9,10 +9,12 @@ import { IconBadge } from '../../../shared/components/IconBadge';
 import { Pill } from '../../../shared/components/Pill';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { Touchable } from '../../../shared/components/Touchable';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { spacing, targetSize, tones } from '../../../shared/theme';
 import { formatTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { usePhoneCall } from '../../calls';
+import { useListLabel, type GetListLabel } from '../../lists';
 import { GROUP_STYLES, type EntryStatus, type Person } from '../services/roster';
 
 interface Props {
@@ -22,7 +24,7 @@ interface Props {
   onMark(person: Person, status: EntryStatus): void;
 }
 
-function describeStatus(person: Person): string {
+function describeStatus(person: Person, getCrewLabel: GetListLabel): string {
   const { group, crew, markedAt, markedById, markedByName, userId } = person;
   const t = i18next.getFixedT(null, 'rollCall');
   const time = markedAt && formatTime(markedAt);
@@ -33,16 +35,19 @@ function describeStatus(person: Person): string {
         : markedByName && t('board.markedBy', { name: markedByName });
     return joinDetails(t('group.safe'), time, source);
   }
-  return group === 'needsHelp' ? joinDetails(time, crew) : t(`group.${group}`);
+  return group === 'needsHelp'
+    ? joinDetails(time, crew && getCrewLabel(crew))
+    : t(`group.${group}`);
 }
 
 export function PersonCard({ person, isOpen, onMark }: Props): ReactNode {
   const { t } = useTranslation(['rollCall', 'calls']);
   const callPhone = usePhoneCall();
+  const getCrewLabel = useListLabel('crews');
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const { group, phone, helpRequestedAt } = person;
   const { tone } = GROUP_STYLES[group];
-  const name = person.name || t('board.unnamed');
+  const name = getDisplayName(person.name);
   const isSafe = group === 'safe';
   const needsHelp = group === 'needsHelp';
 
@@ -52,7 +57,7 @@ export function PersonCard({ person, isOpen, onMark }: Props): ReactNode {
         <View style={styles.text}>
           <ThemedText variant="rowTitle">{name}</ThemedText>
           <ThemedText variant="secondary" color={tones[tone].text}>
-            {describeStatus(person)}
+            {describeStatus(person, getCrewLabel)}
           </ThemedText>
         </View>
         {phone && !isSafe && (

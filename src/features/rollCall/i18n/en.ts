@@ -37,7 +37,6 @@ export const en = {
     progress: '{{safeCount}} of {{total}} safe',
     search: 'Search name or crew',
     noCrew: 'No crew',
-    unnamed: 'No name',
     notAlertedTitle: 'Nobody has been alerted yet',
     notAlertedMessage:
       'Sound the site alarm and mark people in person. The alert goes when there is signal.',

@@ -40,7 +40,6 @@ export const ko: Translation<typeof en> = {
     progress: '{{total}}명 중 {{safeCount}}명 안전',
     search: '이름 또는 소속 검색',
     noCrew: '소속 없음',
-    unnamed: '이름 없음',
     notAlertedTitle: '아직 아무에게도 알리지 못했습니다',
     notAlertedMessage:
       '현장 경보를 울리고 직접 인원을 확인하세요. 신호가 잡히면 알림이 전송됩니다.',

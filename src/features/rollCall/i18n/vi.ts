@@ -40,7 +40,6 @@ export const vi: Translation<typeof en> = {
     progress: '{{safeCount}}/{{total}} an toàn',
     search: 'Tìm tên hoặc tổ đội',
     noCrew: 'Không có tổ đội',
-    unnamed: 'Chưa có tên',
     notAlertedTitle: 'Chưa ai nhận được cảnh báo',
     notAlertedMessage: 'Hãy bật còi báo động và điểm danh trực tiếp. Cảnh báo sẽ gửi khi có sóng.',
     workersNotAlerted: 'Công nhân chưa được báo',

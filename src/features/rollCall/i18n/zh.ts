@@ -40,7 +40,6 @@ export const zh: Translation<typeof en> = {
     progress: '{{total}}人中{{safeCount}}人安全',
     search: '搜索姓名或班组',
     noCrew: '无班组',
-    unnamed: '未填姓名',
     notAlertedTitle: '尚未通知任何人',
     notAlertedMessage: '请拉响现场警报并当面点名。有信号后会发出通知。',
     workersNotAlerted: '未通知工人',

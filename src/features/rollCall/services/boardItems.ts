@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { groupBy, sortBy } from '../../../shared/utils/collections';
 import { toSearchKey } from '../../../shared/utils/text';
+import type { GetListLabel } from '../../lists';
 import type { Group, Person } from './roster';
 
 export type BoardFilter = Exclude<Group, 'needsHelp'>;
@@ -15,10 +16,17 @@ export interface BoardQuery {
 }
 
 /** A search covers every group, because the person in front of the administrator can be in any. */
-function isListed(person: Person, { filter, searchText, retainedUserIds }: BoardQuery): boolean {
+function isListed(
+  person: Person,
+  { filter, searchText, retainedUserIds }: BoardQuery,
+  getCrewLabel: GetListLabel,
+): boolean {
   const searchKey = toSearchKey(searchText);
   if (searchKey) {
-    return [person.name, person.crew ?? ''].some(text => toSearchKey(text).includes(searchKey));
+    const crew = person.crew ?? '';
+    return [person.name, crew, getCrewLabel(crew)].some(text =>
+      toSearchKey(text).includes(searchKey),
+    );
   }
   return person.group === filter || retainedUserIds.has(person.userId);
 }
@@ -31,19 +39,29 @@ function createSection(key: string, title: string, people: Person[]): BoardItem[
 }
 
 /** People who need help come first under every filter; the rest follow by crew. */
-export function buildBoardItems(roster: readonly Person[], query: BoardQuery): BoardItem[] {
+export function buildBoardItems(
+  roster: readonly Person[],
+  query: BoardQuery,
+  getCrewLabel: GetListLabel,
+): BoardItem[] {
   const peopleNeedingHelp = roster.filter(person => person.group === 'needsHelp');
   const peopleByCrew = groupBy(
-    roster.filter(person => person.group !== 'needsHelp' && isListed(person, query)),
+    roster.filter(person => person.group !== 'needsHelp' && isListed(person, query, getCrewLabel)),
     person => person.crew,
   );
-  const crews = sortBy([...peopleByCrew], ([crew]) => (crew === null ? '1' : `0${crew}`));
+  const crews = sortBy([...peopleByCrew], ([crew]) =>
+    crew === null ? '1' : `0${getCrewLabel(crew)}`,
+  );
   return [
     ...(peopleNeedingHelp.length > 0
       ? createSection('needsHelp', i18next.t('rollCall:group.needsHelp'), peopleNeedingHelp)
       : []),
     ...crews.flatMap(([crew, people]) =>
-      createSection(`crew_${crew ?? ''}`, crew ?? i18next.t('rollCall:board.noCrew'), people),
+      createSection(
+        `crew_${crew ?? ''}`,
+        crew ? getCrewLabel(crew) : i18next.t('rollCall:board.noCrew'),
+        people,
+      ),
     ),
   ];
 }

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import type { AlertPresenter, Feature } from '../../../shared/feature/feature';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { joinDetails } from '../../../shared/utils/text';
 import { END_PATH, KIND_TONES, MARK_PATH, START_PATH, type RollCallKind } from './rollCalls';
 
@@ -29,7 +30,7 @@ export const alertPresenters: Feature['alerts'] = {
     tone: 'danger',
     isUrgent: true,
     describeAlert: ({ parameters }) => ({
-      title: joinDetails(i18next.t('rollCall:group.needsHelp'), parameters.name),
+      title: joinDetails(i18next.t('rollCall:group.needsHelp'), getDisplayName(parameters.name)),
       body: i18next.t('rollCall:title'),
     }),
     getDestination,
@@ -40,7 +41,7 @@ export const alertPresenters: Feature['alerts'] = {
     describeAlert: ({ parameters }) => ({
       title: i18next.t('rollCall:alerts.receivedLate'),
       body: i18next.t('rollCall:alerts.receivedLateBody', {
-        name: parameters.name || i18next.t('rollCall:board.unnamed'),
+        name: getDisplayName(parameters.name),
       }),
     }),
     getDestination,

@@ -5,6 +5,7 @@ import { useApi } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
 import { getSiteDate } from '../../../shared/utils/siteTime';
+import { useListLabel } from '../../lists';
 import {
   buildBoardItems,
   type BoardFilter,
@@ -49,12 +50,13 @@ export function useBoardViewModel(rollCall: RollCall): BoardViewModel {
   const showToast = useToast();
   const actions = useRollCallActions();
   const roster = useRoster(rollCall);
+  const getCrewLabel = useListLabel('crews');
   const [query, setQuery] = useState(() =>
     createQuery(rollCall.record?.result?.missingCount === 0 ? 'safe' : 'missing'),
   );
 
   return {
-    items: buildBoardItems(roster, query),
+    items: buildBoardItems(roster, query, getCrewLabel),
     counts: countGroups(roster),
     loadState: useEntryLoadState(rollCall),
     query,

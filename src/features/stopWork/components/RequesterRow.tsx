@@ -3,23 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../shared/components/Avatar';
 import { Button } from '../../../shared/components/Button';
 import { RowContent } from '../../../shared/components/Row';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { joinDetails } from '../../../shared/utils/text';
 import { usePhoneCall } from '../../calls';
-import { useListLabel } from '../../lists';
-import { getRequesterName } from '../services/requests';
+import { useMemberLabels } from '../../lists';
 
 export function RequesterRow({ userId, name }: { userId: string; name: string }): ReactNode {
   const { t } = useTranslation('calls');
   const callPhone = usePhoneCall();
-  const getJobLabel = useListLabel('jobs');
+  const getLabels = useMemberLabels();
   const member = useRecords('member').find(candidate => candidate.userId === userId);
+  const labels = member && getLabels(member);
   const phone = member?.phone;
-  const title = getRequesterName(name);
+  const title = getDisplayName(name);
   return (
     <RowContent
       title={title}
-      subtitle={joinDetails(member?.lowerJob && getJobLabel(member.lowerJob), member?.crew)}
+      subtitle={joinDetails(labels?.job, labels?.crew)}
       leading={<Avatar name={name} />}
       trailing={
         phone && (

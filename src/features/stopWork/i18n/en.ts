@@ -6,7 +6,6 @@ export const en = {
   tileLabel: 'Open stop-work',
   dangerButton: 'Danger · Stop work',
   queuedPhotos: 'Photos of a stop-work request',
-  unnamedWorker: 'A worker',
   waiting: 'waiting {{minutes}} min',
   justNow: 'just now',
   openRequests: 'Stop-work requests · {{requestCount}} open',

@@ -9,7 +9,6 @@ export const ko: Translation<typeof en> = {
   tileLabel: '처리할 작업중지',
   dangerButton: '위험해요 · 작업중지 요청',
   queuedPhotos: '작업중지 요청 사진',
-  unnamedWorker: '근로자',
   waiting: '{{minutes}}분째 대기',
   justNow: '방금',
   openRequests: '작업중지 요청 {{requestCount}}건',

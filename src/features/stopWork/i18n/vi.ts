@@ -9,7 +9,6 @@ export const vi: Translation<typeof en> = {
   tileLabel: 'Dừng việc đang mở',
   dangerButton: 'Nguy hiểm · Dừng việc',
   queuedPhotos: 'Ảnh của yêu cầu dừng việc',
-  unnamedWorker: 'Một công nhân',
   waiting: 'đã chờ {{minutes}} phút',
   justNow: 'vừa xong',
   openRequests: '{{requestCount}} yêu cầu dừng việc đang mở',

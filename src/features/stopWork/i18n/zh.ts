@@ -9,7 +9,6 @@ export const zh: Translation<typeof en> = {
   tileLabel: '待处理停工',
   dangerButton: '有危险 · 请求停工',
   queuedPhotos: '停工请求的照片',
-  unnamedWorker: '一名工人',
   waiting: '已等待{{minutes}}分钟',
   justNow: '刚刚',
   openRequests: '{{requestCount}}个停工请求待处理',

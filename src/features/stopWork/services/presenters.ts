@@ -1,7 +1,8 @@
 import i18next from 'i18next';
 import type { AlertPresenter, Feature } from '../../../shared/feature/feature';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { joinDetails } from '../../../shared/utils/text';
-import { getRequesterName, REQUESTS_PATH, STATUS_STYLES } from './requests';
+import { REQUESTS_PATH, STATUS_STYLES } from './requests';
 
 const getDestination: AlertPresenter['getDestination'] = ({ recordId }) => ({
   name: 'StopWorkDetail',
@@ -26,7 +27,7 @@ export const alertPresenters: Feature['alerts'] = {
     isUrgent: true,
     describeAlert: ({ parameters }) => ({
       title: i18next.t('stopWork:title'),
-      body: joinDetails(getRequesterName(parameters.name), parameters.location),
+      body: joinDetails(getDisplayName(parameters.name), parameters.location),
     }),
     getDestination,
   },

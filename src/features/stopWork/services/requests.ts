@@ -63,10 +63,6 @@ export function isOpen({ status }: StopWorkRequest): boolean {
   return status !== 'resolved';
 }
 
-export function getRequesterName(name: string | undefined): string {
-  return name || i18next.t('stopWork:unnamedWorker');
-}
-
 /** Returns "waiting 2 min" for a recent unacknowledged request, and otherwise its time. */
 export function describeAge({ status, record, createdAt }: StopWorkRequest, now: Date): string {
   const waitMs = status === 'sent' && record ? now.getTime() - Date.parse(record.receivedAt) : null;

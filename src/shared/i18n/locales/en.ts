@@ -19,6 +19,7 @@ export const en = {
   save: 'Save',
   saved: 'Saved',
   today: 'Today',
+  unnamedMember: 'Unnamed member',
   view: 'View',
   noMatchesTitle: 'No matches',
   noMatchesMessage: 'Change the search or the filter.',

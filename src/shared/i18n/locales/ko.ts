@@ -22,6 +22,7 @@ export const ko: Translation<typeof en> = {
   save: '저장',
   saved: '저장했습니다',
   today: '오늘',
+  unnamedMember: '이름 미입력',
   view: '보기',
   noMatchesTitle: '검색 결과가 없습니다',
   noMatchesMessage: '검색어나 필터를 바꿔 보세요.',

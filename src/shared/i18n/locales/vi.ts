@@ -22,6 +22,7 @@ export const vi: Translation<typeof en> = {
   save: 'Lưu',
   saved: 'Đã lưu',
   today: 'Hôm nay',
+  unnamedMember: 'Chưa có tên',
   view: 'Xem',
   noMatchesTitle: 'Không có kết quả',
   noMatchesMessage: 'Hãy đổi từ khóa hoặc bộ lọc.',

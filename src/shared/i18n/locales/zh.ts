@@ -22,6 +22,7 @@ export const zh: Translation<typeof en> = {
   save: '保存',
   saved: '已保存',
   today: '今天',
+  unnamedMember: '未填姓名',
   view: '查看',
   noMatchesTitle: '没有匹配结果',
   noMatchesMessage: '请更改搜索词或筛选条件。',
