@@ -11,7 +11,7 @@ import type { WorkerDayViewModel } from '../viewmodels/useWorkerDayViewModel';
 import { FlagCard } from './FlagCard';
 import { HistorySection } from './HistorySection';
 import { RecordCard } from './RecordCard';
-import { RefusedScanCard } from './RefusedScanCard';
+import { RefusedScanCards } from './RefusedScanCards';
 import { WorkerRowContent } from './WorkerRowContent';
 
 interface Props {
@@ -28,14 +28,14 @@ export function WorkerDaySections({
   const { t } = useTranslation('attendance');
   const navigation = useStackNavigation();
   const { member, record, flags, scans } = day;
-  const getTime = (event: { correctedAt: string }): number => Date.parse(event.correctedAt);
+
   return (
     <>
       <Card>
         <WorkerRowContent day={day} />
         <LicenseNotice member={member} today={date} />
       </Card>
-      {sortBy(flags, getTime, 'desc').map(flag => (
+      {sortBy(flags, flag => Date.parse(flag.correctedAt), 'desc').map(flag => (
         <FlagCard
           key={flag.id}
           flag={flag}
@@ -62,9 +62,7 @@ export function WorkerDaySections({
       )}
       {scans.length > 0 && (
         <Section title={t('review.title')}>
-          {sortBy(scans, getTime).map(scan => (
-            <RefusedScanCard key={scan.id} scan={scan} />
-          ))}
+          <RefusedScanCards scans={scans} />
         </Section>
       )}
       {record && record.history.length > 0 && <HistorySection record={record} today={today} />}

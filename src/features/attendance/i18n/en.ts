@@ -228,6 +228,7 @@ export const en = {
     reject: 'Reject',
     acceptTitle: 'Accept this scan?',
     acceptHelp: 'It is entered in {{name}}’s attendance with your name.',
+    repeats: '{{scanCount}} scans, last at {{time}}',
     rejectTitle: 'Reject this scan?',
     rejectHelp: 'Attendance does not change. A declared illness or injury stays flagged.',
     emptyTitle: 'No scans to review',

@@ -230,6 +230,7 @@ export const ko: Translation<typeof en> = {
     reject: '반려',
     acceptTitle: '이 스캔을 승인할까요?',
     acceptHelp: '{{name}} 님의 출퇴근 기록에 승인자 이름과 함께 반영됩니다.',
+    repeats: '{{scanCount}}회 스캔, 마지막 {{time}}',
     rejectTitle: '이 스캔을 반려할까요?',
     rejectHelp: '출퇴근 기록은 바뀌지 않고, 건강 이상·부상 표시는 그대로 남습니다.',
     emptyTitle: '확인할 스캔이 없습니다',

@@ -230,6 +230,7 @@ export const vi: Translation<typeof en> = {
     reject: 'Từ chối',
     acceptTitle: 'Duyệt lần quét này?',
     acceptHelp: 'Sẽ ghi vào chấm công của {{name}} cùng tên bạn.',
+    repeats: '{{scanCount}} lần quét, lần cuối {{time}}',
     rejectTitle: 'Từ chối lần quét này?',
     rejectHelp: 'Chấm công không đổi. Cảnh báo ốm hoặc chấn thương vẫn được giữ.',
     emptyTitle: 'Không có lần quét cần xem xét',

@@ -227,6 +227,7 @@ export const zh: Translation<typeof en> = {
     reject: '驳回',
     acceptTitle: '批准此次扫码？',
     acceptHelp: '将连同您的姓名记入 {{name}} 的考勤。',
+    repeats: '扫码 {{scanCount}} 次，最后一次 {{time}}',
     rejectTitle: '驳回此次扫码？',
     rejectHelp: '考勤不变，已申报的不适或受伤标记仍会保留。',
     emptyTitle: '没有待审核的扫码',

@@ -3,33 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
 import { Section } from '../../../shared/components/Section';
 import { StateMessage } from '../../../shared/components/StateMessage';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useFeedState } from '../../../shared/sync/useRecords';
+import { useFeedState, useRecords } from '../../../shared/sync/useRecords';
 import { formatDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
-import { RefusedScanCard } from '../components/RefusedScanCard';
-import type { ScanGroup } from '../services/scanGroups';
-import { useOpenScanGroups } from '../viewmodels/useScanReview';
+import { RefusedScanCards } from '../components/RefusedScanCards';
+import { groupOpenScans, type ScanGroup } from '../services/scanGroups';
 
 export function ScanReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNode {
   const { t } = useTranslation(['attendance', 'common']);
   const renderGroup = ({ userId, workerName, date, scans }: ScanGroup): ReactElement => (
     <Section
-      title={joinDetails(workerName, formatDate(date))}
+      title={joinDetails(getDisplayName(workerName), formatDate(date))}
       action={{
         label: t('common:view'),
         onPress: () => navigation.navigate('WorkerDay', { userId, date }),
       }}
     >
-      {scans.map(scan => (
-        <RefusedScanCard key={scan.id} scan={scan} />
-      ))}
+      <RefusedScanCards scans={scans} />
     </Section>
   );
   return (
     <ListContainer
       title={t('review.title')}
-      items={useOpenScanGroups()}
+      items={groupOpenScans(useRecords('refusedScan'))}
       getKey={group => `${group.userId} ${group.date}`}
       renderItem={renderGroup}
       loadState={useFeedState()}
