@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   createAttendanceFields,
   createInstant,
@@ -139,6 +140,19 @@ describe('check-in', () => {
     await scanCode(device);
 
     expect(await screen.findByText('Already checked in')).toBeOnTheScreen();
+  });
+
+  it('announces a refusal to a screen reader', async () => {
+    const { api, device } = await renderWorkerApp();
+    api.setHandler(CHECK_IN_ROUTE, () => createProblemResponse(400, 'invalid_site_code'));
+    await openScanner();
+
+    await scanCode(device);
+
+    await screen.findByRole('button', { name: 'Scan again' });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Invalid site code',
+    );
   });
 
   it('turns on the torch', async () => {

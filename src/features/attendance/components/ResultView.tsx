@@ -10,6 +10,7 @@ import { ThemedText } from '../../../shared/components/ThemedText';
 import { translateErrorCode } from '../../../shared/i18n/errorMessages';
 import { colors, spacing } from '../../../shared/theme';
 import { formatTime } from '../../../shared/utils/siteTime';
+import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import { EmergencyCallButtons } from '../../calls';
 import { isKeptByServer } from '../services/attendanceWrites';
 import type { WriteResult } from '../viewmodels/useWriteResult';
@@ -41,6 +42,8 @@ export function ResultView({
 }: Props): ReactNode {
   const { t } = useTranslation(['attendance', 'common']);
   const { occurredAt, isPending, refusalCode } = result;
+  const refusal = refusalCode && translateErrorCode(refusalCode);
+  useAnnouncement(refusal);
   const isAlerted = refusalCode
     ? isKeptByServer(refusalCode) && refusalCode !== 'health_consent_required'
     : !isPending;
@@ -84,7 +87,7 @@ export function ResultView({
       <View style={styles.summary} role="alert">
         <IconBadge icon="x" tone="danger" shape="disc" size={120} />
         <ThemedText variant="title" color={colors.onDark} align="center" role="heading">
-          {translateErrorCode(refusalCode)}
+          {refusal}
         </ThemedText>
         <ThemedText color={colors.onDarkSecondary} align="center">
           {t(helpKey)}

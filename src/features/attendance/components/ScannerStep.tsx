@@ -13,6 +13,7 @@ import { useDevice } from '../../../shared/device/DeviceContext';
 import { useCameraPermission } from '../../../shared/device/useCameraPermission';
 import { colors, radius, spacing } from '../../../shared/theme';
 import { useAction } from '../../../shared/utils/useAction';
+import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import type { ScanViewModel } from '../viewmodels/useScanViewModel';
 import { Viewfinder } from './Viewfinder';
 
@@ -32,6 +33,7 @@ export function ScannerStep({
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const settings = useAction(() => launcher.openAppSettings());
   const { isSending, hasWrongCode, errorMessage } = viewModel;
+  useAnnouncement(hasWrongCode ? t('errors.invalid_site_code') : undefined);
   const header = { title, subtitle: t('scanner.step'), onBack: viewModel.closeScanner };
   useEffect(() => {
     if (hasWrongCode) {

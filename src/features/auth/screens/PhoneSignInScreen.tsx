@@ -1,9 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { PageFrame } from '../../../shared/components/containers/ScreenFrame';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { colors, radius, spacing } from '../../../shared/theme';
+import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import { CodeStep } from '../components/CodeStep';
 import { PhoneStep } from '../components/PhoneStep';
 import { CARD_OVERLAP, SignInHeader } from '../components/SignInHeader';
@@ -12,12 +13,7 @@ import { useSignInViewModel } from '../viewmodels/useSignInViewModel';
 export function PhoneSignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const model = useSignInViewModel();
-  const errorMessage = model.fieldError ?? model.requestError;
-  useEffect(() => {
-    if (errorMessage) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useAnnouncement(model.fieldError ?? model.requestError);
 
   return (
     <PageFrame>

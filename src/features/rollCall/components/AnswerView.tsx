@@ -12,6 +12,7 @@ import { useToday } from '../../../shared/sync/useServerTime';
 import { spacing, targetSize } from '../../../shared/theme';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { useAction } from '../../../shared/utils/useAction';
+import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import { EmergencyCallButtons } from '../../calls';
 import { KIND_TONES, type RollCall } from '../services/rollCalls';
 import { GROUP_STYLES, type EntryStatus, type Person } from '../services/roster';
@@ -57,6 +58,8 @@ export function AnswerView({ rollCall }: { rollCall: RollCall }): ReactNode {
   const answer = useAction((status: EntryStatus) => markMember(rollCall, userId, status));
   const needsHelp = person?.group === 'needsHelp';
   const canAnswer = !rollCall.endedAt && !needsHelp;
+  const state = describeState(rollCall, person);
+  useAnnouncement(state.title);
   return (
     <DetailContainer
       title={t(`kind.${rollCall.kind}`)}
@@ -64,7 +67,7 @@ export function AnswerView({ rollCall }: { rollCall: RollCall }): ReactNode {
       loadState={useFeedState()}
       footer={<EmergencyCallButtons isPrimary={needsHelp} />}
     >
-      <StateMessage {...describeState(rollCall, person)} />
+      <StateMessage {...state} />
       {answer.errorMessage && (
         <Notice tone="danger" icon="alert-circle" text={answer.errorMessage} />
       )}

@@ -6,6 +6,7 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useServerClock } from '../../../shared/sync/useServerTime';
 import { HOUR_MS } from '../../../shared/utils/siteTime';
+import { joinDetails } from '../../../shared/utils/text';
 import { findOpenRollCall, KIND_TONES, type RollCall } from '../services/rollCalls';
 import type { Person } from '../services/roster';
 import { useOwnAnswer, useRollCalls } from '../viewmodels/useRollCalls';
@@ -20,13 +21,16 @@ function getAnswer(person: Person | undefined): 'safe' | 'needsHelp' | undefined
 function OpenRollCallBanner({ rollCall }: { rollCall: RollCall }): ReactNode {
   const { t } = useTranslation('rollCall');
   const navigation = useStackNavigation();
-  const answer = getAnswer(useOwnAnswer(rollCall));
+  const person = useOwnAnswer(rollCall);
   return (
     <Banner
       tone={KIND_TONES[rollCall.kind]}
       icon="log-out"
       title={t(`kind.${rollCall.kind}`)}
-      message={t(`answer.${answer ?? 'instruction'}`)}
+      message={joinDetails(
+        t(`answer.${getAnswer(person) ?? 'instruction'}`),
+        person?.isMarkQueued && t('answer.undeliveredTitle'),
+      )}
       onPress={() => navigation.navigate('RollCallAnswer', { rollCallId: rollCall.id })}
     />
   );

@@ -39,7 +39,7 @@ export function Timeline({ request }: { request: StopWorkRequest }): ReactNode {
               >
                 {title}
               </ThemedText>
-              {detail && <ThemedText variant="secondary">{detail}</ThemedText>}
+              <ThemedText variant="secondary">{detail}</ThemedText>
             </View>
           </View>
         );

@@ -43,6 +43,7 @@ export const en = {
   timeline: {
     saved: 'Saved on this phone',
     reported: 'Reported',
+    notYet: 'Not yet',
     awaitingSignal: 'Sends as soon as there is signal',
   },
   response: {

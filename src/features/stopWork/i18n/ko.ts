@@ -45,6 +45,7 @@ export const ko: Translation<typeof en> = {
   timeline: {
     saved: '휴대폰에 저장됨',
     reported: '요청 작성',
+    notYet: '대기 중',
     awaitingSignal: '신호가 잡히면 바로 전송됩니다',
   },
   response: {

@@ -45,6 +45,7 @@ export const vi: Translation<typeof en> = {
   timeline: {
     saved: 'Đã lưu trên máy',
     reported: 'Đã lập yêu cầu',
+    notYet: 'Đang chờ',
     awaitingSignal: 'Sẽ gửi ngay khi có sóng',
   },
   response: {

@@ -45,6 +45,7 @@ export const zh: Translation<typeof en> = {
   timeline: {
     saved: '已保存在本机',
     reported: '已填写',
+    notYet: '等待中',
     awaitingSignal: '有信号后立即发送',
   },
   response: {

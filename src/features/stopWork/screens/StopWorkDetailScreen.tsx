@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDateTime } from '../../../shared/utils/siteTime';
+import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import { EmergencyCallButtons } from '../../calls';
 import { ReportCard } from '../components/ReportCard';
 import { StatusPill } from '../components/RequestCard';
@@ -22,6 +23,7 @@ export function StopWorkDetailScreen({ route }: ScreenProps<'StopWorkDetail'>): 
   const { role } = useSite();
   const today = useToday();
   const { request, loadState, acknowledgement } = useRequestDetailViewModel(route.params.requestId);
+  useAnnouncement(request && t(`status.${request.status}`));
   if (!request) {
     return <DetailContainer title={t('title')} loadState={loadState} />;
   }

@@ -5,7 +5,7 @@ import type { StopWorkRequest } from './requests';
 
 export interface TimelineStep {
   title: string;
-  detail?: string;
+  detail: string;
   state: 'complete' | 'current' | 'future';
 }
 
@@ -34,12 +34,18 @@ export function buildTimeline({ record, createdAt, isRefused }: StopWorkRequest)
     },
   ];
   const currentIndex = events.findIndex(({ instant }) => !instant);
-  return events.map(({ title, instant, actorName, pendingDetail }, index) => {
-    if (!instant) {
-      return { title, detail: pendingDetail, state: index === currentIndex ? 'current' : 'future' };
-    }
-    const isSameDate = getSiteDate(instant) === getSiteDate(createdAt);
-    const time = isSameDate ? formatTime(instant) : formatDateTime(instant);
-    return { title, detail: joinDetails(time, actorName), state: 'complete' };
-  });
+  return events.map(
+    ({ title, instant, actorName, pendingDetail = t('stopWork:timeline.notYet') }, index) => {
+      if (!instant) {
+        return {
+          title,
+          detail: pendingDetail,
+          state: index === currentIndex ? 'current' : 'future',
+        };
+      }
+      const isSameDate = getSiteDate(instant) === getSiteDate(createdAt);
+      const time = isSameDate ? formatTime(instant) : formatDateTime(instant);
+      return { title, detail: joinDetails(time, actorName), state: 'complete' };
+    },
+  );
 }

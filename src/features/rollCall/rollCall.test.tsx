@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createInstant } from '../../../test/attendanceFactories';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { createId } from '../../shared/utils/ids';
+
+function renderDuringEvacuation() {
+  const id = createId();
+  const startedAt = createInstant('07:10');
+  const fields = { id, kind: 'real', startIds: [id], startedAt, endedAt: null };
+  return renderApp({ prepare: ({ api }) => api.saveRecord('rollCall', fields) });
+}
+
+it('announces an evacuation to a screen reader', async () => {
+  await renderDuringEvacuation();
+
+  await screen.findByText('Evacuate now');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Evacuate now');
+});
+
+it('says on Worker home that a request for help is not delivered', async () => {
+  const { api } = await renderDuringEvacuation();
+  api.isOnline = false;
+
+  await pressButton('I need help');
+  await pressButton('Back');
+
+  expect(await screen.findByText('I need help · Not delivered yet')).toBeOnTheScreen();
+});
