@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { vi } from './i18n/vi';
 
 const CREATE_ROUTE = 'POST /stop-work-requests';
 
@@ -125,6 +126,14 @@ describe('an administrator', () => {
     await renderWithRequest();
 
     expect(screen.getByText('Tower 102, 5F · waiting 2 min')).toBeOnTheScreen();
+  });
+
+  it('reads a one-tap phrase in their own language, and typed text as written', async () => {
+    await renderWithRequest({ description: `${vi.phrases.fall}, tầng 5` });
+
+    await pressButton(/Tower 102, 5F/);
+
+    expect(screen.getByText('Fall risk, tầng 5')).toBeOnTheScreen();
   });
 
   it('does not count a resolved request on home', async () => {

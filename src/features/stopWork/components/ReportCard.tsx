@@ -5,6 +5,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { spacing } from '../../../shared/theme';
 import { PhotoStrip } from '../../files';
+import { translateDescription } from '../services/phrases';
 import type { StopWorkRequest } from '../services/requests';
 
 interface Props {
@@ -17,7 +18,7 @@ export function ReportCard({ request, children }: Props): ReactNode {
   return (
     <Card>
       <View style={styles.text}>
-        <ThemedText variant="rowTitle">{request.description}</ThemedText>
+        <ThemedText variant="rowTitle">{translateDescription(request.description)}</ThemedText>
         <View style={styles.location}>
           <Icon name="map-pin" size={16} />
           <ThemedText variant="secondary" style={styles.locationText}>

@@ -6,6 +6,7 @@ import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { joinDetails } from '../../../shared/utils/text';
+import { translateDescription } from '../services/phrases';
 import { STATUS_STYLES, type RequestStatus, type StopWorkRequest } from '../services/requests';
 
 export function StatusPill({ status }: { status: RequestStatus }): ReactNode {
@@ -31,7 +32,7 @@ export function RequestCard({
         subtitle={joinDetails(request.record?.requesterName, age)}
         trailing={<StatusPill status={request.status} />}
       />
-      <ThemedText numberOfLines={2}>{request.description}</ThemedText>
+      <ThemedText numberOfLines={2}>{translateDescription(request.description)}</ThemedText>
     </Card>
   );
 }

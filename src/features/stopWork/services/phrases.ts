@@ -1,3 +1,6 @@
+import i18next from 'i18next';
+import { LANGUAGES } from '../../../shared/i18n/languages';
+
 export const PHRASE_KEYS = ['fall', 'collapse', 'electricity', 'fire', 'machinery'] as const;
 
 const SEPARATOR = ', ';
@@ -17,4 +20,16 @@ export function togglePhrase(description: string, phrase: string): string {
     ? parts.filter(part => part !== phrase)
     : [...parts, phrase];
   return toggledParts.join(SEPARATOR);
+}
+
+function translatePhrase(text: string): string {
+  const key = PHRASE_KEYS.find(candidate =>
+    LANGUAGES.some(lng => i18next.t(`stopWork:phrases.${candidate}`, { lng }) === text),
+  );
+  return key ? i18next.t(`stopWork:phrases.${key}`) : text;
+}
+
+/** Shows one-tap phrases in the reader's language, and typed text as it was written. */
+export function translateDescription(description: string): string {
+  return description.split(SEPARATOR).map(translatePhrase).join(SEPARATOR);
 }
