@@ -16,6 +16,7 @@ import {
   formatTimeOnDate,
 } from '../services/descriptions';
 import { listScanSeries, type ScanSeries } from '../services/scanGroups';
+import type { RefusedScan } from '../services/types';
 import { useScanDecision } from '../viewmodels/useScanDecision';
 import { TimeWarnings } from './TimeWarnings';
 
