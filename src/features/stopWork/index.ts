@@ -7,7 +7,7 @@ import { StopWorkFormScreen } from './screens/StopWorkFormScreen';
 import { StopWorkListScreen } from './screens/StopWorkListScreen';
 import { alertPresenters, queuedWritePresenters } from './services/presenters';
 
-export { describeAge, getRequesterName, isOpen, type StopWorkRequest } from './services/requests';
+export { describeAge, isOpen, type StopWorkRequest } from './services/requests';
 export { useRequests } from './viewmodels/useRequests';
 
 export const stopWorkFeature: Feature = {

@@ -1,10 +1,11 @@
 import i18next from 'i18next';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { formatDate, formatDateTime, getSiteDate } from '../../../shared/utils/siteTime';
 import { formatPhone, joinDetails } from '../../../shared/utils/text';
 import { describeFlag } from '../../attendance';
 import type { GetListLabel } from '../../lists';
 import { getMachineLabel, type Inspection } from '../../machinery';
-import { describeAge, getRequesterName } from '../../stopWork';
+import { describeAge } from '../../stopWork';
 import type { AttentionItem, Member } from './types';
 
 export interface ItemText {
@@ -34,7 +35,7 @@ export function describeItem(
 ): ItemText {
   const describeInstant = (instant: string): string => formatDateTime(instant, getSiteDate(now));
   const describePerson = (name: string, ...details: (string | false | undefined)[]): ItemText => ({
-    title: name || i18next.t('members:unnamed'),
+    title: getDisplayName(name),
     subtitle: joinDetails(...details),
   });
   const describeMember = (member: Member, ...details: (string | false | undefined)[]): ItemText =>
@@ -51,7 +52,7 @@ export function describeItem(
         subtitle: joinDetails(
           item.request.status !== 'sent' && i18next.t(`stopWork:status.${item.request.status}`),
           describeAge(item.request, now),
-          item.request.record && getRequesterName(item.request.record.requesterName),
+          item.request.record && getDisplayName(item.request.record.requesterName),
         ),
       };
     case 'healthFlag':
