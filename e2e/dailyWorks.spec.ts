@@ -1,5 +1,6 @@
 import { createSite } from './support/api';
 import { expect, test } from './support/phone';
+import { createSiteWithWork, requestTbmSignatures } from './support/signedDocuments';
 import { publishDocument, registerWork } from './support/webDocuments';
 
 test('acceptance 2: an added work appears on Admin home and in the TBM work picker', async ({
@@ -58,4 +59,14 @@ test('one tap repeats the previous work day, however long ago', async ({ openPho
   await phone.pressButton('Repeat work of 6 Jan');
 
   await expect(phone.getText('Rebar work')).toBeVisible();
+});
+
+test('a work on Admin home opens its TBM log', async ({ openPhone }) => {
+  const site = await createSiteWithWork();
+  await requestTbmSignatures(site);
+  const phone = await openPhone(site.admin);
+
+  await phone.pressButton(/Rebar work.*Signing/);
+
+  await expect(phone.getText('0 of 1 signed')).toBeVisible();
 });

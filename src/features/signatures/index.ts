@@ -23,6 +23,7 @@ export {
   type SignedDocument,
 } from './services/documents';
 export type { SignatureRequest } from './services/signatureRequests';
+export { findWorkLog, getWorkLogDestination } from './services/workLogs';
 export { useDocumentTitle } from './viewmodels/useDocumentTitle';
 export { useSignatureRequests } from './viewmodels/useSignatureRequests';
 export { useSignedDocument } from './viewmodels/useSignedDocument';

@@ -12,8 +12,6 @@ import { SignedDocumentScreen } from './screens/SignedDocumentScreen';
 import { SignedDocumentsScreen } from './screens/SignedDocumentsScreen';
 import { TbmWorkPickerScreen } from './screens/TbmWorkPickerScreen';
 
-export { findWorkLog } from './services/progress';
-
 export const signedDocumentsFeature: Feature = {
   screens: [
     { name: 'SignedDocuments', component: SignedDocumentsScreen, access: 'admin' },

@@ -1,6 +1,6 @@
 import { sortBy } from '../../../shared/utils/collections';
 import { groupOpenScans, listMissedCheckOuts } from '../../attendance';
-import { findWorkLog } from '../../signedDocuments';
+import { findWorkLog, getWorkLogDestination } from '../../signatures';
 import { isOpen } from '../../stopWork';
 import type { AttentionItem, SiteData } from './types';
 
@@ -62,8 +62,6 @@ export function listWorksWithoutTbm(data: SiteData): AttentionItem[] {
       id: work.id,
       work,
       hasDraft: log !== undefined,
-      destination: log
-        ? { name: 'SignedDocument', params: { documentId: log.id } }
-        : { name: 'TbmWorkPicker', params: { date: work.date } },
+      destination: getWorkLogDestination(data.signedDocuments, work),
     }));
 }

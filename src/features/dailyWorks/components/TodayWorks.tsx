@@ -6,8 +6,11 @@ import { IconBadge } from '../../../shared/components/IconBadge';
 import { RowContent, RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { Slot } from '../../../shared/feature/Slot';
+import { openDestination } from '../../../shared/navigation/openDestination';
 import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useRecords } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
+import { getWorkLogDestination } from '../../signatures';
 import { useDailyWorks } from '../viewmodels/useDailyWorks';
 import { RepeatButton } from './RepeatButton';
 import { WorkRow } from './WorkRow';
@@ -16,6 +19,7 @@ export function TodayWorks(): ReactNode {
   const { t } = useTranslation('dailyWorks');
   const navigation = useStackNavigation();
   const works = useDailyWorks(useToday());
+  const documents = useRecords('signedDocument');
   return (
     <Section
       title={t('todayTitle')}
@@ -28,6 +32,7 @@ export function TodayWorks(): ReactNode {
               key={work.id}
               work={work}
               trailing={<Slot name="dailyWorkStatus" dailyWorkId={work.id} />}
+onPress={() => openDestination(navigation, getWorkLogDestination(documents, work))}
             />
           ))}
         </RowGroup>

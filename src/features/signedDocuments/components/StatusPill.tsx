@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../shared/components/Pill';
 import { useRecords } from '../../../shared/sync/useRecords';
-import type { SignedDocument } from '../../signatures';
-import { findWorkLog } from '../services/progress';
+import { findWorkLog, type SignedDocument } from '../../signatures';
 
 const STATUS_TONES = { draft: 'neutral', signing: 'warning', locked: 'success' } as const;
 

@@ -1,8 +1,6 @@
 import { sortBy } from '../../../shared/utils/collections';
 import type { SignatureRequest, SignedDocument } from '../../signatures';
 
-const STATUS_PRECEDENCE = ['signing', 'locked', 'draft'];
-
 /** Returns the attendees' requests: unsigned ones first, each group by name. */
 export function selectAttendees(requests: readonly SignatureRequest[]): SignatureRequest[] {
   return sortBy(
@@ -20,15 +18,6 @@ export function countAwaitedSignatures(
     ({ signerRole, status, isLate, docDate }) =>
       signerRole === 'attendee' && status === 'pending' && (!isLate || docDate === today),
   ).length;
-}
-
-/** Returns the log whose status stands for the work, if it has one. */
-export function findWorkLog(
-  documents: readonly SignedDocument[],
-  dailyWorkId: string,
-): SignedDocument | undefined {
-  const logs = documents.filter(document => document.dailyWorkId === dailyWorkId);
-  return sortBy(logs, log => STATUS_PRECEDENCE.indexOf(log.status))[0];
 }
 
 /** Returns the documents of `date`; for `today`, also those of other dates that are still open. */

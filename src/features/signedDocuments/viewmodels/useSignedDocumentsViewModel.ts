@@ -5,8 +5,8 @@ import { useFetchedRecords, useRecords, type LoadState } from '../../../shared/s
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
 import { groupBy } from '../../../shared/utils/collections';
 import { useDailyWorks } from '../../dailyWorks';
-import { useSignatureRequests, type SignedDocument } from '../../signatures';
-import { findWorkLog, selectDocuments } from '../services/progress';
+import { findWorkLog, useSignatureRequests, type SignedDocument } from '../../signatures';
+import { selectDocuments } from '../services/progress';
 
 interface SignedDocumentsViewModel {
   date: string;
