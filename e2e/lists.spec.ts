@@ -64,3 +64,18 @@ test('deletes an entry after a confirmation', async ({ openPhone }) => {
 
   await expect(phone.getText('No matches')).toBeVisible();
 });
+
+test('the invite screen asks for crews until the site has one', async ({ openPhone }) => {
+  const phone = await openPhone((await createSite([])).admin);
+  await phone.pressButton('Invite your workers');
+
+  await phone.pressButton('Add your crews first');
+  await phone.pressButton('Add a crew');
+  await phone.getField('Name').fill('대한건설');
+  await phone.pressButton('Save');
+  await phone.getButton('대한건설').waitFor();
+  await phone.pressButton('Back');
+
+  await expect(phone.getButton('New code')).toBeVisible();
+  await expect(phone.getButton('Add your crews first')).toBeHidden();
+});

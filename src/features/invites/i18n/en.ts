@@ -18,6 +18,7 @@ export const en = {
   revokeMessage: 'Nobody else can join with it. People who already joined stay.',
   emptyTitle: 'No active codes',
   emptyMessage: 'Create a code and share it. People enter it after they sign in.',
+  noCrews: 'Add your crews first, so that workers pick theirs when they join.',
   bannerTitle: 'Invite your workers',
   bannerMessage: 'One code admits the whole crew.',
   join: {

@@ -21,6 +21,7 @@ export const zh: Translation<typeof en> = {
   revokeMessage: '其他人将无法再用它加入，已加入的人不受影响。',
   emptyTitle: '没有有效的邀请码',
   emptyMessage: '新建邀请码并分享，对方登录后输入即可加入。',
+  noCrews: '请先添加班组，工人加入时即可选择。',
   bannerTitle: '邀请工人',
   bannerMessage: '一个邀请码即可让所有人加入。',
   join: {

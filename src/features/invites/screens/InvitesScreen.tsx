@@ -6,14 +6,17 @@ import { ListContainer } from '../../../shared/components/containers/ListContain
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useFeedState } from '../../../shared/sync/useRecords';
+import { useSiteList } from '../../lists';
 import { InviteCard } from '../components/InviteCard';
 import { NewInviteDialog } from '../components/NewInviteDialog';
+import { NoCrewsNotice } from '../components/NoCrewsNotice';
 import type { Invite } from '../services/inviteCodes';
 import { useInvitesViewModel } from '../viewmodels/useInvitesViewModel';
 
 export function InvitesScreen(): ReactNode {
   const { t } = useTranslation('invites');
   const model = useInvitesViewModel();
+  const hasCrews = useSiteList('crews').length > 0;
   const [isCreating, setIsCreating] = useState(false);
   const [inviteToRevoke, setInviteToRevoke] = useState<Invite>();
   return (
@@ -22,6 +25,7 @@ export function InvitesScreen(): ReactNode {
         title={t('title')}
         subtitle={useSite().siteName}
         loadState={useFeedState()}
+        listHeader={!hasCrews && <NoCrewsNotice />}
         items={model.invites}
         getKey={invite => invite.id}
         renderItem={invite => (
