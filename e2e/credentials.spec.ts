@@ -76,3 +76,14 @@ test('a worker deletes their licence', async ({ openPhone }) => {
 
   await expect(phone.getButton('Add Operator licence')).toBeVisible();
 });
+
+test('Worker home asks for the certificate until one is saved', async ({ openPhone }) => {
+  const phone = await openPhone((await createSite()).worker);
+
+  await phone.pressButton('Add your education certificate');
+  await attachPdf(phone);
+  await phone.pressButton('Save');
+
+  await expect(phone.getButton('Check in')).toBeVisible();
+  await expect(phone.getButton('Add your education certificate')).toBeHidden();
+});

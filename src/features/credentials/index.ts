@@ -1,4 +1,5 @@
 import type { Feature } from '../../shared/feature/feature';
+import { CertificateReminder } from './components/CertificateReminder';
 import { MemberCredentials, OwnCredentials } from './components/CredentialsSection';
 import './routes';
 import { CredentialFormScreen } from './screens/CredentialFormScreen';
@@ -8,5 +9,5 @@ export { getLicenseStatus, type LicenseStatus } from './services/licenseStatus';
 
 export const credentialsFeature: Feature = {
   screens: [{ name: 'CredentialForm', component: CredentialFormScreen, access: 'member' }],
-  slots: { profileSections: [OwnCredentials], memberSections: [MemberCredentials] },
+  slots: { profileSections: [OwnCredentials], memberSections: [MemberCredentials], workerLinks: [CertificateReminder] },
 };

@@ -2,6 +2,7 @@ export const en = {
   title: 'Certificate and licence',
   certificate: 'Safety education certificate',
   certificateHelp: 'The card from your basic safety and health course.',
+  certificateReminder: 'Add your education certificate',
   license: 'Operator licence',
   licenseHelp: 'Only if you operate construction machinery.',
   document: 'Photo or PDF',

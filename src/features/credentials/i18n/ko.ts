@@ -5,6 +5,7 @@ export const ko: Translation<typeof en> = {
   title: '이수증 · 면허',
   certificate: '기초안전보건교육 이수증',
   certificateHelp: '건설업 기초안전보건교육을 받고 발급받은 카드입니다.',
+  certificateReminder: '교육 이수증을 등록하세요',
   license: '건설기계 조종사 면허',
   licenseHelp: '건설기계를 운전하는 분만 등록하세요.',
   document: '사진 또는 PDF',

@@ -5,6 +5,7 @@ export const vi: Translation<typeof en> = {
   title: 'Chứng chỉ và giấy phép',
   certificate: 'Chứng chỉ huấn luyện an toàn',
   certificateHelp: 'Thẻ được cấp sau khóa an toàn vệ sinh lao động cơ bản.',
+  certificateReminder: 'Hãy thêm chứng chỉ đào tạo',
   license: 'Giấy phép vận hành máy',
   licenseHelp: 'Chỉ cần nếu bạn vận hành máy xây dựng.',
   document: 'Ảnh hoặc PDF',
