@@ -64,3 +64,13 @@ test('an administrator adds a worker who has no phone, and corrects the name', a
   await expect(admin.page.getByRole('heading', { name: 'Oh Byunguk' })).toBeVisible();
   await expect(admin.getText('Agreed on')).toBeVisible();
 });
+
+test("a worker's details lead to their check-in by an administrator", async ({ openPhone }) => {
+  const admin = await openPhone((await createSite()).admin);
+  await admin.pressButton('Members');
+  await admin.pressButton('Kim Minsu');
+
+  await admin.pressButton('Attendance record');
+
+  await expect(admin.getButton('Check in for the worker')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import './routes';
 import type { Feature } from '../../shared/feature/feature';
 import { AttendanceSummary, AttendanceTile, FlaggedCount } from './components/AdminHomeParts';
+import { MemberAttendanceRow } from './components/MemberAttendanceRow';
 import { ReviewNotice } from './components/ReviewNotice';
 import { SiteCodePrefetcher } from './components/SiteCodePrefetcher';
 import { WorkerLinks } from './components/WorkerLinks';
@@ -39,6 +40,7 @@ export const attendanceFeature: Feature = {
     adminTiles: [AttendanceTile],
     workerSummary: [WorkerStatusPanel],
     workerLinks: [WorkerLinks],
+    memberSections: [MemberAttendanceRow],
     background: [SiteCodePrefetcher],
   },
   alerts: alertPresenters,
