@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { Banner } from '../../../shared/components/Notice';
-import { Row } from '../../../shared/components/Row';
+import { Row, RowGroup } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { joinDetails } from '../../../shared/utils/text';
 import { isOpen, STATUS_STYLES } from '../services/requests';
@@ -45,10 +45,10 @@ export function WorkerLink(): ReactNode {
     return null;
   }
   return (
-    <Row
+    <RowGroup><Row
       title={t('ownTitle')}
       leading={<IconBadge icon="alert-octagon" tone="neutral" />}
       onPress={() => navigation.navigate('StopWorkList')}
-    />
+    /></RowGroup>
   );
 }
