@@ -15,7 +15,8 @@ export function AttentionCard(): ReactNode {
   const { t } = useTranslation('attention');
   const navigation = useStackNavigation();
   const groups = useAttentionGroups();
-  const [firstGroup] = groups;
+  // A stop-work request has its own banner on Admin home.
+  const firstGroup = groups.find(group => group.category !== 'stopWork') ?? groups[0];
   if (!firstGroup) {
     return null;
   }
