@@ -9,5 +9,9 @@ export { getLicenseStatus, type LicenseStatus } from './services/licenseStatus';
 
 export const credentialsFeature: Feature = {
   screens: [{ name: 'CredentialForm', component: CredentialFormScreen, access: 'member' }],
-  slots: { profileSections: [OwnCredentials], memberSections: [MemberCredentials], workerLinks: [CertificateReminder] },
+  slots: {
+    profileSections: [OwnCredentials],
+    memberSections: [MemberCredentials],
+    workerLinks: [CertificateReminder],
+  },
 };

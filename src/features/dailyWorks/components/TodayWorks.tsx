@@ -32,7 +32,7 @@ export function TodayWorks(): ReactNode {
               key={work.id}
               work={work}
               trailing={<Slot name="dailyWorkStatus" dailyWorkId={work.id} />}
-onPress={() => openDestination(navigation, getWorkLogDestination(documents, work))}
+              onPress={() => openDestination(navigation, getWorkLogDestination(documents, work))}
             />
           ))}
         </RowGroup>

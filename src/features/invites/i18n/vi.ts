@@ -21,7 +21,7 @@ export const vi: Translation<typeof en> = {
   revokeMessage: 'Không ai có thể dùng mã này nữa. Người đã tham gia vẫn ở lại.',
   emptyTitle: 'Chưa có mã còn hiệu lực',
   emptyMessage: 'Tạo mã và chia sẻ. Mọi người nhập mã sau khi đăng nhập.',
-  noCrews: 'Hãy thêm các đội trước để công nhân chọn khi tham gia.',
+  noCrews: 'Hãy thêm tổ đội trước để công nhân chọn khi tham gia.',
   bannerTitle: 'Mời công nhân',
   bannerMessage: 'Một mã dùng cho cả đội.',
   join: {

@@ -45,10 +45,12 @@ export function WorkerLink(): ReactNode {
     return null;
   }
   return (
-    <RowGroup><Row
-      title={t('ownTitle')}
-      leading={<IconBadge icon="alert-octagon" tone="neutral" />}
-      onPress={() => navigation.navigate('StopWorkList')}
-    /></RowGroup>
+    <RowGroup>
+      <Row
+        title={t('ownTitle')}
+        leading={<IconBadge icon="alert-octagon" tone="neutral" />}
+        onPress={() => navigation.navigate('StopWorkList')}
+      />
+    </RowGroup>
   );
 }
