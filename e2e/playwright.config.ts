@@ -27,5 +27,6 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.screens.ts' },
+    { name: 'bench', testMatch: 'bench/*.bench.ts', timeout: 900_000 },
   ],
 });

@@ -7,6 +7,7 @@ import { siteQuerySchema } from '../src/http/schemas.js';
 import { generateSecret } from '../src/utils/secrets.js';
 import { addMilliseconds, MINUTE_MS } from '../src/utils/siteTime.js';
 import { insertMembers, type MemberFields } from './factories.js';
+import { growSite } from './seed/siteGrowth.js';
 
 /** Routes for the preview's panel and the end-to-end tests. Only the dev server mounts them. */
 export const devRoutes = [
@@ -44,6 +45,17 @@ export const devRoutes = [
         members: await insertMembers(dependencies, siteId, body.members),
       };
     },
+  }),
+  defineRoute({
+    name: 'growDevSite',
+    summary: "Adds the app benchmark's workers and records to a seeded site",
+    method: 'post',
+    path: '/dev/site-growth',
+    access: 'public',
+    body: siteQuerySchema.extend({ workerCount: z.int().max(2000), name: z.string() }),
+    status: 201,
+    response: z.unknown(),
+    handle: ({ dependencies, body }) => growSite(dependencies, body),
   }),
   defineRoute({
     name: 'getDevQrPayload',
