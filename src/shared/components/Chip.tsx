@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../theme';
 import { ThemedText } from './ThemedText';
@@ -30,6 +30,20 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.group}>{children}</View>;
 }
 
+interface FilterChipProps extends Omit<ChipProps, 'onPress'> {
+  value: string | null;
+  onChange(value: string | null): void;
+}
+
+/** Memoized, because a site can have dozens of crews beside a search field. */
+const FilterChip = memo(function FilterChip({
+  value,
+  onChange,
+  ...chip
+}: FilterChipProps): ReactNode {
+  return <Chip {...chip} onPress={() => onChange(value)} />;
+});
+
 interface FilterChipsProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
@@ -51,11 +65,12 @@ export function FilterChips<Value extends string | null>({
       contentContainerStyle={styles.line}
     >
       {options.map(option => (
-        <Chip
+        <FilterChip
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          value={option.value}
+          onChange={onChange}
         />
       ))}
     </ScrollView>

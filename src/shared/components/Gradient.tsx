@@ -1,10 +1,10 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { gradients } from '../theme';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export function Gradient({ name }: { name: keyof typeof gradients }): ReactNode {
+export const Gradient = memo(function Gradient({ name }: { name: keyof typeof gradients }): ReactNode {
   const id = useId().replace(/\W/g, '');
   const { stops, direction } = gradients[name];
   return (
@@ -21,7 +21,7 @@ export function Gradient({ name }: { name: keyof typeof gradients }): ReactNode 
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },

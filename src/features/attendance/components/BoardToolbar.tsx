@@ -33,14 +33,14 @@ export function BoardToolbar({
   );
 }
 
-export function CrewFilter({ criteria, crews, updateCriteria }: BoardViewModel): ReactNode {
+export function CrewFilter({ criteria, crews, selectCrew }: BoardViewModel): ReactNode {
   const { t } = useTranslation('attendance');
   const options = [{ value: null, label: t('board.allCrews') }, ...crews];
   return (
     <FilterChips
       options={options}
       value={criteria.crew}
-      onChange={crew => updateCriteria({ crew })}
+      onChange={selectCrew}
     />
   );
 }

@@ -66,6 +66,7 @@ export function AttendanceBoardScreen({
         )
       }
       items={viewModel.days}
+      searchText={viewModel.criteria.searchText}
       getKey={day => day.member.id}
       renderItem={day => <BoardRow day={day} date={date} onPress={viewModel.openWorkerDay} />}
       loadState={loadState}

@@ -33,6 +33,7 @@ export interface BoardViewModel {
   /** From the members, who keep a crew's name after the site's list changes. */
   crews: SelectOption[];
   updateCriteria(changes: Partial<BoardCriteria>): void;
+  selectCrew(crew: string | null): void;
   selectDate(date: string): void;
   openWorkerDay(userId: string): void;
 }
@@ -83,6 +84,7 @@ export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardView
       crew => crew.label,
     ),
     updateCriteria: changes => setCriteria(current => ({ ...current, ...changes })),
+    selectCrew: useCallback(crew => setCriteria(current => ({ ...current, crew })), []),
     selectDate: newDate => setPastDate(newDate < today ? newDate : null),
     openWorkerDay: useCallback(
       userId => navigation.navigate('WorkerDay', { userId, date }),

@@ -26,6 +26,7 @@ export function OperatorPickerScreen({ route }: ScreenProps<'OperatorPicker'>): 
       loadState={useFeedState()}
       toolbar={<SearchField label={t('searchOperator')} value={query} onChangeText={setQuery} />}
       items={candidates}
+      searchText={query}
       getKey={({ member }) => member.id}
       renderItem={({ member, details }) => (
         <Card onPress={() => selectOperator(member.userId)}>

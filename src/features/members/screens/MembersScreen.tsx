@@ -37,6 +37,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode
         </>
       }
       items={model.items}
+      searchText={model.searchText}
       getKey={item => item.member.id}
       renderItem={item => <MemberCard member={item.member} details={item.details} today={today} />}
       emptyState={

@@ -73,7 +73,8 @@ export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
         }
         listHeader={listHeader}
         items={items}
-        getKey={item => item.key}
+        searchText={query.searchText}
+      getKey={item => item.key}
         renderItem={item =>
           'heading' in item ? (
             <Section title={item.heading} />

@@ -89,6 +89,7 @@ export function MemberList({
         </>
       }
       items={members}
+      searchText={searchText}
       getKey={member => member.id}
       renderItem={member => {
         const isSelected = selectedIds.has(member.userId);

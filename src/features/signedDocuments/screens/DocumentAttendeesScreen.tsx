@@ -48,6 +48,7 @@ export function DocumentAttendeesScreen({
         listed.length > 0 && <Notice tone="info" icon="eye" text={t('handOverInstruction')} />
       }
       items={listed}
+      searchText={searchText}
       getKey={request => request.id}
       renderItem={request => (
         <RowGroup>

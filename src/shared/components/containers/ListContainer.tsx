@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { LoadState } from '../../sync/useRecords';
 import { spacing } from '../../theme';
@@ -6,11 +6,16 @@ import { LoadingState } from '../LoadingState';
 import { contentStyle, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 
+/** About one screen of rows. */
+const INITIAL_ROW_COUNT = 8;
+
 interface Props<Item> extends ScreenFrameProps {
   items: readonly Item[];
   getKey(item: Item): string;
   /** Return a memoized component for a long list. */
   renderItem(item: Item, index: number): ReactElement;
+  /** The search that produced `items`. A change renders the first rows before the others. */
+  searchText?: string;
   loadState: LoadState;
   /** A `StateMessage`. */
   emptyState: ReactElement;
@@ -26,6 +31,7 @@ export function ListContainer<Item>({
   items,
   getKey,
   renderItem,
+  searchText,
   loadState,
   emptyState,
   toolbar,
@@ -34,11 +40,13 @@ export function ListContainer<Item>({
   ...frame
 }: Props<Item>): ReactNode {
   const refreshControl = useRefreshControl(loadState);
+  // Otherwise each keystroke would replace every mounted row, most of them off screen.
+  const isNewSearch = useDeferredValue(searchText) !== searchText;
   return (
     <ScreenFrame {...frame}>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <FlatList
-        data={items}
+        data={isNewSearch ? items.slice(0, INITIAL_ROW_COUNT) : items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}
         ListHeaderComponent={listHeader ? <View style={styles.group}>{listHeader}</View> : null}
@@ -50,7 +58,7 @@ export function ListContainer<Item>({
         contentContainerStyle={[contentStyle, toolbar ? styles.underToolbar : null]}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        initialNumToRender={8}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={7}
       />
     </ScreenFrame>
