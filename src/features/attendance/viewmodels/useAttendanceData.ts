@@ -7,8 +7,10 @@ import {
   useServerClock,
   useToday,
 } from '../../../shared/sync/useServerTime';
+import { memoizeLast } from '../../../shared/utils/memoizeLast';
 import { MINUTE_MS } from '../../../shared/utils/siteTime';
 import { buildBoard, countBoard, type BoardCounts } from '../services/board';
+import type { Attendance, HealthFlag, Member, RefusedScan } from '../services/types';
 import type { AttendanceData, WorkerDay } from '../services/workerDay';
 
 export function useAttendanceData(): AttendanceData {
@@ -59,11 +61,26 @@ export function useDateLoadState(date: string): LoadState {
   };
 }
 
+/** Admin home's counts stay mounted under the board. One check-in builds one board for them all. */
+const buildSharedBoard = memoizeLast(
+  (
+    members: readonly Member[],
+    records: readonly Attendance[],
+    flags: readonly HealthFlag[],
+    scans: readonly RefusedScan[],
+    date: string,
+    epochMinute: number,
+  ) => buildBoard(members, { records, flags, scans }, date, new Date(epochMinute * MINUTE_MS)),
+);
+
 export function useBoard(date: string): WorkerDay[] {
   const members = useRecords('member');
-  const data = useAttendanceData();
-  const now = useCurrentTime();
-  return useMemo(() => buildBoard(members, data, date, now), [members, data, date, now]);
+  const { records, flags, scans } = useAttendanceData();
+  const epochMinute = Math.floor(useCurrentTime().getTime() / MINUTE_MS);
+  return useMemo(
+    () => buildSharedBoard(members, records, flags, scans, date, epochMinute),
+    [members, records, flags, scans, date, epochMinute],
+  );
 }
 
 export function useTodayCounts(): BoardCounts {
