@@ -4,6 +4,7 @@ import Svg from 'react-native-svg';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { renderApp } from '../../../test/renderApp';
 import { createDocumentFields, createRequestFields } from '../../../test/signedDocuments';
+import * as themedTextModule from '../../shared/components/ThemedText';
 
 async function openSignatureScreen(documentFields = {}) {
   const document = createDocumentFields(documentFields);
@@ -67,6 +68,17 @@ it('refuses a dot', async () => {
   await pressConfirm();
 
   expect(await screen.findByText(/A dot is not a signature/)).toBeOnTheScreen();
+});
+
+it('renders no text outside the pad while a signature is drawn', async () => {
+  const textSpy = jest.spyOn(themedTextModule, 'ThemedText');
+  await openSignatureScreen();
+  textSpy.mockClear();
+
+  await drawLine(120);
+
+  const renderedTexts = new Set(textSpy.mock.calls.map(([props]) => props.children));
+  expect(renderedTexts).toEqual(new Set(['Your signature', 'Clear']));
 });
 
 it('sends the device time and the hash of the content that was shown', async () => {
