@@ -4,7 +4,11 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { gradients } from '../theme';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export const Gradient = memo(function Gradient({ name }: { name: keyof typeof gradients }): ReactNode {
+export const Gradient = memo(function Gradient({
+  name,
+}: {
+  name: keyof typeof gradients;
+}): ReactNode {
   const id = useId().replace(/\W/g, '');
   const { stops, direction } = gradients[name];
   return (

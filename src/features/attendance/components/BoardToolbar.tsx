@@ -36,11 +36,5 @@ export function BoardToolbar({
 export function CrewFilter({ criteria, crews, selectCrew }: BoardViewModel): ReactNode {
   const { t } = useTranslation('attendance');
   const options = [{ value: null, label: t('board.allCrews') }, ...crews];
-  return (
-    <FilterChips
-      options={options}
-      value={criteria.crew}
-      onChange={selectCrew}
-    />
-  );
+  return <FilterChips options={options} value={criteria.crew} onChange={selectCrew} />;
 }

@@ -74,7 +74,7 @@ export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
         listHeader={listHeader}
         items={items}
         searchText={query.searchText}
-      getKey={item => item.key}
+        getKey={item => item.key}
         renderItem={item =>
           'heading' in item ? (
             <Section title={item.heading} />
