@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { SITE_ID } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createDailyWorkFields, createWorkPlanFields } from '../../../test/webDocuments';
 
@@ -15,10 +16,6 @@ function renderWithWorks(...works) {
       works.forEach(fields => api.saveRecord('dailyWork', fields));
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openEditor() {

@@ -3,7 +3,7 @@ export { DocumentThumbnail } from './components/DocumentThumbnail';
 export { FileImage } from './components/FileImage';
 export { PhotoField } from './components/PhotoField';
 export { PhotoStrip } from './components/PhotoStrip';
-export { PhotoViewer } from './components/PhotoViewer';
+
 export { MAX_PHOTO_COUNT, validatePhotos } from './services/pickFiles';
 export { useDiscardFiles } from './viewmodels/useDiscardFiles';
 export { useOpenDownload } from './viewmodels/useOpenDownload';

@@ -1,16 +1,13 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const SUBMIT_ROUTE = 'POST /machine-inspections';
 const BRAKES = { name: '브레이크', translations: { en: 'Brakes' } };
 const PASSED_ITEM = { label: '안전핀', translations: { en: 'Pin' }, result: 'pass', note: '' };
 const FAILURE = { hasFailure: true, items: [{ ...PASSED_ITEM, result: 'fail', note: 'Missing' }] };
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 /** Opens the machinery list of a site with one earlier inspection of an excavator. */
 async function openMachinery({ inspection = {}, operator = {} } = {}) {
@@ -175,4 +172,25 @@ it('reads a date before the cached week from the server', async () => {
   await act(async () => device.DateTimePicker.mock.lastCall[0].onConfirm('2026-12-01'));
 
   expect(await screen.findByText(/004다 7781/)).toBeOnTheScreen();
+});
+
+it('shows why the server refused an inspection on its detail screen', async () => {
+  const { api } = await openChecklist();
+  api.setHandler(SUBMIT_ROUTE, () => createProblemResponse(400, 'invalid_reinspection'));
+  await fillChecklist();
+  await submitChecklist();
+
+  await pressButton(/Excavator.*Not accepted/);
+
+  expect(screen.getByText(/The failed inspection that this repeats/)).toBeOnTheScreen();
+});
+
+it('says that an inspection is not available when the server does not have it', async () => {
+  const { api } = await openMachinery({ inspection: { ...FAILURE, reinspectionOfId: 'absent' } });
+  api.setHandler('GET /machine-inspections/absent', () => createProblemResponse(404, 'not_found'));
+  await pressButton(/Do not use/);
+
+  await pressButton('View the failed inspection');
+
+  expect(await screen.findByText('Inspection not available')).toBeOnTheScreen();
 });

@@ -1,6 +1,4 @@
 import type { Feature } from '../../shared/feature/feature';
 import { PdfButton } from './components/PdfButton';
 
-export { PdfButton };
-
 export const reportsFeature: Feature = { slots: { signedDocumentActions: [PdfButton] } };

@@ -1,12 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createDocumentFields, createRequestFields } from '../../../test/signedDocuments';
-
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 async function openDraft() {
   let draft;

@@ -7,7 +7,7 @@ import { WebDocumentsScreen } from './screens/WebDocumentsScreen';
 
 export { RiskRowItem } from './components/RiskRowItem';
 export { WebDocumentLink } from './components/WebDocumentLink';
-export { useWebDocument } from './viewmodels/useWebDocument';
+
 export { useWorkPlans } from './viewmodels/useWorkPlans';
 
 export const webDocumentsFeature: Feature = {

@@ -1,4 +1,4 @@
-import { and, gte, isNull, or } from 'drizzle-orm';
+import { and, gte, isNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import {
@@ -49,6 +49,8 @@ export const machineInspectionType = defineRecordType({
     .extend({
       ...inspectionFields,
       date: dateSchema,
+      /** A `draft` exists only on its author's phone. */
+      status: z.literal('done'),
       operatorName: z.string(),
       inspectorId: z.uuid(),
       inspectorName: z.string(),
@@ -58,6 +60,7 @@ export const machineInspectionType = defineRecordType({
       clearedById: z.uuid().nullable(),
     })
     .meta({ id: 'MachineInspection' }),
+  computedFields: { status: sql`'done'` },
   isVisibleTo: member => allowAdministratorsAndOwner(member, machineInspections.operatorUserId),
   isInSnapshot: firstDate =>
     or(

@@ -19,7 +19,7 @@ import {
 } from '../services/workForm';
 import type { DailyWork } from '../services/works';
 
-export interface DailyWorkFormViewModel {
+interface DailyWorkFormViewModel {
   date: string;
   work?: DailyWork;
   form: Form<WorkFormValues>;

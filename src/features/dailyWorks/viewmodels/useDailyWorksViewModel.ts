@@ -5,7 +5,7 @@ import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
 import type { DailyWork } from '../services/works';
 import { useDailyWorks } from './useDailyWorks';
 
-export interface DailyWorksViewModel {
+interface DailyWorksViewModel {
   today: string;
   date: string;
   selectDate(date: string): void;

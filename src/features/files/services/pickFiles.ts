@@ -11,7 +11,7 @@ const MAX_EDGE_PX = 1920;
 export type FileSource = 'camera' | 'gallery' | 'pdf';
 export type PickProblem = 'tooMany' | 'tooLarge' | 'failed';
 
-export interface PickResult {
+interface PickResult {
   /** The files within the limits, also when others were refused. */
   files: LocalFile[];
   problem?: PickProblem;

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
-import { Pill } from '../../../shared/components/Pill';
+import { SyncStatusStrip } from '../../../shared/components/SyncStatusStrip';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
@@ -12,14 +11,13 @@ import type { FindingItem } from '../services/findingItems';
 import { LocationLine } from './LocationLine';
 import { STATUS_APPEARANCE, StatusPill } from './StatusPill';
 
-export const FindingCard = memo(function FindingCardContent({
+export const FindingCard = memo(function FindingCard({
   finding,
   today,
 }: {
   finding: FindingItem;
   today: string;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { id, hazard, location, status, createdAt, queuedWrite, photoIds } = finding;
   return (
@@ -40,12 +38,7 @@ export const FindingCard = memo(function FindingCardContent({
           </View>
         </View>
       </View>
-      {queuedWrite?.refusalCode && (
-        <Pill isStrip tone="danger" icon="alert-circle" label={t('notAccepted')} />
-      )}
-      {queuedWrite && !queuedWrite.refusalCode && (
-        <Pill isStrip tone="neutral" icon="cloud-off" label={t('pendingSync')} />
-      )}
+      {queuedWrite && <SyncStatusStrip isRefused={!!queuedWrite.refusalCode} />}
     </Card>
   );
 });

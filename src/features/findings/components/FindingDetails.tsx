@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
 import { DetailItem } from '../../../shared/components/DetailItem';
 import { IconBadge } from '../../../shared/components/IconBadge';
-import { Notice } from '../../../shared/components/Notice';
+import { RefusalNotice } from '../../../shared/components/RefusalNotice';
 import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
-import { translateErrorCode } from '../../../shared/i18n/errorMessages';
-import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
@@ -16,20 +14,12 @@ import type { FindingItem } from '../services/findingItems';
 import { LocationLine } from './LocationLine';
 
 export function FindingDetails({ finding }: { finding: FindingItem }): ReactNode {
-  const { t } = useTranslation(['findings', 'common']);
-  const navigation = useStackNavigation();
+  const { t } = useTranslation('findings');
   const today = useToday();
   const refusalCode = finding.queuedWrite?.refusalCode;
   return (
     <>
-      {refusalCode && (
-        <Notice
-          tone="danger"
-          icon="alert-circle"
-          text={translateErrorCode(refusalCode)}
-          action={{ label: t('common:view'), onPress: () => navigation.navigate('Queue') }}
-        />
-      )}
+      {refusalCode && <RefusalNotice code={refusalCode} />}
       <Card>
         <ThemedText variant="header">{finding.hazard}</ThemedText>
         <LocationLine location={finding.location} />

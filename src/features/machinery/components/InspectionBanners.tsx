@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Notice } from '../../../shared/components/Notice';
+import { RefusalNotice } from '../../../shared/components/RefusalNotice';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { getInspectionStatus, type Inspection } from '../services/inspections';
 
@@ -12,10 +13,11 @@ interface Props {
 export function InspectionBanners({ inspection, isAdministrator }: Props): ReactNode {
   const { t } = useTranslation('machinery');
   const navigation = useStackNavigation();
-  const { clearedById, syncState } = inspection;
+  const { clearedById, queuedWrite } = inspection;
   const isUnusable = getInspectionStatus(inspection) === 'doNotUse';
   return (
     <>
+      {queuedWrite?.refusalCode && <RefusalNotice code={queuedWrite.refusalCode} />}
       {isUnusable && (
         <Banner
           tone="danger"
@@ -24,7 +26,7 @@ export function InspectionBanners({ inspection, isAdministrator }: Props): React
           message={t(isAdministrator ? 'doNotUseAdmin' : 'doNotUseOperator')}
         />
       )}
-      {isUnusable && syncState && (
+      {isUnusable && queuedWrite && (
         <Notice tone="warning" icon="bell-off" text={t('operatorNotAlerted')} />
       )}
       {clearedById && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
 import { Pill } from '../../../shared/components/Pill';
+import { SyncStatusStrip } from '../../../shared/components/SyncStatusStrip';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { formatDateTime, formatTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
@@ -16,9 +17,9 @@ interface Props {
 }
 
 export function InspectionCard({ inspection, listDate }: Props): ReactNode {
-  const { t } = useTranslation(['machinery', 'common']);
+  const { t } = useTranslation('machinery');
   const navigation = useStackNavigation();
-  const { id, date, operatorName, occurredAt, items, syncState } = inspection;
+  const { id, date, operatorName, occurredAt, items, queuedWrite } = inspection;
   const status = getInspectionStatus(inspection);
   const time = date === listDate ? formatTime(occurredAt) : formatDateTime(occurredAt);
   const details = joinDetails(operatorName, time, inspection.reinspectionOfId && t('reinspection'));
@@ -37,12 +38,7 @@ export function InspectionCard({ inspection, listDate }: Props): ReactNode {
           label={t('failedSummary', { labels: failedLabels.join(' / ') })}
         />
       )}
-      {syncState === 'pending' && (
-        <Pill isStrip tone="warning" icon="cloud-off" label={t('common:pendingSync')} />
-      )}
-      {syncState === 'refused' && (
-        <Pill isStrip tone="danger" icon="alert-circle" label={t('common:notAccepted')} />
-      )}
+      {queuedWrite && <SyncStatusStrip isRefused={!!queuedWrite.refusalCode} />}
     </Card>
   );
 }

@@ -26,22 +26,22 @@ it('reports only the latest failure of a chain of reinspections', () => {
 });
 
 it('clears a whole chain with a pending reinspection that passed', () => {
-  const merged = mergeInspections(
-    [firstFailure, secondFailure],
-    [{ ...pass, syncState: 'pending' }],
-  );
+  const merged = mergeInspections([firstFailure, secondFailure], [{ ...pass, queuedWrite: {} }]);
 
   expect(getOpenFailures(merged)).toEqual([]);
 });
 
 it('keeps a failure whose reinspection the server refused', () => {
-  const merged = mergeInspections([secondFailure], [{ ...pass, syncState: 'refused' }]);
+  const merged = mergeInspections(
+    [secondFailure],
+    [{ ...pass, queuedWrite: { refusalCode: 'invalid_reinspection' } }],
+  );
 
   expect(getOpenFailures(merged)).toEqual([secondFailure]);
 });
 
 it('lists an inspection once while it is both cached and queued', () => {
-  expect(mergeInspections([pass], [{ ...pass, syncState: 'pending' }])).toEqual([pass]);
+  expect(mergeInspections([pass], [{ ...pass, queuedWrite: {} }])).toEqual([pass]);
 });
 
 it('offers each machine of the last work day once', () => {

@@ -8,7 +8,8 @@ export type InspectionWrite = QueuedWriteOf<'/machine-inspections'>;
 
 /** A submitted inspection, from the server or from this phone's queue. */
 export interface Inspection extends Omit<RecordOf<'machineInspection'>, 'version' | 'receivedAt'> {
-  syncState?: 'pending' | 'refused';
+  /** The write, pending or refused, that the server has not accepted. */
+  queuedWrite?: Pick<InspectionWrite, 'refusalCode'>;
 }
 
 export type InspectionItem = Inspection['items'][number];
@@ -31,6 +32,7 @@ export function toQueuedInspection(
 ): Inspection {
   return {
     ...body,
+    status: 'done',
     date: getSiteDate(new Date(Date.parse(body.occurredAt) + clockOffsetMs)),
     operatorName: getMemberName(body.operatorUserId),
     inspectorId,
@@ -38,7 +40,7 @@ export function toQueuedInspection(
     hasFailure: hasFailedItem(body.items),
     reinspectionOfId: body.reinspectionOfId ?? null,
     clearedById: null,
-    syncState: refusalCode ? 'refused' : 'pending',
+    queuedWrite: { refusalCode },
   };
 }
 
@@ -48,7 +50,7 @@ export function mergeInspections(
   queued: readonly Inspection[],
 ): Inspection[] {
   const inspectionById = new Map([...queued, ...records].map(item => [item.id, item]));
-  const passes = queued.filter(item => item.syncState === 'pending' && !item.hasFailure);
+  const passes = queued.filter(item => !item.queuedWrite?.refusalCode && !item.hasFailure);
   for (const pass of passes) {
     let failure = inspectionById.get(pass.reinspectionOfId ?? '');
     while (failure && !failure.clearedById) {

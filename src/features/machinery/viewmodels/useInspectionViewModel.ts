@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { fetchIfExists } from '../../../shared/api/fetchIfExists';
 import { useApi } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import type { Inspection } from '../services/inspections';
@@ -13,7 +14,7 @@ export function useInspectionViewModel(id: string): {
   const inspection = useInspections().find(item => item.id === id);
   const [isMissing] = useState(!inspection);
   const fetchInspection = useCallback(
-    async () => [await api.get('/machine-inspections/{id}', { params: { id } })],
+    () => fetchIfExists(() => api.get('/machine-inspections/{id}', { params: { id } })),
     [api, id],
   );
   const loadState = useFetchedRecords('machineInspection', isMissing ? fetchInspection : null);

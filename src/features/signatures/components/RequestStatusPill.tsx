@@ -13,7 +13,7 @@ export function RequestStatusPill({ request }: { request: SignatureRequest }): R
     );
   }
   if (request.queued) {
-    return <Pill tone="neutral" icon="cloud-off" label={t('common:pendingSync')} />;
+    return <Pill tone="warning" icon="cloud-off" label={t('common:pendingSync')} />;
   }
   const time = formatTime(signedAt);
   return (

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { ApiError } from '../../../shared/api/ApiError';
+import { fetchIfExists } from '../../../shared/api/fetchIfExists';
 import { useApi, useUserServices } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, useRecord, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
@@ -22,24 +22,21 @@ export function useSignedDocument(id: string): SignedDocumentState {
   const allRequests = useSignatureRequests();
   const today = useToday();
 
-  const fetchDocument = useCallback(async () => {
-    const params = { id };
-    try {
-      const [fetched, requests, notes] = await Promise.all([
-        api.get('/signed-documents/{id}', { params }),
-        api.get('/signed-documents/{id}/signature-requests', { params }),
-        api.get('/signed-documents/{id}/notes', { params }),
-      ]);
-      await cache.saveRecords('signatureRequest', requests.items);
-      await cache.saveRecords('documentNote', notes.items);
-      return [fetched];
-    } catch (error) {
-      if (error instanceof ApiError && error.code === 'not_found') {
-        return [];
-      }
-      throw error;
-    }
-  }, [api, cache, id]);
+  const fetchDocument = useCallback(
+    () =>
+      fetchIfExists(async () => {
+        const params = { id };
+        const [fetched, requests, notes] = await Promise.all([
+          api.get('/signed-documents/{id}', { params }),
+          api.get('/signed-documents/{id}/signature-requests', { params }),
+          api.get('/signed-documents/{id}/notes', { params }),
+        ]);
+        await cache.saveRecords('signatureRequest', requests.items);
+        await cache.saveRecords('documentNote', notes.items);
+        return fetched;
+      }),
+    [api, cache, id],
+  );
   const isCoveredByFeed = document !== undefined && !isBeforeSnapshot(document.date, today);
   const loadState = useFetchedRecords('signedDocument', isCoveredByFeed ? null : fetchDocument);
 

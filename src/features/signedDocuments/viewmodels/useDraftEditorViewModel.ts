@@ -23,7 +23,7 @@ import { getDraftName } from './useDraftValues';
 type Intent = 'save' | 'request';
 type DialogName = 'request' | 'delete' | 'refreshCopy';
 
-export interface DraftEditorViewModel {
+interface DraftEditorViewModel {
   form: Form<DraftValues>;
   /** The chosen attendees who are still members. */
   attendees: Member[];

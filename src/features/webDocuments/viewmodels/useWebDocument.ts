@@ -1,5 +1,5 @@
-import { useCallback } from 'react';
-import { getErrorCode } from '../../../shared/api/ApiError';
+import { useMemo } from 'react';
+import { fetchIfExists } from '../../../shared/api/fetchIfExists';
 import { useSite, useUserServices } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, useRecord, type LoadState } from '../../../shared/sync/useRecords';
 import { useStoreSelector } from '../../../shared/utils/useStore';
@@ -13,29 +13,26 @@ export interface WebDocumentState {
 }
 
 /** Returns the cached document. One that the snapshot lacks is read into the cache. */
-export function useWebDocument(id: string | null | undefined): WebDocumentState {
+export function useWebDocument(id: string): WebDocumentState {
   const { api, cache } = useUserServices();
   const { siteId } = useSite();
   const document = useRecord('webDocument', id);
-  const isDeleted = useStoreSelector(
-    cache.observeRecords(siteId, 'webDocument'),
-    () => !!id && cache.isDeleted(siteId, 'webDocument', id),
+  const isDeleted = useStoreSelector(cache.observeRecords(siteId, 'webDocument'), () =>
+    cache.isDeleted(siteId, 'webDocument', id),
   );
   const missingId = document || isDeleted ? undefined : id;
 
-  const fetchDocument = useCallback(async () => {
-    try {
-      return missingId
-        ? [await api.get('/web-documents/{id}', { params: { id: missingId }, query: { siteId } })]
-        : [];
-    } catch (error) {
-      if (getErrorCode(error) === 'not_found') {
-        return [];
-      }
-      throw error;
-    }
-  }, [api, missingId, siteId]);
-  const loadState = useFetchedRecords('webDocument', missingId ? fetchDocument : null);
+  const fetchDocument = useMemo(
+    () =>
+      missingId
+        ? () =>
+            fetchIfExists(() =>
+              api.get('/web-documents/{id}', { params: { id: missingId }, query: { siteId } }),
+            )
+        : null,
+    [api, missingId, siteId],
+  );
+  const loadState = useFetchedRecords('webDocument', fetchDocument);
 
-  return { document, isUnavailable: !!id && !document && loadState.isLoaded, loadState };
+  return { document, isUnavailable: !document && loadState.isLoaded, loadState };
 }

@@ -5,7 +5,7 @@ import { useRecords } from '../../../shared/sync/useRecords';
 import { isHighRisk, sortDocuments } from '../services/documents';
 import { useWebDocument, type WebDocumentState } from './useWebDocument';
 
-export type RowFilter = 'all' | 'high';
+type RowFilter = 'all' | 'high';
 
 export interface WebDocumentViewModel extends WebDocumentState {
   riskRows: Schemas['RiskRow'][];
