@@ -156,3 +156,25 @@ it('resends a finding without the photo that went missing', async () => {
     ]),
   );
 });
+
+it('omits a cached finding that was resolved over 7 days ago from the recent list', async () => {
+  await openFindings([
+    { date: '2026-12-01', status: 'resolved', resolvedAt: '2026-12-02T00:00:00+00:00' },
+  ]);
+
+  expect(screen.getByText('No findings')).toBeOnTheScreen();
+});
+
+it('refuses a resolution when another administrator has resolved the finding', async () => {
+  const { api, pushInvalidation } = await openFindings([{ id: 'finding-1' }]);
+  await pressButton(/Missing guardrail/);
+  await pressButton('Resolve');
+  fireEvent.changeText(screen.getByLabelText('How it was fixed'), 'Rail installed');
+  api.saveRecord('finding', { ...FINDING, id: 'finding-1', status: 'resolved' });
+  await pushInvalidation();
+
+  await pressButton('Mark as resolved');
+
+  expect(screen.getByText('This finding is already resolved.')).toBeOnTheScreen();
+  expect(api.getRequests('POST /findings/finding-1/resolve')).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import type { RecordOf } from '../../../shared/api/types';
 import type { QueuedWrite, QueuedWriteOf } from '../../../shared/sync/queuedWrite';
+import { isBeforeSnapshot } from '../../../shared/sync/useServerTime';
 import { sortBy } from '../../../shared/utils/collections';
 import { getSiteDate } from '../../../shared/utils/siteTime';
 import { toSearchKey } from '../../../shared/utils/text';
@@ -86,4 +87,9 @@ export function searchFindings(items: FindingItem[], searchText: string): Findin
         [hazard, location].some(text => toSearchKey(text).includes(searchKey)),
       )
     : items;
+}
+
+/** The rule of the server's snapshot. The cache can also hold older findings that were fetched. */
+export function isOpenOrRecent({ resolvedAt }: FindingItem, today: string): boolean {
+  return !resolvedAt || !isBeforeSnapshot(getSiteDate(resolvedAt), today);
 }

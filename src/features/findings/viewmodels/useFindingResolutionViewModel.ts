@@ -34,6 +34,8 @@ export function useFindingResolutionViewModel(findingId: string): FindingResolut
     write => write.params.id === findingId && write.refusalCode,
   );
 
+  const closedMessage = finding ? t('errors.finding_already_resolved') : t('goneTitle');
+
   const form = useForm<ResolutionValues>({
     draftName: `findingResolution_${findingId}`,
     initialValues: {
@@ -41,7 +43,10 @@ export function useFindingResolutionViewModel(findingId: string): FindingResolut
       photos: refusedWrite?.files ?? [],
     },
     validateValues: ({ resolution }) => ({
-      resolution: validateText(resolution, inputLimits.ResolveFindingInput.resolution),
+      resolution:
+        finding?.status === 'open'
+          ? validateText(resolution, inputLimits.ResolveFindingInput.resolution)
+          : closedMessage,
     }),
     async onSubmit({ resolution, photos }) {
       const occurredAt = refusedWrite?.body.occurredAt ?? clock.now().toISOString();

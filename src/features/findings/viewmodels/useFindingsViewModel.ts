@@ -3,7 +3,12 @@ import { useDraft } from '../../../shared/forms/useDraft';
 import { useApi, useSite } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
-import { searchFindings, type FindingItem, type FindingStatus } from '../services/findingItems';
+import {
+  isOpenOrRecent,
+  searchFindings,
+  type FindingItem,
+  type FindingStatus,
+} from '../services/findingItems';
 import { NEW_FINDING_DRAFT } from '../services/findingValues';
 import { useFindings } from './useFindings';
 
@@ -42,7 +47,9 @@ export function useFindingsViewModel(): FindingsViewModel {
     isBeforeSnapshot(shownDate, today) ? fetchFindings : null,
   );
 
-  const findings = useFindings().filter(item => date === null || item.date === date);
+  const findings = useFindings().filter(item =>
+    date ? item.date === date : isOpenOrRecent(item, today),
+  );
   const openCount = findings.filter(item => item.status === 'open').length;
   return {
     items: searchFindings(findings, searchText).filter(
