@@ -99,3 +99,13 @@ it('explains why a work with a signed TBM log stays', async () => {
 
   expect(await screen.findByText(/signatures were requested on its TBM log/)).toBeOnTheScreen();
 });
+
+it('says that the work in the editor was deleted once its deletion syncs', async () => {
+  const { api, pushInvalidation } = await renderWithWorks(work);
+  await openEditor();
+
+  api.deleteRecord('dailyWork', work.id);
+  await pushInvalidation();
+
+  expect(await screen.findByText('Work deleted')).toBeOnTheScreen();
+});

@@ -4,7 +4,8 @@ import { TodayWorks } from './components/TodayWorks';
 import { DailyWorkFormScreen } from './screens/DailyWorkFormScreen';
 import { DailyWorksScreen } from './screens/DailyWorksScreen';
 
-export { useDailyWorks } from './viewmodels/useDailyWorks';
+export { WorkRow } from './components/WorkRow';
+export { useDailyWorks, useDailyWorksLoadState } from './viewmodels/useDailyWorks';
 
 export const dailyWorksFeature: Feature = {
   screens: [

@@ -25,6 +25,7 @@ export const en = {
   deleteTitle: 'Delete this work?',
   deleteMessage: 'It is removed from the day’s list for everyone.',
   deleted: 'Work deleted',
+  deletedMessage: 'It is no longer on the day’s list.',
   errors: {
     work_plan_unavailable: 'This work plan is no longer valid. Choose another.',
     work_has_tbm_log:

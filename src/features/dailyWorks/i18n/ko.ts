@@ -28,6 +28,7 @@ export const ko: Translation<typeof en> = {
   deleteTitle: '이 작업을 삭제할까요?',
   deleteMessage: '모든 사람의 작업 목록에서 사라집니다.',
   deleted: '작업을 삭제했습니다',
+  deletedMessage: '작업 목록에서 빠졌습니다.',
   errors: {
     work_plan_unavailable: '이 작업계획서는 더 이상 유효하지 않습니다. 다른 계획서를 선택하세요.',
     work_has_tbm_log: 'TBM 회의록에 서명을 요청한 작업은 삭제할 수 없습니다.',

@@ -27,6 +27,7 @@ export const vi: Translation<typeof en> = {
   deleteTitle: 'Xóa công việc này?',
   deleteMessage: 'Công việc sẽ bị xóa khỏi danh sách của mọi người.',
   deleted: 'Đã xóa công việc',
+  deletedMessage: 'Công việc này không còn trong danh sách của ngày.',
   errors: {
     work_plan_unavailable: 'Kế hoạch này không còn hiệu lực. Hãy chọn kế hoạch khác.',
     work_has_tbm_log: 'Không thể xóa vì biên bản TBM của công việc này đã yêu cầu ký.',

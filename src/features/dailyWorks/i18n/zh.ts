@@ -27,6 +27,7 @@ export const zh: Translation<typeof en> = {
   deleteTitle: '删除这项作业？',
   deleteMessage: '它将从所有人的当日列表中移除。',
   deleted: '作业已删除',
+  deletedMessage: '该作业已不在当天的列表中。',
   errors: {
     work_plan_unavailable: '该作业计划书已失效，请选择其他计划书。',
     work_has_tbm_log: '该作业的 TBM 记录已请求签名，无法删除。',

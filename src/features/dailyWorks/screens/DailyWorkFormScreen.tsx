@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
 import { Notice } from '../../../shared/components/Notice';
 import { RowGroup } from '../../../shared/components/Row';
+import { StateMessage } from '../../../shared/components/StateMessage';
 import { SelectField } from '../../../shared/forms/SelectField';
 import { TextField } from '../../../shared/forms/TextField';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -25,6 +27,18 @@ export function DailyWorkFormScreen({ route }: ScreenProps<'DailyWorkForm'>): Re
   const detailTypeOptions = useListOptions('workTypes', values.workType);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
+  if (dailyWorkId && !work) {
+    return (
+      <DetailContainer title={t('editTitle')}>
+        <StateMessage
+          icon="slash"
+          tone="neutral"
+          title={t('deleted')}
+          message={t('deletedMessage')}
+        />
+      </DetailContainer>
+    );
+  }
   return (
     <FormContainer
       title={dailyWorkId ? t('editTitle') : t('add')}

@@ -48,10 +48,32 @@ export function useDailyWorkFormViewModel(dailyWorkId?: string): DailyWorkFormVi
     return isOffered ? values : { ...values, workPlanId: '' };
   }
 
-  function sendWork({ version, ...fields }: WorkFormValues): Promise<DailyWork> {
-    return dailyWorkId
-      ? api.put('/daily-works/{id}', { params: { id }, body: { ...fields, version } })
-      : api.post('/daily-works', { body: { ...fields, id, siteId, date } });
+  async function pullVersion(): Promise<number | undefined> {
+    await feed.pullSite(siteId);
+    return cache.getRecord(siteId, 'dailyWork', id)?.version;
+  }
+
+  async function updateWork(body: WorkFormValues): Promise<DailyWork> {
+    try {
+      return await api.put('/daily-works/{id}', { params: { id }, body });
+    } catch (error) {
+      if (getErrorCode(error) === 'stale_version') {
+        form.updateValues({ version: (await pullVersion()) ?? body.version });
+      }
+      throw error;
+    }
+  }
+
+  async function createWork({ version, ...fields }: WorkFormValues): Promise<DailyWork> {
+    try {
+      return await api.post('/daily-works', { body: { ...fields, id, siteId, date } });
+    } catch (error) {
+      if (getErrorCode(error) !== 'duplicate_id') {
+        throw error;
+      }
+      // An earlier attempt arrived and its response was lost.
+      return updateWork({ ...fields, version: (await pullVersion()) ?? version });
+    }
   }
 
   const form: Form<WorkFormValues> = useForm({
@@ -59,17 +81,8 @@ export function useDailyWorkFormViewModel(dailyWorkId?: string): DailyWorkFormVi
     initialValues: createWorkFormValues(work),
     validateValues: values => validateWorkForm(dropInvalidPlan(values)),
     async onSubmit(values) {
-      try {
-        await cache.saveRecords('dailyWork', [await sendWork(values)]);
-      } catch (error) {
-        if (getErrorCode(error) === 'stale_version') {
-          await feed.pullSite(siteId);
-          form.updateValues({
-            version: cache.getRecord(siteId, 'dailyWork', id)?.version ?? values.version,
-          });
-        }
-        throw error;
-      }
+      const saved = await (dailyWorkId ? updateWork(values) : createWork(values));
+      await cache.saveRecords('dailyWork', [saved]);
       showToast(t('common:saved'));
       navigation.goBack();
     },

@@ -1,9 +1,8 @@
-import { useMemo, useState } from 'react';
-import { useApi, useSite } from '../../../shared/session/SessionContext';
-import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
-import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
+import { useState } from 'react';
+import { type LoadState } from '../../../shared/sync/useRecords';
+import { useToday } from '../../../shared/sync/useServerTime';
 import type { DailyWork } from '../services/works';
-import { useDailyWorks } from './useDailyWorks';
+import { useDailyWorks, useDailyWorksLoadState } from './useDailyWorks';
 
 interface DailyWorksViewModel {
   today: string;
@@ -14,25 +13,15 @@ interface DailyWorksViewModel {
 }
 
 export function useDailyWorksViewModel(): DailyWorksViewModel {
-  const api = useApi();
-  const { siteId } = useSite();
   const today = useToday();
   const [pastDate, setPastDate] = useState<string>();
   const date = pastDate ?? today;
-
-  const fetchOlderWorks = useMemo(
-    () =>
-      isBeforeSnapshot(date, today)
-        ? async () => (await api.get('/daily-works', { query: { siteId, date } })).items
-        : null,
-    [api, siteId, date, today],
-  );
 
   return {
     today,
     date,
     selectDate: newDate => setPastDate(newDate < today ? newDate : undefined),
     works: useDailyWorks(date),
-    loadState: useFetchedRecords('dailyWork', fetchOlderWorks),
+    loadState: useDailyWorksLoadState(date),
   };
 }

@@ -14,7 +14,8 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { formatDate } from '../../../shared/utils/siteTime';
 import { KIND_ICONS } from '../../signatures';
 import { DocumentCard } from '../components/DocumentCard';
-import { WorkRow } from '../components/WorkRow';
+import { StartTbmRow } from '../components/StartTbmRow';
+
 import { MEETING_KINDS } from '../services/draftValues';
 import { useOpenDraft } from '../viewmodels/useOpenDraft';
 import { useSignedDocumentsViewModel } from '../viewmodels/useSignedDocumentsViewModel';
@@ -39,7 +40,7 @@ export function SignedDocumentsScreen({ navigation }: ScreenProps<'SignedDocumen
               <Section title={t('worksWithoutLog')}>
                 <RowGroup>
                   {worksWithoutLog.map(work => (
-                    <WorkRow
+                    <StartTbmRow
                       key={work.id}
                       work={work}
                       opener={opener}

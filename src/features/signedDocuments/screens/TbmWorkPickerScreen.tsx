@@ -1,17 +1,16 @@
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
 import { RowGroup } from '../../../shared/components/Row';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useApi, useSite } from '../../../shared/session/SessionContext';
-import { useFetchedRecords } from '../../../shared/sync/useRecords';
-import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
+import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDate } from '../../../shared/utils/siteTime';
-import { useDailyWorks } from '../../dailyWorks';
+import { useDailyWorks, useDailyWorksLoadState } from '../../dailyWorks';
+import { StartTbmRow } from '../components/StartTbmRow';
 import { WorkTbmStatus } from '../components/StatusPill';
-import { WorkRow } from '../components/WorkRow';
+
 import { useOpenDraft } from '../viewmodels/useOpenDraft';
 
 export function TbmWorkPickerScreen({
@@ -20,13 +19,9 @@ export function TbmWorkPickerScreen({
 }: ScreenProps<'TbmWorkPicker'>): ReactNode {
   const { t } = useTranslation('signedDocuments');
   const { date } = route.params;
-  const api = useApi();
-  const { siteId } = useSite();
+
   const today = useToday();
-  const fetchWorks = useCallback(
-    async () => (await api.get('/daily-works', { query: { siteId, date } })).items,
-    [api, date, siteId],
-  );
+
   const opener = useOpenDraft(documentId => navigation.replace('SignedDocument', { documentId }));
   return (
     <ListContainer
@@ -36,10 +31,14 @@ export function TbmWorkPickerScreen({
       getKey={work => work.id}
       renderItem={work => (
         <RowGroup>
-          <WorkRow work={work} opener={opener} trailing={<WorkTbmStatus dailyWorkId={work.id} />} />
+          <StartTbmRow
+            work={work}
+            opener={opener}
+            trailing={<WorkTbmStatus dailyWorkId={work.id} />}
+          />
         </RowGroup>
       )}
-      loadState={useFetchedRecords('dailyWork', isBeforeSnapshot(date, today) ? fetchWorks : null)}
+      loadState={useDailyWorksLoadState(date)}
       emptyState={
         <StateMessage
           icon="layers"
