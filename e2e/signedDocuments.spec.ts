@@ -95,6 +95,47 @@ test('requests signatures from everyone on site in six taps and no typing', asyn
   ]);
 });
 
+test('records the duration that is chosen in the request dialog', async ({ openPhone }) => {
+  const site = await createSiteWithWork();
+  await checkInWorkers(site, site.workers);
+  const admin = await openPhone(site.admin);
+  await admin.pressButton('TBM and records');
+  await admin.pressButton('Start');
+  await admin.pressButton('Everyone on site');
+  await admin.pressButton('Request signatures');
+
+  await admin.page.getByRole('dialog').getByRole('radio', { name: '10 min' }).click();
+  await admin.pressButton('Send request');
+
+  await expect(admin.getText('0 of 1 signed')).toBeVisible();
+  const [{ docId }] = await readRequests(site);
+  const { startsAt, endsAt } = await callApiAs(site.admin, 'GET', `/signed-documents/${docId}`);
+  expect(Date.parse(endsAt) - Date.parse(startsAt)).toBe(10 * 60_000);
+});
+
+test('says that a log with no end time adds no training minutes', async ({ openPhone }) => {
+  const site = await createSiteWithWork();
+  await requestTbmSignatures(site);
+  const admin = await openPhone(site.admin);
+
+  await openLog(admin);
+
+  await expect(admin.getText('No end time, so this TBM adds no training minutes.')).toBeVisible();
+});
+
+test('reminds the attendees who have not signed', async ({ openPhone }) => {
+  const site = await createSiteWithWork();
+  await requestTbmSignatures(site);
+  const admin = await openPhone(site.admin);
+  await openLog(admin);
+
+  await admin.pressButton('Remind 1');
+  await admin.pressButton('Send reminder');
+
+  await expect(admin.getText('Reminder sent')).toBeVisible();
+  expect(await readRequests(site)).toMatchObject([{ remindedAt: expect.any(String) }]);
+});
+
 test('sends a signature that was made offline after a restart and a reconnect', async ({
   openPhone,
 }) => {

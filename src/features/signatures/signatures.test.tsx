@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createDocumentFields, createRequestFields } from '../../../test/signedDocuments';
 import * as themedTextModule from '../../shared/components/ThemedText';
@@ -15,7 +16,7 @@ async function openSignatureScreen(documentFields = {}) {
       request = api.saveRecord('signatureRequest', createRequestFields(document, { userId }));
     },
   });
-  await userEvent.press(screen.getByRole('button', { name: /^Sign: TBM log/ }));
+  await pressButton(/^Sign: TBM log/);
   return { ...app, document, request, route: `POST /signed-documents/${document.id}/signatures` };
 }
 
@@ -26,10 +27,6 @@ async function drawLine(length) {
   screen
     .UNSAFE_getAllByType(Svg)
     .forEach(svg => (svg.instance.toDataURL = callback => callback('cG5n')));
-}
-
-function pressConfirm() {
-  return userEvent.press(screen.getByRole('button', { name: 'Confirm signature' }));
 }
 
 it('shows the key hazard and then the highest one in the summary', async () => {
@@ -46,7 +43,7 @@ it('shows the key hazard and then the highest one in the summary', async () => {
 it('shows the whole document after one tap', async () => {
   await openSignatureScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: /Read the whole log/ }));
+  await pressButton(/Read the whole log/);
 
   expect(await screen.findByText('Tie wire in the eye')).toBeOnTheScreen();
   expect(screen.getByText('Clip on at the slab edge')).toBeOnTheScreen();
@@ -55,7 +52,7 @@ it('shows the whole document after one tap', async () => {
 it('refuses an empty pad', async () => {
   const { api, route } = await openSignatureScreen();
 
-  await pressConfirm();
+  await pressButton('Confirm signature');
 
   expect(await screen.findByText('Sign in the box first')).toBeOnTheScreen();
   expect(api.getRequests(route)).toEqual([]);
@@ -65,7 +62,7 @@ it('refuses a dot', async () => {
   await openSignatureScreen();
   await drawLine(2);
 
-  await pressConfirm();
+  await pressButton('Confirm signature');
 
   expect(await screen.findByText(/A dot is not a signature/)).toBeOnTheScreen();
 });
@@ -86,7 +83,7 @@ it('sends the device time and the hash of the content that was shown', async () 
   api.setHandler(route, () => createProblemResponse(500, 'internal_error'));
   await drawLine(120);
 
-  await pressConfirm();
+  await pressButton('Confirm signature');
 
   await screen.findByRole('heading', { name: 'Signed' });
   expect(api.getRequests(route)[0].body).toMatchObject({
@@ -100,7 +97,7 @@ it('removes a request from home while its signature is queued', async () => {
   const { api } = await openSignatureScreen();
   api.isOnline = false;
   await drawLine(120);
-  await pressConfirm();
+  await pressButton('Confirm signature');
 
   await userEvent.press(await screen.findByRole('button', { name: 'Done' }));
 
@@ -112,7 +109,7 @@ it('shows the reason and no confirmation when the server refuses the signature',
   api.setHandler(route, () => createProblemResponse(409, 'signature_not_requested'));
   await drawLine(120);
 
-  await pressConfirm();
+  await pressButton('Confirm signature');
 
   expect(await screen.findByText('The signature request was withdrawn.')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Signed' })).toBeNull();
@@ -125,4 +122,15 @@ it('says that the document is unavailable when the request is withdrawn', async 
   await pushInvalidation();
 
   expect(await screen.findByText('Document no longer available')).toBeOnTheScreen();
+});
+
+it('tells a worker that the site keeps the image of a witnessed signature', async () => {
+  const { api, request, pushInvalidation } = await openSignatureScreen();
+  const signedAt = '2027-01-10T22:10:00+00:00';
+  const signature = { fileId: 'image', signedAt, receivedAt: signedAt, witnessName: 'Lee Sujin' };
+
+  api.saveRecord('signatureRequest', { ...request, status: 'signed', signature });
+  await pushInvalidation();
+
+  expect(await screen.findByText(/You signed on an administrator’s phone/)).toBeOnTheScreen();
 });

@@ -4,15 +4,16 @@ import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createDocumentFields, createRequestFields } from '../../../test/signedDocuments';
+import { createDailyWorkFields, createWorkPlanFields } from '../../../test/webDocuments';
 
-async function openDraft() {
+async function openDraft(fields = {}) {
   let draft;
   const app = await renderApp({
     role: 'admin',
     prepare({ api, userId }) {
       draft = api.saveRecord(
         'signedDocument',
-        createDocumentFields({ status: 'draft', authorId: userId, leaderId: userId }),
+        createDocumentFields({ status: 'draft', authorId: userId, leaderId: userId, ...fields }),
       );
       api.saveRecord('member', createMemberFields({ name: 'Nguyễn Văn An', crew: 'Seoil' }));
       api.saveRecord('member', createMemberFields({ name: 'Park Jiho', crew: 'Daehan' }));
@@ -145,4 +146,68 @@ it('removes an unsigned attendee who has left the site', async () => {
   await waitFor(() =>
     expect(api.getRequests(route)).toMatchObject([{ body: { removedUserIds: [member.userId] } }]),
   );
+});
+
+it('asks for another leader when the leader is no longer a member', async () => {
+  const { api, saveRoute } = await openDraft({ leaderId: 'former-member' });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('The leader has left the site. Choose another.')).toBeOnTheScreen();
+  expect(api.getRequests(saveRoute)).toEqual([]);
+});
+
+it("opens another administrator's draft of a work and creates no second one", async () => {
+  const work = createDailyWorkFields(createWorkPlanFields());
+  const { api } = await renderApp({
+    role: 'admin',
+    prepare({ api: fakeApi }) {
+      fakeApi.saveRecord('dailyWork', work);
+      fakeApi.saveRecord(
+        'signedDocument',
+        createDocumentFields({ status: 'draft', dailyWorkId: work.id }),
+      );
+    },
+  });
+  await pressButton(/TBM and records/);
+  await pressButton('New TBM log');
+
+  await pressButton(/Rebar work/);
+
+  expect(await screen.findByLabelText('Notes')).toBeOnTheScreen();
+  expect(api.getRequests('POST /signed-documents')).toEqual([]);
+});
+
+it.each([
+  {
+    title: 'does not repeat a note whose response was lost',
+    storedText: 'Wind at noon',
+    requestCount: 1,
+  },
+  {
+    title: 'appends text that was edited after a lost response',
+    storedText: 'Wind',
+    requestCount: 2,
+  },
+])('$title', async ({ storedText, requestCount }) => {
+  const document = createDocumentFields();
+  const route = `POST /signed-documents/${document.id}/notes`;
+  const { api } = await renderApp({
+    role: 'admin',
+    prepare: app => app.api.saveRecord('signedDocument', document),
+  });
+  api.setHandler(route, ({ body }) => {
+    api.saveRecord('documentNote', { ...body, text: storedText });
+    api.setHandler(route);
+    return createProblemResponse(409, 'duplicate_id');
+  });
+  await pressButton(/TBM and records/);
+  await pressButton(/Rebar work/);
+  await pressButton('Add a note');
+  fireEvent.changeText(screen.getByLabelText('Content'), 'Wind at noon');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  expect(api.getRequests(route)).toHaveLength(requestCount);
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailItem } from '../../../shared/components/DetailItem';
+import { Notice } from '../../../shared/components/Notice';
 import { useSite } from '../../../shared/session/SessionContext';
 import { colors, radius } from '../../../shared/theme';
 import { formatDateTime } from '../../../shared/utils/siteTime';
@@ -25,6 +26,7 @@ export function SignatureDetails({ request }: { request: SignatureRequest }): Re
           <FileImage fileId={fileId} size="full" resizeMode="contain" style={styles.image} />
         </View>
       )}
+      {!isImageReadable && <Notice tone="success" icon="check" text={t('witnessedImage')} />}
       {signedAt && <DetailItem label={t('signedAt')} value={formatDateTime(signedAt)} />}
       {signature && (
         <DetailItem label={t('receivedAt')} value={formatDateTime(signature.receivedAt)} />

@@ -54,6 +54,7 @@ export const en = {
   handOverTo: '{{name}} signs in person',
   witnessedBy: 'Witness: {{name}}',
   witness: 'Witness',
+  witnessedImage: 'You signed on an administrator’s phone. The site keeps the image.',
   unnamed: 'No name',
   signed: 'Signed',
   signedBy: '{{name}} signed',

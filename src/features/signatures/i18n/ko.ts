@@ -57,6 +57,7 @@ export const ko: Translation<typeof en> = {
   handOverTo: '{{name}} 님이 직접 서명하세요',
   witnessedBy: '입회자: {{name}}',
   witness: '입회자',
+  witnessedImage: '관리자 휴대폰으로 서명했습니다. 서명 이미지는 현장에서 보관합니다.',
   unnamed: '이름 없음',
   signed: '서명했습니다',
   signedBy: '{{name}} 님이 서명했습니다',

@@ -57,6 +57,7 @@ export const vi: Translation<typeof en> = {
   handOverTo: '{{name}} tự tay ký',
   witnessedBy: 'Người chứng kiến: {{name}}',
   witness: 'Người chứng kiến',
+  witnessedImage: 'Bạn đã ký trên điện thoại của quản lý. Công trường lưu ảnh chữ ký.',
   unnamed: 'Chưa có tên',
   signed: 'Đã ký',
   signedBy: '{{name}} đã ký',

@@ -57,6 +57,7 @@ export const zh: Translation<typeof en> = {
   handOverTo: '请 {{name}} 本人签名',
   witnessedBy: '见证人：{{name}}',
   witness: '见证人',
+  witnessedImage: '您已在管理员的手机上签名，签名图像由工地保存。',
   unnamed: '未填姓名',
   signed: '已签名',
   signedBy: '{{name}} 已签名',

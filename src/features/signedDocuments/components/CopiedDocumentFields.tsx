@@ -4,11 +4,10 @@ import { Card } from '../../../shared/components/Card';
 import { Section } from '../../../shared/components/Section';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { colors } from '../../../shared/theme';
+import { TBM_MINUTE_OPTIONS } from '../services/draftValues';
 import { DraftTextField, LeaderField, TimeFields, type DraftFieldProps } from './DraftFields';
 import { HazardsSection } from './HazardsSection';
 import { MinistryFields } from './MinistryFields';
-
-const MINUTE_OPTIONS = [10, 15, 20, 30];
 
 /** The read-only copy and the editable fields of a TBM log or a risk assessment. */
 export function CopiedDocumentFields(props: DraftFieldProps): ReactNode {
@@ -34,7 +33,7 @@ export function CopiedDocumentFields(props: DraftFieldProps): ReactNode {
       />
       <Card>
         <DraftTextField form={form} name="notes" label={t('signatures:fields.notes')} multiline />
-        {isTbm && <TimeFields form={form} minuteOptions={MINUTE_OPTIONS} />}
+        {isTbm && <TimeFields form={form} minuteOptions={TBM_MINUTE_OPTIONS} />}
         <LeaderField {...props} />
       </Card>
       {isTbm && <MinistryFields {...props} />}

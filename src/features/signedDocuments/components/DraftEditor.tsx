@@ -14,6 +14,7 @@ import { AttendeesField } from './AttendeesField';
 import { CopiedDocumentFields } from './CopiedDocumentFields';
 import { DocumentPanel } from './DocumentPanel';
 import { MeetingFields } from './MeetingFields';
+import { RequestDialog } from './RequestDialog';
 import { SourceLinks } from './SourceLinks';
 import { StatusPill } from './StatusPill';
 
@@ -85,11 +86,8 @@ export function DraftEditor({ document }: { document: SignedDocument }): ReactNo
       )}
 
       {dialog === 'request' && (
-        <ConfirmDialog
-          icon="send"
-          title={t('requestTitle')}
-          message={t('requestMessage', { attendeeCount: attendees.length })}
-          confirmLabel={t('sendRequest')}
+        <RequestDialog
+          document={document}
           onConfirm={model.requestSignatures}
           onClose={closeDialog}
         />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup } from '../../../shared/components/Chip';
 import { DateTimeField } from '../../../shared/forms/DateTimeField';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { PickerBox } from '../../../shared/forms/PickerBox';
@@ -9,15 +8,17 @@ import { TextField } from '../../../shared/forms/TextField';
 import type { Form } from '../../../shared/forms/useForm';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
-import { formatTime, getSiteInstant, MINUTE_MS } from '../../../shared/utils/siteTime';
+import { MINUTE_MS } from '../../../shared/utils/siteTime';
 import type { SignedDocument } from '../../signatures';
 import {
   DRAFT_LIMITS,
   getDurationMs,
+  getEndTime,
   type DraftTextFieldName,
   type DraftValues,
 } from '../services/draftValues';
 import type { Member } from '../services/members';
+import { DurationChips } from './DurationChips';
 
 export interface DraftFieldProps {
   document: SignedDocument;
@@ -45,16 +46,16 @@ export function DraftTextField({ form, name, ...field }: DraftTextFieldProps): R
   );
 }
 
-export function LeaderField({ document, leader }: DraftFieldProps): ReactNode {
+export function LeaderField({ document, form, leader }: DraftFieldProps): ReactNode {
   const { t } = useTranslation('signatures');
   const navigation = useStackNavigation();
   return (
-    <FieldFrame label={t('fields.leader')}>
+    <FieldFrame label={t('fields.leader')} error={form.errors.leaderId}>
       <PickerBox
         label={t('fields.leader')}
         text={leader && (leader.name || t('unnamed'))}
         icon="chevron-right"
-        isInvalid={false}
+        isInvalid={!!form.errors.leaderId}
         onPress={() => navigation.navigate('LeaderPicker', { documentId: document.id })}
       />
     </FieldFrame>
@@ -73,13 +74,6 @@ export function TimeFields({ form, minuteOptions, isRequired }: TimeFieldsProps)
   const { values, errors, updateValues } = form;
   const durationMs = getDurationMs(values);
 
-  function toggleDuration(minutes: number): void {
-    const endsAt = new Date(
-      getSiteInstant(values.date, values.startTime).getTime() + minutes * MINUTE_MS,
-    );
-    updateValues({ endTime: durationMs === minutes * MINUTE_MS ? '' : formatTime(endsAt) });
-  }
-
   return (
     <>
       <View style={styles.times}>
@@ -97,16 +91,13 @@ export function TimeFields({ form, minuteOptions, isRequired }: TimeFieldsProps)
         ))}
       </View>
       {values.startTime !== '' && (
-        <ChipGroup>
-          {minuteOptions.map(minutes => (
-            <Chip
-              key={minutes}
-              label={t('minutes', { minutes })}
-              isSelected={durationMs === minutes * MINUTE_MS}
-              onPress={() => toggleDuration(minutes)}
-            />
-          ))}
-        </ChipGroup>
+        <DurationChips
+          minuteOptions={minuteOptions}
+          minutes={durationMs && durationMs / MINUTE_MS}
+          onChange={minutes =>
+            updateValues({ endTime: minutes ? getEndTime(values, minutes) : '' })
+          }
+        />
       )}
     </>
   );

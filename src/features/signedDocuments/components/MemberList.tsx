@@ -33,6 +33,7 @@ const OptionContent = memo(function OptionContent({
 }: OptionContentProps): ReactNode {
   const { t } = useTranslation(['signedDocuments', 'signatures']);
   const getJobLabel = useListLabel('jobs');
+  const getCrewLabel = useListLabel('crews');
   const mark = (
     <Icon
       name={isSelected ? 'check-circle' : 'circle'}
@@ -47,7 +48,7 @@ const OptionContent = memo(function OptionContent({
         member.role === 'admin'
           ? t('administrator')
           : member.lowerJob && getJobLabel(member.lowerJob),
-        member.crew,
+        member.crew && getCrewLabel(member.crew),
         isOnSite && t('onSite'),
       )}
       leading={<Avatar name={member.name} tone={isOnSite ? 'info' : 'neutral'} />}

@@ -11,7 +11,7 @@ import { TextField } from '../../../shared/forms/TextField';
 import { selectCheckedRows } from '../services/draftValues';
 import { DraftTextField, type DraftFieldProps } from './DraftFields';
 
-const ERROR_KEYS_OUTSIDE_SECTION = ['attendeeIds', 'notes', 'startTime', 'endTime'];
+const ERROR_KEYS_OUTSIDE_SECTION = ['attendeeIds', 'leaderId', 'notes', 'startTime', 'endTime'];
 
 /** No answer is preselected, and a second tap withdraws one. */
 function ControlCheckField({

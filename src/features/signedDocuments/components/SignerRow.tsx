@@ -6,6 +6,7 @@ import { Dialog } from '../../../shared/components/Dialog';
 import { Row } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { joinDetails } from '../../../shared/utils/text';
+import { useListLabel } from '../../lists';
 import { RequestStatusPill, SignatureDetails, type SignatureRequest } from '../../signatures';
 
 /** Opens the pad for a signer who has not signed, and the signature of one who has. */
@@ -16,6 +17,7 @@ export const SignerRow = memo(function SignerRow({
 }): ReactNode {
   const { t } = useTranslation(['signatures', 'common']);
   const navigation = useStackNavigation();
+  const getCrewLabel = useListLabel('crews');
   const [isSignatureOpen, setIsSignatureOpen] = useState(false);
   const { docId, userId, userName, crew, signerRole, status, signature } = request;
   const name = userName || t('unnamed');
@@ -25,7 +27,7 @@ export const SignerRow = memo(function SignerRow({
       <Row
         title={name}
         subtitle={joinDetails(
-          crew,
+          crew && getCrewLabel(crew),
           signature?.witnessName && t('witnessedBy', { name: signature.witnessName }),
         )}
         leading={<Avatar name={userName} tone={isPending ? 'warning' : 'info'} />}

@@ -20,11 +20,12 @@ import {
   type SignatureRequest,
   type SignedDocument,
 } from '../../signatures';
-import { isMeetingKind } from '../services/draftValues';
+import { isMeetingKind, isMissingDuration } from '../services/draftValues';
 import { useSigningProgressViewModel } from '../viewmodels/useSigningProgressViewModel';
 import { AttendeesSection } from './AttendeesSection';
 import { DocumentPanel } from './DocumentPanel';
 import { HazardsSection } from './HazardsSection';
+import { MissingDurationNotice } from './MissingDurationNotice';
 import { SignerRow } from './SignerRow';
 import { SigningProgressBar } from './SigningProgressBar';
 import { SourceLinks } from './SourceLinks';
@@ -100,6 +101,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
         title={t('details')}
         action={lockedAt ? undefined : { label: t('addNote'), icon: 'plus', onPress: openNoteForm }}
       >
+        {isMissingDuration(document) && <MissingDurationNotice />}
         <DocumentText document={document} />
       </Section>
       <PhotoStrip fileIds={document.photoIds} />

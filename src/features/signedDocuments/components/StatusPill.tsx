@@ -4,17 +4,15 @@ import { Pill } from '../../../shared/components/Pill';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { findWorkLog, type SignedDocument } from '../../signatures';
 
-const STATUS_TONES = { draft: 'neutral', signing: 'warning', locked: 'success' } as const;
+const STATUS_STYLES = {
+  draft: { tone: 'neutral', icon: 'edit-3' },
+  signing: { tone: 'warning', icon: 'clock' },
+  locked: { tone: 'success', icon: 'lock' },
+} as const;
 
 export function StatusPill({ status }: { status: SignedDocument['status'] }): ReactNode {
   const { t } = useTranslation('signedDocuments');
-  return (
-    <Pill
-      tone={STATUS_TONES[status]}
-      icon={status === 'locked' ? 'lock' : undefined}
-      label={t(`statuses.${status}`)}
-    />
-  );
+  return <Pill {...STATUS_STYLES[status]} label={t(`statuses.${status}`)} />;
 }
 
 export function WorkTbmStatus({ dailyWorkId }: { dailyWorkId: string }): ReactNode {

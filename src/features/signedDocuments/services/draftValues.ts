@@ -10,12 +10,14 @@ import {
   getSiteDate,
   getSiteInstant,
   HOUR_MS,
+  MINUTE_MS,
 } from '../../../shared/utils/siteTime';
 import { rankRiskRows, type DocumentKind, type SignedDocument } from '../../signatures';
 
 type DraftInput = Schemas['UpdateSignedDocumentInput'];
 
 export const MEETING_KINDS = ['education', 'council', 'inspection'] as const;
+export const TBM_MINUTE_OPTIONS = [5, 10, 15, 20];
 export const DRAFT_LIMITS = inputLimits.UpdateSignedDocumentInput;
 /** An end time before the start is on the next day. A longer result is a mistyped time. */
 const MAX_DURATION_MS = 12 * HOUR_MS;
@@ -79,6 +81,14 @@ export function getDurationMs({ date, startTime, endTime }: DraftValues): number
   );
 }
 
+export function isMissingDuration({ kind, endsAt }: SignedDocument): boolean {
+  return kind === 'tbm' && endsAt === null;
+}
+
+export function getEndTime({ date, startTime }: DraftValues, minutes: number): string {
+  return formatTime(new Date(getSiteInstant(date, startTime).getTime() + minutes * MINUTE_MS));
+}
+
 /** The hazards in the ministry form's pre-work check. */
 export function selectCheckedRows(
   document: SignedDocument,
@@ -138,6 +148,10 @@ export function validateDraft(
   if (isMeetingForSigning || values.endTime) {
     errors.startTime = validateChoice(values.startTime);
     errors.endTime = validateChoice(values.endTime);
+  }
+  // The server takes a meeting's date from its start time.
+  if (isMeetingKind(document.kind) && values.date !== document.date) {
+    errors.startTime = validateChoice(values.startTime);
   }
   if (durationMs !== undefined && (durationMs === 0 || durationMs > MAX_DURATION_MS)) {
     errors.endTime = i18next.t('signedDocuments:endBeforeStart');

@@ -13,6 +13,7 @@ import { useDiscardFiles } from '../../files';
 import type { SignedDocument } from '../../signatures';
 import {
   createDraftValues,
+  getEndTime,
   toDraftInput,
   validateDraft,
   type DraftValues,
@@ -34,7 +35,8 @@ interface DraftEditorViewModel {
   submitDraft(intent: Intent): Promise<void>;
   dialog?: DialogName;
   setDialog(dialog?: DialogName): void;
-  requestSignatures(): Promise<void>;
+  /** With `durationMinutes`, first saves the end time that follows from it. */
+  requestSignatures(durationMinutes?: number): Promise<void>;
   refreshCopy(): Promise<void>;
   deleteDraft(): Promise<void>;
 }
@@ -62,6 +64,10 @@ export function useDraftEditorViewModel(document: SignedDocument): DraftEditorVi
     return members.filter(member => selectedIds.has(member.userId));
   }
 
+  function findLeader({ leaderId }: DraftValues): Member | undefined {
+    return members.find(member => member.userId === leaderId);
+  }
+
   function omitFormerMembers(values: DraftValues): DraftValues {
     return { ...values, attendeeIds: selectAttendees(values).map(member => member.userId) };
   }
@@ -74,15 +80,23 @@ export function useDraftEditorViewModel(document: SignedDocument): DraftEditorVi
     });
   }
 
+  /** Resolves to the saved version. */
+  async function sendValues(values: DraftValues): Promise<number> {
+    const saved = await api.put('/signed-documents/{id}', {
+      params,
+      body: toDraftInput(document, values),
+    });
+    await cache.saveRecords('signedDocument', [saved]);
+    setSavedVersion(saved.version);
+    return saved.version;
+  }
+
   async function saveDraft(values: DraftValues): Promise<void> {
     for (const photo of values.photos) {
       await uploadFile(api, fileStore, siteId, photo);
     }
     try {
-      const body = toDraftInput(document, omitFormerMembers(values));
-      const saved = await api.put('/signed-documents/{id}', { params, body });
-      await cache.saveRecords('signedDocument', [saved]);
-      setSavedVersion(saved.version);
+      await sendValues(omitFormerMembers(values));
     } catch (error) {
       if (getErrorCode(error) === 'stale_version') {
         await rebaseValues();
@@ -101,15 +115,17 @@ export function useDraftEditorViewModel(document: SignedDocument): DraftEditorVi
   const form: Form<DraftValues> = useForm({
     draftName: getDraftName(document.id),
     initialValues: createDraftValues(document),
-    validateValues: values =>
-      validateDraft(document, omitFormerMembers(values), intentRef.current === 'request'),
+    validateValues: values => ({
+      ...validateDraft(document, omitFormerMembers(values), intentRef.current === 'request'),
+      leaderId: findLeader(values) ? undefined : t('formerLeader'),
+    }),
     onSubmit: saveDraft,
   });
 
   return {
     form,
     attendees: selectAttendees(form.values),
-    leader: members.find(member => member.userId === form.values.leaderId),
+    leader: findLeader(form.values),
     isWorkDeleted: document.kind === 'tbm' && !work && !isBeforeSnapshot(document.date, today),
     canDelete: document.authorId === userId,
     runningIntent: form.isSubmitting ? intentRef.current : undefined,
@@ -127,8 +143,12 @@ export function useDraftEditorViewModel(document: SignedDocument): DraftEditorVi
       }
       setDialog(nextDialog);
     },
-    async requestSignatures() {
-      const body = { version: savedVersion };
+    async requestSignatures(durationMinutes) {
+      const saved = { ...createDraftValues(document), version: savedVersion };
+      const version = durationMinutes
+        ? await sendValues({ ...saved, endTime: getEndTime(saved, durationMinutes) })
+        : savedVersion;
+      const body = { version };
       await cache.saveRecords('signedDocument', [
         await api.post('/signed-documents/{id}/request-signatures', { params, body }),
       ]);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { toSearchKey } from '../../../shared/utils/text';
 import { useOnSiteUserIds } from '../../attendance';
+import { useListLabel } from '../../lists';
 import { selectMembers, type Member } from '../services/members';
 
 const ON_SITE_FILTER = 'onSite';
@@ -23,6 +24,7 @@ export interface MemberFilter {
 export function useMemberFilter(attendeeIds?: ReadonlySet<string>): MemberFilter {
   const { t } = useTranslation(['signedDocuments', 'common']);
   const allMembers = useRecords('member');
+  const getCrewLabel = useListLabel('crews');
   const onSiteUserIds = useOnSiteUserIds();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<string | null>(null);
@@ -53,7 +55,7 @@ export function useMemberFilter(attendeeIds?: ReadonlySet<string>): MemberFilter
     filterOptions: [
       { value: null, label: t('common:all') },
       { value: ON_SITE_FILTER, label: t('onSite') },
-      ...crews.map(crew => ({ value: `${CREW_FILTER_PREFIX}${crew}`, label: crew })),
+      ...crews.map(crew => ({ value: `${CREW_FILTER_PREFIX}${crew}`, label: getCrewLabel(crew) })),
     ],
     filter,
     setFilter,

@@ -14,7 +14,7 @@ export interface DraftOpener {
   busyKey?: string;
 }
 
-/** Opens the user's unfinished draft of a source, or creates one. `onOpen` receives its id. */
+/** Opens a work's draft or the user's own unfinished one, or creates one. `onOpen` receives its id. */
 export function useOpenDraft(onOpen: (documentId: string) => void): DraftOpener {
   const { api, cache } = useUserServices();
   const { siteId, userId } = useSite();
@@ -24,13 +24,14 @@ export function useOpenDraft(onOpen: (documentId: string) => void): DraftOpener 
   const [busyKey, setBusyKey] = useState<string>();
 
   function isDraftOf(document: SignedDocument, kind: DocumentKind, sourceId?: string): boolean {
-    if (document.status !== 'draft' || document.kind !== kind || document.authorId !== userId) {
+    if (document.status !== 'draft' || document.kind !== kind) {
       return false;
     }
     if (kind === 'tbm') {
       return document.dailyWorkId === sourceId;
     }
     return (
+      document.authorId === userId &&
       document.date === today &&
       (sourceId ? document.copy.sources[0]?.id === sourceId : !document.title)
     );
