@@ -24,6 +24,26 @@ test('acceptance 2: an added work appears on Admin home and in the TBM work pick
   await expect(phone.getButton(/Gang forms.*No TBM/)).toBeVisible();
 });
 
+test('adds a work once when the first response is lost', async ({ openPhone }) => {
+  const site = await createSite();
+  const plan = await publishDocument(site);
+  const phone = await openPhone(site.admin);
+  await phone.pressButton('Add a work');
+  await phone.getField('Work type').selectOption('거푸집·동바리공사');
+  await phone.getField('Detailed work type').selectOption({ label: 'Gang forms' });
+  await phone.getField('Work plan').selectOption({ label: plan.title });
+  await phone.page.route('**/daily-works', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await phone.pressButton('Save work');
+  await expect(phone.getText('This needs a connection')).toBeVisible();
+
+  await phone.pressButton('Save work');
+
+  await expect(phone.getButton('Manage')).toBeVisible();
+  await expect(phone.page.getByText('Gang forms')).toHaveCount(1);
+});
+
 test('an administrator edits a work', async ({ openPhone }) => {
   const site = await createSite();
   await registerWork(site, await publishDocument(site));

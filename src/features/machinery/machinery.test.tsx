@@ -179,8 +179,9 @@ it('shows why the server refused an inspection on its detail screen', async () =
   api.setHandler(SUBMIT_ROUTE, () => createProblemResponse(400, 'invalid_reinspection'));
   await fillChecklist();
   await submitChecklist();
+  await screen.findByText('Not accepted');
 
-  await pressButton(/Excavator.*Not accepted/);
+  await pressButton(/Excavator/);
 
   expect(screen.getByText(/The failed inspection that this repeats/)).toBeOnTheScreen();
 });

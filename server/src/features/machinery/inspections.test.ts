@@ -28,6 +28,7 @@ describe('POST /machine-inspections', () => {
       operatorName: 'Kim Minsu',
       inspectorName: 'Lee Sujin',
       hasFailure: false,
+      status: 'done',
     });
   });
 

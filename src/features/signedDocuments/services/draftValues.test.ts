@@ -36,6 +36,12 @@ it('requires the title, content, location and times of a meeting record', () => 
   ]);
 });
 
+it('requires a start time to save a meeting on another date', () => {
+  const council = createDocumentFields({ kind: 'council', startsAt: null });
+
+  expect(listInvalidFields(council, { date: '2027-01-12' }, false)).toEqual(['startTime']);
+});
+
 it('saves an incomplete draft', () => {
   expect(listInvalidFields(tbm, { attendeeIds: [] }, false)).toEqual([]);
 });
