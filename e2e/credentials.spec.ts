@@ -87,3 +87,15 @@ test('Worker home asks for the certificate until one is saved', async ({ openPho
   await expect(phone.getButton('Check in')).toBeVisible();
   await expect(phone.getButton('Add your education certificate')).toBeHidden();
 });
+
+test('an administrator adds the licence of a worker with no phone', async ({ openPhone }) => {
+  const { admin } = await createSite([{ name: 'Kim Minsu', phone: null }]);
+  const phone = await openPhone(admin);
+  await openMember(phone, 'Kim Minsu');
+
+  await openCredentialForm(phone, 'license');
+  await fillLicense(phone, '2099-12-31');
+  await phone.pressButton('Save');
+
+  await expect(phone.getText('Valid through 31 Dec 2099')).toBeVisible();
+});

@@ -5,7 +5,7 @@ import './routes';
 import { CredentialFormScreen } from './screens/CredentialFormScreen';
 
 export { LicenseNotice } from './components/LicenseNotice';
-export { getLicenseStatus, type LicenseStatus } from './services/licenseStatus';
+export { getLicenseStatus } from './services/licenseStatus';
 
 export const credentialsFeature: Feature = {
   screens: [{ name: 'CredentialForm', component: CredentialFormScreen, access: 'member' }],

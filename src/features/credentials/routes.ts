@@ -3,6 +3,7 @@ import type { CredentialKind } from './services/credentials';
 
 declare module '../../shared/navigation/routes' {
   interface RouteParams {
-    CredentialForm: { kind: CredentialKind };
+    /** `userId` defaults to the signed-in user. */
+    CredentialForm: { kind: CredentialKind; userId?: string };
   }
 }

@@ -1,12 +1,19 @@
-import { expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
 import { readFeed, readRecords } from '../../../test/client.js';
 import { uploadPdf, uploadPhoto } from '../../../test/files.js';
 import { useTestServer } from '../../../test/testServer.js';
 
 const server = useTestServer();
 
-function putCertificate(member, fileId) {
-  return member.put('/credentials/certificate', { siteId: member.siteId, fileId });
+function putCertificate(member, fileId, userId?) {
+  return member.put('/credentials/certificate', { siteId: member.siteId, fileId, userId });
+}
+
+async function addPhonelessMember(admin) {
+  const profile = { name: '박영감', upperJob: null, lowerJob: null, crew: null };
+  const input = { id: randomUUID(), siteId: admin.siteId, ...profile, healthConsentVersion: null };
+  return (await admin.post('/members', input)).body;
 }
 
 function putLicense(member, fileId, licenseExpiry = '2099-12-31') {
@@ -93,4 +100,58 @@ it('clears every field of a deleted licence', async () => {
   const { body } = await worker.delete('/credentials/license', { siteId }).expect(200);
 
   expect(body).toMatchObject({ licenseFileId: null, licenseNo: null, licenseExpiry: null });
+});
+
+describe('a member with no phone', () => {
+  it('gets a certificate from an administrator', async () => {
+    const { admin } = await server.createSite();
+    const { userId } = await addPhonelessMember(admin);
+    const fileId = await uploadPdf(admin);
+
+    const { body } = await putCertificate(admin, fileId, userId);
+
+    expect(body).toMatchObject({ userId, eduCertFileId: fileId });
+  });
+
+  it('loses the file when an administrator deletes the certificate', async () => {
+    const { siteId, admin } = await server.createSite();
+    const { userId } = await addPhonelessMember(admin);
+    const fileId = await uploadPdf(admin);
+    await putCertificate(admin, fileId, userId).expect(200);
+
+    await admin.delete(`/credentials/certificate?siteId=${siteId}&userId=${userId}`).expect(200);
+
+    await admin.get(`/files/${fileId}`).expect(404);
+  });
+
+  it("cannot take the file of the administrator's own certificate", async () => {
+    const { admin } = await server.createSite();
+    const { userId } = await addPhonelessMember(admin);
+    const fileId = await uploadPdf(admin);
+    await putCertificate(admin, fileId).expect(200);
+
+    expect((await putCertificate(admin, fileId, userId)).body.code).toBe('file_not_found');
+  });
+
+  it('gets no certificate from a worker', async () => {
+    const { admin, worker } = await server.createSite();
+    const { userId } = await addPhonelessMember(admin);
+
+    await putCertificate(worker, await uploadPdf(worker), userId).expect(403);
+  });
+
+  it("gets no certificate from another site's administrator", async () => {
+    const { userId } = await addPhonelessMember((await server.createSite()).admin);
+    const { admin } = await server.createSite();
+
+    expect((await putCertificate(admin, await uploadPdf(admin), userId)).body.code).toBe(
+      'unknown_member',
+    );
+  });
+});
+
+it("refuses an administrator's change to the certificate of a member with a phone", async () => {
+  const { admin, worker } = await server.createSite();
+
+  await putCertificate(admin, await uploadPdf(admin), worker.userId).expect(403);
 });

@@ -1,8 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { z } from 'zod';
 import { getFirstRow } from '../../database/rows.js';
+import { forbidden, ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
-import { claimFiles, eraseFiles } from '../files/index.js';
-import type { MembershipRow } from '../members/index.js';
+import { getRecord } from '../../records/recordQueries.js';
+import { users } from '../auth/tables.js';
+import { claimFiles, eraseFiles, transferFiles } from '../files/index.js';
+import { getMemberships, memberType, type MembershipRow } from '../members/index.js';
 import { memberships } from '../members/tables.js';
 
 type Credentials = Pick<
@@ -14,20 +18,43 @@ function listFileIds({ eduCertFileId, licenseFileId }: Partial<Credentials>): st
   return [eduCertFileId, licenseFileId].filter(fileId => typeof fileId === 'string');
 }
 
-/** Changes the actor's credentials, and erases each file that they no longer name. */
+async function getHolder(
+  { transaction, siteId, actor }: MemberWrite,
+  userId: string,
+): Promise<MembershipRow> {
+  if (userId !== actor.userId) {
+    const isPhoneless = and(eq(users.id, userId), isNull(users.phone));
+    if (actor.role !== 'admin' || (await transaction.$count(users, isPhoneless)) === 0) {
+      throw new ProblemError(forbidden);
+    }
+  }
+  return getFirstRow(await getMemberships(transaction, siteId, [userId]));
+}
+
+/** Changes the credentials of `userId`, or of the actor, and erases each file that they no longer name. */
 export async function updateCredentials(
   write: MemberWrite,
+  userId: string | undefined,
   changes: Partial<Credentials>,
-): Promise<void> {
+): Promise<z.output<typeof memberType.schema>> {
   const { transaction, actor, version } = write;
-  const isOwnMembership = eq(memberships.id, actor.membershipId);
-  await claimFiles(write, listFileIds(changes), 'imageOrPdf');
-  const previous = getFirstRow(await transaction.select().from(memberships).where(isOwnMembership));
+  const holder = await getHolder(write, userId ?? actor.userId);
+  const previousFileIds = listFileIds(holder);
+  const addedFileIds = listFileIds(changes).filter(fileId => !previousFileIds.includes(fileId));
+  if (holder.userId === actor.userId) {
+    await claimFiles(write, addedFileIds, 'imageOrPdf');
+  } else {
+    await transferFiles(write, addedFileIds, holder.userId);
+  }
   await transaction
     .update(memberships)
     .set({ ...changes, version })
-    .where(isOwnMembership);
-  const keptFileIds = listFileIds({ ...previous, ...changes });
-  const replacedFileIds = listFileIds(previous).filter(fileId => !keptFileIds.includes(fileId));
-  await eraseFiles(write, actor.userId, replacedFileIds);
+    .where(eq(memberships.id, holder.id));
+  const keptFileIds = listFileIds({ ...holder, ...changes });
+  await eraseFiles(
+    write,
+    holder.userId,
+    previousFileIds.filter(fileId => !keptFileIds.includes(fileId)),
+  );
+  return getRecord(transaction, memberType, actor, holder.id);
 }

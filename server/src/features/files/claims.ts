@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
@@ -8,15 +9,15 @@ import { files } from './tables.js';
 
 const isImage = eq(files.mime, 'image/jpeg');
 
-async function setUsage(
+async function updateOwnFiles(
   { transaction, siteId, actor }: MemberWrite,
   fileIds: string[],
-  usage: 'record' | SQL,
+  values: PgUpdateSetSource<typeof files>,
   filter: SQL | undefined,
 ): Promise<void> {
   const { rowCount } = await transaction
     .update(files)
-    .set({ usage })
+    .set(values)
     .where(
       and(
         inArray(files.id, fileIds),
@@ -41,8 +42,23 @@ export function claimFiles(
 ): Promise<void> {
   const isUploaded = isNotNull(files.uploadedAt);
   return accepts === 'image'
-    ? setUsage(write, fileIds, 'record', and(isUploaded, isImage))
-    : setUsage(write, fileIds, sql`coalesce(${files.usage}, 'profile')`, isUploaded);
+    ? updateOwnFiles(write, fileIds, { usage: 'record' }, and(isUploaded, isImage))
+    : updateOwnFiles(
+        write,
+        fileIds,
+        { usage: sql`coalesce(${files.usage}, 'profile')` },
+        isUploaded,
+      );
+}
+
+/** Makes the actor's unused uploads profile files of `ownerId`, so that they outlive the actor's account. */
+export function transferFiles(
+  write: MemberWrite,
+  fileIds: string[],
+  ownerId: string,
+): Promise<void> {
+  const isUnusedUpload = and(isNotNull(files.uploadedAt), isNull(files.usage));
+  return updateOwnFiles(write, fileIds, { usage: 'profile', ownerId }, isUnusedUpload);
 }
 
 /** Claims photos that may be uploaded later, and then only by the actor. */
@@ -55,7 +71,7 @@ export async function reserveFiles(write: MemberWrite, fileIds: string[]): Promi
     .insert(files)
     .values(fileIds.map(id => ({ id, siteId, ownerId: actor.userId, mime: 'image/jpeg' as const })))
     .onConflictDoNothing();
-  await setUsage(write, fileIds, 'record', isImage);
+  await updateOwnFiles(write, fileIds, { usage: 'record' }, isImage);
 }
 
 /**

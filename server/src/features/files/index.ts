@@ -3,7 +3,7 @@ import { cleanupJob } from './cleanupJob.js';
 import { deleteObjectJob } from './objects.js';
 import { fileRoutes } from './routes.js';
 
-export { claimFiles, eraseFiles, reserveFiles } from './claims.js';
+export { claimFiles, eraseFiles, reserveFiles, transferFiles } from './claims.js';
 export {
   createDownloadLink,
   createObjectLink,

@@ -60,7 +60,7 @@ export function CredentialCard({ member, kind, isEditable }: Props): ReactNode {
           icon={fileId ? 'edit-2' : 'plus'}
           variant="secondary"
           size="compact"
-          onPress={() => navigation.navigate('CredentialForm', { kind })}
+          onPress={() => navigation.navigate('CredentialForm', { kind, userId: member.userId })}
         />
       )}
     </Card>

@@ -20,7 +20,12 @@ export function OwnCredentials(): ReactNode {
   return member && <CredentialsSection member={member} isEditable />;
 }
 
+/** An administrator keeps the credentials of a member who has no phone. */
 export function MemberCredentials({ userId }: { userId: string }): ReactNode {
   const member = useRecords('member').find(record => record.userId === userId);
-  return member && <CredentialsSection member={member} isEditable={false} />;
+  return (
+    member && (
+      <CredentialsSection member={member} isEditable={member.phone === null && !member.removedAt} />
+    )
+  );
 }

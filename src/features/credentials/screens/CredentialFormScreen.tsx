@@ -9,21 +9,22 @@ import { DateTimeField } from '../../../shared/forms/DateTimeField';
 import { TextField } from '../../../shared/forms/TextField';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useToday } from '../../../shared/sync/useServerTime';
+import { joinDetails } from '../../../shared/utils/text';
 import { DocumentField } from '../../files';
 import { LicenseNotice } from '../components/LicenseNotice';
 import { useCredentialFormViewModel } from '../viewmodels/useCredentialFormViewModel';
 
 export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): ReactNode {
   const { t } = useTranslation(['credentials', 'common']);
-  const { kind } = route.params;
-  const { form, savedFileId, ...model } = useCredentialFormViewModel(kind);
+  const { kind, userId } = route.params;
+  const { form, savedFileId, ...model } = useCredentialFormViewModel(kind, userId);
   const { values, errors, updateValues } = form;
   const today = useToday();
   return (
     <FormContainer
       form={form}
       title={t(kind)}
-      subtitle={form.hasDraft ? t('common:draftSaved') : undefined}
+      subtitle={joinDetails(model.holderName, form.hasDraft && t('common:draftSaved'))}
       footer={
         <Button label={t('common:save')} onPress={form.submitForm} isBusy={form.isSubmitting} />
       }

@@ -50,7 +50,7 @@ export function validateCredential(
 export function saveCredential(
   api: ApiClient,
   kind: CredentialKind,
-  file: { siteId: string; fileId: string },
+  file: { siteId: string; userId: string; fileId: string },
   { licenseNo, licenseExpiry }: CredentialValues,
 ): Promise<RecordOf<'member'>> {
   return kind === 'license'

@@ -6,7 +6,7 @@ import { useDevice } from '../../../shared/device/DeviceContext';
 import { useForm, type Form } from '../../../shared/forms/useForm';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite, useUserServices } from '../../../shared/session/SessionContext';
-import { useOwnMember } from '../../../shared/sync/useRecords';
+import { useRecords } from '../../../shared/sync/useRecords';
 import { useDiscardFiles } from '../../files';
 import {
   getSavedFileId,
@@ -18,21 +18,27 @@ import {
 
 interface CredentialFormViewModel {
   form: Form<CredentialValues>;
+  /** Undefined for the user's own credential. */
+  holderName?: string;
   savedFileId: string | null;
   isDeleting: boolean;
   setIsDeleting(isDeleting: boolean): void;
   deleteCredential(): Promise<void>;
 }
 
-export function useCredentialFormViewModel(kind: CredentialKind): CredentialFormViewModel {
+export function useCredentialFormViewModel(
+  kind: CredentialKind,
+  holderId?: string,
+): CredentialFormViewModel {
   const { t } = useTranslation(['credentials', 'common']);
   const navigation = useStackNavigation();
   const showToast = useToast();
   const discardFiles = useDiscardFiles();
   const { fileStore } = useDevice();
   const { api, cache } = useUserServices();
-  const { siteId } = useSite();
-  const member = useOwnMember();
+  const { siteId, userId: ownUserId } = useSite();
+  const userId = holderId ?? ownUserId;
+  const member = useRecords('member').find(record => record.userId === userId);
   const [isDeleting, setIsDeleting] = useState(false);
   const savedFileId = getSavedFileId(member, kind);
 
@@ -43,7 +49,7 @@ export function useCredentialFormViewModel(kind: CredentialKind): CredentialForm
   }
 
   const form = useForm<CredentialValues>({
-    draftName: `credential_${kind}`,
+    draftName: `credential_${kind}_${userId}`,
     initialValues: {
       newFile: null,
       licenseNo: member?.licenseNo ?? '',
@@ -51,12 +57,12 @@ export function useCredentialFormViewModel(kind: CredentialKind): CredentialForm
     },
     validateValues: values => validateCredential(kind, values, savedFileId),
     async onSubmit(values) {
-      if (values.newFile) {
+      if (values.newFile && values.newFile.id !== savedFileId) {
         await uploadFile(api, fileStore, siteId, values.newFile);
       }
       const fileId = values.newFile?.id ?? savedFileId ?? '';
       await cache.saveRecords('member', [
-        await saveCredential(api, kind, { siteId, fileId }, values),
+        await saveCredential(api, kind, { siteId, userId, fileId }, values),
       ]);
       closeForm(values, t('common:saved'));
     },
@@ -64,12 +70,13 @@ export function useCredentialFormViewModel(kind: CredentialKind): CredentialForm
 
   return {
     form,
+    holderName: userId === ownUserId ? undefined : member?.name,
     savedFileId,
     isDeleting,
     setIsDeleting,
     async deleteCredential() {
       await cache.saveRecords('member', [
-        await api.delete(`/credentials/${kind}`, { query: { siteId } }),
+        await api.delete(`/credentials/${kind}`, { query: { siteId, userId } }),
       ]);
       form.discardDraft();
       closeForm(form.values, t('deleted'));
