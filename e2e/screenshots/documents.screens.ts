@@ -1,4 +1,5 @@
 import { createSite, seededUsers } from '../support/api';
+import { captureOlderDate } from '../support/loadStates';
 import { captureScreens, expect } from '../support/phone';
 import { deleteDocument, publishDocument, registerWork } from '../support/webDocuments';
 
@@ -51,4 +52,16 @@ captureScreens('repeated work with a deleted plan', async openPhone => {
   await phone.saveScreenshot('documents-unavailable');
   await phone.pressButton(phone.t('back'));
   await phone.saveScreenshot('works-plan-unavailable');
+});
+
+captureScreens('works of an older date', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await phone.pressButton(phone.t('dailyWorks:manage'));
+  await captureOlderDate(phone, '/daily-works', 'works');
+});
+
+captureScreens('web documents of an older date', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await phone.pressButton(new RegExp(`^\\d+ ${phone.t('webDocuments:title')}$`));
+  await captureOlderDate(phone, '/web-documents', 'documents');
 });

@@ -1,4 +1,5 @@
 import { createSite, seededUsers } from '../support/api';
+import { captureOlderDate } from '../support/loadStates';
 import { captureScreens, expect } from '../support/phone';
 import { attachPhotos } from '../support/photos';
 
@@ -60,4 +61,10 @@ captureScreens('findings with no downloaded photos', async openPhone => {
   await phone.pressButton(phone.t('findings:title'));
   await expect(phone.getText(phone.t('files:states.unavailable'))).toBeVisible();
   await phone.saveScreenshot('findings-photos-unavailable');
+});
+
+captureScreens('findings of an older date', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await phone.pressButton(phone.t('findings:title'));
+  await captureOlderDate(phone, '/findings', 'findings');
 });

@@ -1,4 +1,5 @@
 import { createSite, seededUsers } from '../support/api';
+import { captureOlderDate } from '../support/loadStates';
 import {
   addMachine,
   answerChecklist,
@@ -16,6 +17,8 @@ captureScreens('machinery list and inspection', async openPhone => {
   const phone = await openPhone(seededUsers.admin);
   await openMachinery(phone);
   await phone.saveScreenshot('machinery-list');
+  await phone.pressButton(phone.t('machinery:addYesterday', { count: 1 }));
+  await phone.saveScreenshot('machinery-list-draft');
   await phone.pressButton(MACHINE.regNo);
   await expect(phone.page.locator('img').last()).toBeAttached();
   await phone.saveScreenshot('machinery-failed');
@@ -69,4 +72,10 @@ captureScreens('machinery offline', async openPhone => {
   await answerChecklist(phone, { 7: null, 8: null });
   await phone.pressButton(phone.t('back'));
   await phone.saveScreenshot('machinery-list-offline');
+});
+
+captureScreens('machinery of an older date', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await openMachinery(phone);
+  await captureOlderDate(phone, '/machine-inspections', 'machinery-list');
 });

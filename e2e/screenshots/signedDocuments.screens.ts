@@ -1,7 +1,9 @@
 import { seededUsers } from '../support/api';
+import { captureOlderDate } from '../support/loadStates';
 import { captureScreens, expect } from '../support/phone';
 import {
   checkInWorkers,
+  confirmSignature,
   createSiteWithWork,
   drawSignature,
   requestTbmSignatures,
@@ -78,4 +80,78 @@ captureScreens('signing', async openPhone => {
   await phone.pressButton(t('home:settings'));
   await phone.pressButton(t('signatures:historyTitle'));
   await phone.saveScreenshot('signature-history');
+});
+
+captureScreens('TBM list of an older date', async openPhone => {
+  const phone = await openPhone(seededUsers.emptySiteAdmin);
+  await phone.pressButton(phone.t('signedDocuments:title'));
+  await captureOlderDate(phone, '/signed-documents', 'tbm-list');
+});
+
+captureScreens('TBM request with long names', async openPhone => {
+  const site = await createSiteWithWork([
+    { name: 'Абдурахмонов Шохрухбек Улугбекович', crew: '주식회사 대한종합건설산업개발' },
+    { name: 'Nguyễn Thị Phương Thảo Nguyên' },
+  ]);
+  await checkInWorkers(site, site.workers);
+  const [worker] = site.workers;
+  const phone = await openPhone(site.admin);
+  const { t } = phone;
+  await phone.pressButton(t('signedDocuments:title'));
+  await phone.pressButton(t('signedDocuments:newTbm'));
+  await phone.saveScreenshot('tbm-work-picker');
+  await phone.pressButton(t('signedDocuments:noTbm'));
+  await phone.pressButton(t('signedDocuments:chooseKeyHazard'));
+  await phone.saveScreenshot('tbm-key-hazard');
+  await phone.pressButton(t('back'));
+  await phone.pressButton(`${t('signatures:fields.leader')}:`);
+  await phone.saveScreenshot('tbm-leader-picker');
+  await phone.pressButton(t('back'));
+  await phone.pressButton(t('signedDocuments:everyoneOnSite', { onSiteCount: 2 }));
+  await phone.updateSettings({ isAirplaneMode: true });
+  await phone.pressButton(t('signedDocuments:requestSignatures'));
+  await expect(phone.getText(t('errors.offline'))).toBeVisible();
+  await phone.saveScreenshot('tbm-editor-offline');
+  await phone.updateSettings({ isAirplaneMode: false });
+  await phone.pressButton(t('signedDocuments:requestSignatures'));
+  await expect(phone.getText(t('signedDocuments:requestTitle'))).toBeVisible();
+  await phone.saveScreenshot('tbm-request');
+  await phone.pressButton(t('signedDocuments:sendRequest'));
+
+  await phone.pressButton(t('signedDocuments:remind', { pendingCount: 2 }));
+  await phone.saveScreenshot('tbm-remind');
+  await phone.pressButton(t('cancel'));
+  await phone.pressButton(t('signedDocuments:addNote'));
+  await phone.pressButton(t('save'));
+  await phone.saveScreenshot('tbm-note-invalid');
+  await phone.pressButton(t('back'));
+  await phone.pressButton('Абдурахмонов');
+  await phone.saveScreenshot('signature-witnessed-long-name');
+  await confirmSignature(phone);
+  await phone.pressButton(t('signatures:nextAttendee'));
+  await phone.getText(t('signedDocuments:leaderSignature')).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('tbm-log-long-names');
+
+  const workerPhone = await openPhone(worker);
+  await workerPhone.pressButton(t('home:settings'));
+  await workerPhone.pressButton(t('signatures:historyTitle'));
+  await workerPhone.pressButton(t('signatures:kinds.tbm'));
+  await workerPhone.saveScreenshot('signature-witnessed-own');
+});
+
+captureScreens('signing offline', async openPhone => {
+  const site = await createSiteWithWork();
+  await requestTbmSignatures(site);
+  const phone = await openPhone(site.worker);
+  const { t } = phone;
+  await phone.updateSettings({ isAirplaneMode: true });
+  await phone.pressButton(`${t('signatures:sign')}:`);
+  await confirmSignature(phone);
+  await expect(phone.getText(t('pendingSyncHelp'))).toBeVisible();
+  await phone.saveScreenshot('signature-confirmation-offline');
+  await phone.pressButton(t('done'), { exact: true });
+  await phone.pressButton(t('home:settings'));
+  await phone.pressButton(t('signatures:historyTitle'));
+  await expect(phone.getText(t('signatures:historyIncomplete'))).toBeVisible();
+  await phone.saveScreenshot('signature-history-offline');
 });

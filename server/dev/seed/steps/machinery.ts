@@ -12,6 +12,8 @@ interface SeedMachine {
   operatorIndex: number;
   scene: Scene;
   time: string;
+  /** Left for today's administrator to add from yesterday's machines. */
+  isDueToday?: boolean;
   notApplicableIndex?: number;
   failure?: { daysAgo: number; itemIndex: number; note: string };
 }
@@ -47,6 +49,7 @@ const MACHINES: SeedMachine[] = [
     operatorIndex: 27,
     scene: 'dumpTruck',
     time: '06:55',
+    isDueToday: true,
   },
 ];
 
@@ -58,7 +61,7 @@ async function seedMachine(context: SeedContext, machine: SeedMachine): Promise<
   const type = getFirstRow(entries.filter(entry => entry.name === machine.machineType));
   const photoIds = [await storeSeedPhoto(context, admin, machine.scene)];
   let reinspectionOfId: string | undefined;
-  for (let daysAgo = 6; daysAgo >= 0; daysAgo--) {
+  for (let daysAgo = 6; daysAgo >= (machine.isDueToday ? 1 : 0); daysAgo--) {
     const instant = getSeedInstant(context, daysAgo, machine.time);
     const failure = machine.failure?.daysAgo === daysAgo ? machine.failure : undefined;
     const { id } = await writeAsMember(dependencies, admin, instant, write =>

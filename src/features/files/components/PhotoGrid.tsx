@@ -83,7 +83,7 @@ export function PhotoGrid<File extends FileReference>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  largeTile: { flexGrow: 1, flexBasis: '40%', maxWidth: '49%' },
+  largeTile: { flexGrow: 1, flexBasis: '40%' },
   largePreview: { aspectRatio: 4 / 3 },
   remove: {
     position: 'absolute',
