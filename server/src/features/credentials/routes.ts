@@ -16,7 +16,7 @@ export const credentialRoutes = [
     response: memberType.schema,
     problems: [unknownMember, ...fileProblems],
     handle: (write, { body }) =>
-      updateCredentials(write, body.userId, { eduCertFileId: body.fileId }),
+      updateCredentials(write, { eduCertFileId: body.fileId }, body.userId),
   }),
   defineWriteRoute({
     name: 'deleteCertificate',
@@ -28,7 +28,7 @@ export const credentialRoutes = [
     status: 200,
     response: memberType.schema,
     problems: [unknownMember],
-    handle: (write, { query }) => updateCredentials(write, query.userId, { eduCertFileId: null }),
+    handle: (write, { query }) => updateCredentials(write, { eduCertFileId: null }, query.userId),
   }),
   defineWriteRoute({
     name: 'saveLicense',
@@ -41,7 +41,7 @@ export const credentialRoutes = [
     response: memberType.schema,
     problems: [unknownMember, ...fileProblems],
     handle: (write, { body: { userId, fileId, licenseNo, licenseExpiry } }) =>
-      updateCredentials(write, userId, { licenseFileId: fileId, licenseNo, licenseExpiry }),
+      updateCredentials(write, { licenseFileId: fileId, licenseNo, licenseExpiry }, userId),
   }),
   defineWriteRoute({
     name: 'deleteLicense',
@@ -54,10 +54,14 @@ export const credentialRoutes = [
     response: memberType.schema,
     problems: [unknownMember],
     handle: (write, { query }) =>
-      updateCredentials(write, query.userId, {
-        licenseFileId: null,
-        licenseNo: null,
-        licenseExpiry: null,
-      }),
+      updateCredentials(
+        write,
+        {
+          licenseFileId: null,
+          licenseNo: null,
+          licenseExpiry: null,
+        },
+        query.userId,
+      ),
   }),
 ];

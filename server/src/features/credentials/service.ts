@@ -31,14 +31,14 @@ async function getHolder(
   return getFirstRow(await getMemberships(transaction, siteId, [userId]));
 }
 
-/** Changes the credentials of `userId`, or of the actor, and erases each file that they no longer name. */
+/** Changes the credentials of `userId`, and erases each file that they no longer name. */
 export async function updateCredentials(
   write: MemberWrite,
-  userId: string | undefined,
   changes: Partial<Credentials>,
+  userId = write.actor.userId,
 ): Promise<z.output<typeof memberType.schema>> {
   const { transaction, actor, version } = write;
-  const holder = await getHolder(write, userId ?? actor.userId);
+  const holder = await getHolder(write, userId);
   const previousFileIds = listFileIds(holder);
   const addedFileIds = listFileIds(changes).filter(fileId => !previousFileIds.includes(fileId));
   if (holder.userId === actor.userId) {
