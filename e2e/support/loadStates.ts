@@ -3,7 +3,8 @@ import { expect } from './phone';
 /** Chooses a date before the snapshot, and captures `<name>-loading` and `<name>-failed`. */
 export async function captureOlderDate(phone, apiPath, name) {
   const { page, t } = phone;
-  const { promise: capture, resolve: endCapture } = Promise.withResolvers();
+  let endCapture;
+  const capture = new Promise(resolve => (endCapture = resolve));
   await page.route(`**${apiPath}?*`, route => capture.then(() => route.fulfill({ status: 503 })));
 
   await phone.pressButton(t('chooseDate'));

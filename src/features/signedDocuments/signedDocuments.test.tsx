@@ -211,3 +211,12 @@ it.each([
   expect(await screen.findByText('Saved')).toBeOnTheScreen();
   expect(api.getRequests(route)).toHaveLength(requestCount);
 });
+
+it('finds the key hazard by a word', async () => {
+  await openDraft();
+  await pressButton('Set key hazard');
+
+  fireEvent.changeText(screen.getByLabelText('Search hazards'), 'wire');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Tie wire in the eye/);
+});

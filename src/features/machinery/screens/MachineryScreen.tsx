@@ -28,7 +28,13 @@ export function MachineryScreen({ navigation }: ScreenProps<'Machinery'>): React
     <Button label={t('backToToday')} variant="secondary" onPress={() => selectDate(today)} />
   );
   const previousMachinesButton = previousMachines && (
-    <Button label={previousMachines.label} variant="link" onPress={previousMachines.addMachines} />
+    <Button
+      label={previousMachines.label}
+      icon="repeat"
+      variant="link"
+      size="compact"
+      onPress={previousMachines.addMachines}
+    />
   );
   const earlierFailuresSection = earlierFailures.length > 0 && (
     <>

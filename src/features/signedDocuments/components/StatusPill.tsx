@@ -18,5 +18,9 @@ export function StatusPill({ status }: { status: SignedDocument['status'] }): Re
 export function WorkTbmStatus({ dailyWorkId }: { dailyWorkId: string }): ReactNode {
   const { t } = useTranslation('signedDocuments');
   const log = findWorkLog(useRecords('signedDocument'), dailyWorkId);
-  return log ? <StatusPill status={log.status} /> : <Pill tone="neutral" label={t('noTbm')} />;
+  return log ? (
+    <StatusPill status={log.status} />
+  ) : (
+    <Pill tone="neutral" icon="minus" label={t('noTbm')} />
+  );
 }

@@ -52,6 +52,7 @@ export const en = {
   chooseKeyHazard: 'Set key hazard',
   keyHazard: 'Key hazard',
   keyHazardHint: 'Attendees read it first',
+  searchHazards: 'Search hazards',
   clearKeyHazard: 'No key hazard',
   ministryFields: 'Ministry form details',
   ministryFieldsHint: 'Optional: location, position, pre-work check',

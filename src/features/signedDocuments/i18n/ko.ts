@@ -55,6 +55,7 @@ export const ko: Translation<typeof en> = {
   chooseKeyHazard: '중점위험 선정',
   keyHazard: '중점위험요인',
   keyHazardHint: '참석자에게 가장 먼저 표시됩니다',
+  searchHazards: '위험요인 검색',
   clearKeyHazard: '선정 안 함',
   ministryFields: '고용노동부 양식 항목',
   ministryFieldsHint: '선택: 장소, 직책, 작업 전 안전조치 확인',

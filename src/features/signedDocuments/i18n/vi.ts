@@ -55,6 +55,7 @@ export const vi: Translation<typeof en> = {
   chooseKeyHazard: 'Chọn trọng điểm',
   keyHazard: 'Mối nguy trọng điểm',
   keyHazardHint: 'Người tham dự sẽ đọc đầu tiên',
+  searchHazards: 'Tìm mối nguy',
   clearKeyHazard: 'Không chọn mối nguy trọng điểm',
   ministryFields: 'Các mục theo mẫu của Bộ',
   ministryFieldsHint: 'Tùy chọn: địa điểm, chức vụ, kiểm tra trước khi làm',

@@ -55,6 +55,7 @@ export const zh: Translation<typeof en> = {
   chooseKeyHazard: '选定重点',
   keyHazard: '重点危险因素',
   keyHazardHint: '参加人员会最先看到',
+  searchHazards: '搜索危险因素',
   clearKeyHazard: '不选定',
   ministryFields: '劳动部表格项目',
   ministryFieldsHint: '选填：地点、职务、作业前确认',

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { SearchField } from '../../../shared/components/SearchField';
+import { StateMessage } from '../../../shared/components/StateMessage';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useStackNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import type { LoadState } from '../../../shared/sync/useRecords';
+import { toSearchKey } from '../../../shared/utils/text';
 import { rankRiskRows, type SignedDocument } from '../../signatures';
 import { RiskRowItem } from '../../webDocuments';
 import { DocumentLoader } from '../components/DocumentLoader';
@@ -17,9 +20,12 @@ function HazardList({
   document: SignedDocument;
   loadState: LoadState;
 }): ReactNode {
-  const { t } = useTranslation('signedDocuments');
+  const { t } = useTranslation(['signedDocuments', 'common']);
   const navigation = useStackNavigation();
   const [{ keyRiskRowId }, updateValues] = useDraftValues(document);
+
+  const [searchText, setSearchText] = useState('');
+  const query = toSearchKey(searchText);
 
   function chooseRow(rowId: string | null): void {
     updateValues({ keyRiskRowId: rowId });
@@ -30,7 +36,12 @@ function HazardList({
     <ListContainer
       title={t('keyHazard')}
       subtitle={t('keyHazardHint')}
-      items={rankRiskRows(document.copy.riskRows, null)}
+      toolbar={
+        <SearchField label={t('searchHazards')} value={searchText} onChangeText={setSearchText} />
+      }
+      items={rankRiskRows(document.copy.riskRows, null).filter(row =>
+        toSearchKey(row.hazard).includes(query),
+      )}
       getKey={row => row.id}
       renderItem={row => (
         <Touchable
@@ -47,7 +58,13 @@ function HazardList({
         </Touchable>
       )}
       loadState={loadState}
-      emptyState={<></>}
+      emptyState={
+        <StateMessage
+          icon="search"
+          title={t('common:noMatchesTitle')}
+          message={t('common:noMatchesMessage')}
+        />
+      }
       footer={
         keyRiskRowId && (
           <Button label={t('clearKeyHazard')} variant="secondary" onPress={() => chooseRow(null)} />

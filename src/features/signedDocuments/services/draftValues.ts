@@ -17,7 +17,7 @@ import { rankRiskRows, type DocumentKind, type SignedDocument } from '../../sign
 type DraftInput = Schemas['UpdateSignedDocumentInput'];
 
 export const MEETING_KINDS = ['education', 'council', 'inspection'] as const;
-export const TBM_MINUTE_OPTIONS = [5, 10, 15, 20];
+export const TBM_MINUTE_OPTIONS = [10, 15, 20];
 export const DRAFT_LIMITS = inputLimits.UpdateSignedDocumentInput;
 /** An end time before the start is on the next day. A longer result is a mistyped time. */
 const MAX_DURATION_MS = 12 * HOUR_MS;
