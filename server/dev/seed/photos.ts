@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { storeUpload } from '../../src/features/files/index.js';
 import type { Member } from '../../src/records/member.js';
 import type { SeedContext } from './context.js';
 import { scenes, type Scene } from './scenes/index.js';
+import { storeImage } from './storeImage.js';
 
 export type { Scene };
 
@@ -23,5 +22,5 @@ export async function storeSeedPhoto(
   owner: Member,
   scene: Scene,
 ): Promise<string> {
-  return (await storeUpload(dependencies, owner, randomUUID(), await renderScene(scene))).id;
+  return storeImage(dependencies, owner, await renderScene(scene));
 }

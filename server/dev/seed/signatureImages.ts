@@ -1,8 +1,8 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import sharp from 'sharp';
-import { storeUpload } from '../../src/features/files/index.js';
 import type { Member } from '../../src/records/member.js';
 import type { SeedContext } from './context.js';
+import { storeImage } from './storeImage.js';
 
 const LOOP_COUNT = 7;
 const renderedImages = new Map<string, Promise<Buffer>>();
@@ -31,6 +31,5 @@ export async function storeSeedSignature(
   { dependencies }: SeedContext,
   signer: Member,
 ): Promise<string> {
-  return (await storeUpload(dependencies, signer, randomUUID(), await renderSignature(signer.name)))
-    .id;
+  return storeImage(dependencies, signer, await renderSignature(signer.name));
 }

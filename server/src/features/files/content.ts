@@ -1,4 +1,5 @@
-import { fileTypeFromBuffer } from 'file-type';
+import { readFile, stat } from 'node:fs/promises';
+import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import { ProblemError } from '../../http/problem.js';
 import { fileDamaged, fileEmpty, imageTooLarge, unsupportedFileType } from './problems.js';
@@ -20,7 +21,7 @@ export interface NormalizedContent {
 }
 
 /** The output has no metadata. Transparency becomes white, which keeps a signature legible. */
-function encodeJpeg(image: Buffer, edgePx: number): Promise<Buffer> {
+function encodeJpeg(image: Buffer | string, edgePx: number): Promise<Buffer> {
   // `failOn: 'warning'`, the default, rejects the valid photos of some phone cameras.
   return sharp(image, { failOn: 'error', autoOrient: true })
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
@@ -33,31 +34,32 @@ function throwFileDamaged(): never {
   throw new ProblemError(fileDamaged);
 }
 
-async function normalizeImage(image: Buffer): Promise<NormalizedContent> {
-  const { width, height } = await sharp(image, { failOn: 'error', limitInputPixels: false })
+async function normalizeImage(imagePath: string): Promise<NormalizedContent> {
+  const { width, height } = await sharp(imagePath, { failOn: 'error', limitInputPixels: false })
     .metadata()
     .catch(throwFileDamaged);
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ProblemError(imageTooLarge);
   }
-  const content = await encodeJpeg(image, FULL_EDGE_PX).catch(throwFileDamaged);
+  const content = await encodeJpeg(imagePath, FULL_EDGE_PX).catch(throwFileDamaged);
   return { mime: 'image/jpeg', content, thumbnail: await encodeJpeg(content, THUMBNAIL_EDGE_PX) };
 }
 
-/** Decides the type from the bytes, and returns what is stored for `upload`. */
-export async function normalizeContent(upload: Buffer): Promise<NormalizedContent> {
-  if (upload.length === 0) {
+/** Decides the type from the bytes, and returns what is stored. An image is never read whole. */
+export async function normalizeContent(uploadPath: string): Promise<NormalizedContent> {
+  if ((await stat(uploadPath)).size === 0) {
     throw new ProblemError(fileEmpty);
   }
-  const mime = (await fileTypeFromBuffer(upload).catch(throwFileDamaged))?.mime ?? '';
+  const mime = (await fileTypeFromFile(uploadPath).catch(throwFileDamaged))?.mime ?? '';
   if (IMAGE_MIME_TYPES.includes(mime)) {
-    return normalizeImage(upload);
+    return normalizeImage(uploadPath);
   }
   if (mime !== 'application/pdf') {
     throw new ProblemError(unsupportedFileType);
   }
-  if (!upload.subarray(-PDF_TRAILER_BYTES).includes('%%EOF')) {
+  const content = await readFile(uploadPath);
+  if (!content.subarray(-PDF_TRAILER_BYTES).includes('%%EOF')) {
     throwFileDamaged();
   }
-  return { mime, content: upload };
+  return { mime, content };
 }

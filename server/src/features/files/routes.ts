@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -48,8 +47,8 @@ export const fileRoutes = [
     response: fileRefSchema,
     problems: [fileEmpty, fileDamaged, fileTooLarge, imageTooLarge, unsupportedFileType],
     handle: ({ dependencies, caller, body }) =>
-      runUploadTask(async () =>
-        storeUpload(dependencies, caller, body.id, await readFile(body.file.path)),
+      runUploadTask(() =>
+        storeUpload(dependencies, caller, body.id, body.file.path),
       ),
   }),
   defineRoute({

@@ -34,13 +34,13 @@ export async function storeUpload(
   { database, fileStorage, clock }: Dependencies,
   owner: Owner,
   id: string,
-  upload: Buffer,
+  uploadPath: string,
 ): Promise<FileRef> {
   const earlierUpload = await findUpload(database, owner, id);
   if (earlierUpload) {
     return earlierUpload;
   }
-  const { mime, content, thumbnail } = await normalizeContent(upload);
+  const { mime, content, thumbnail } = await normalizeContent(uploadPath);
   // Not derived from `id`, so that concurrent uploads of one id cannot overwrite each other.
   const storageKey = `files/${owner.siteId}/${randomUUID()}`;
   await Promise.all([
@@ -66,7 +66,7 @@ export async function storeUpload(
   }
   const fileRef = await findUpload(database, owner, id);
   if (!fileRef) {
-    // `id` is reserved for a photo, and `upload` is a PDF.
+    // `id` is reserved for a photo, and the upload is a PDF.
     throw new ProblemError(unsupportedFileType);
   }
   return fileRef;

@@ -6,10 +6,13 @@ import type { Member, Role, Viewer } from '../../records/member.js';
 import { buildVisibilityFilter } from '../../records/recordQueries.js';
 import type { RecordType } from '../../records/recordType.js';
 import { siteCounters, tombstones } from '../../records/tables.js';
+import { createConcurrencyLimit } from '../../utils/concurrencyLimit.js';
 import type { Cursor } from './cursor.js';
 
 export const PAGE_SIZE = 2000;
 const PAGE_LIMIT = sql.raw(String(PAGE_SIZE));
+/** Leaves pool connections free, so that a write or an administrator never queues behind 1,000 workers. */
+const MAX_CONCURRENT_WORKER_QUERIES = 3;
 
 export interface Change {
   version: number;
@@ -122,8 +125,9 @@ export function createFeedQuery(types: RecordType[]): QueryFeed {
       }).prepare(`${role}_feed`),
     );
   const preparedQueries = { admin: defineRoleQuery('admin'), worker: defineRoleQuery('worker') };
+  const runWorkerQuery = createConcurrencyLimit(MAX_CONCURRENT_WORKER_QUERIES);
 
-  return async (database, request) => {
+  const executeQuery: QueryFeed = async (database, request) => {
     const { member, cursor, firstDate } = request;
     const rows =
       cursor && !cursor.lastRow && !firstDate
@@ -131,4 +135,6 @@ export function createFeedQuery(types: RecordType[]): QueryFeed {
         : selectFeed(database, types, request);
     return getFirstRow(await rows);
   };
+  return (database, request) =>
+    request.member.role === 'admin' ? executeQuery(database, request) : runWorkerQuery(() => executeQuery(database, request));
 }
