@@ -19,7 +19,7 @@ function drawSignaturePath(name: string): string {
   return `M50 175 ${loops.join(' ')} M60 208 q150 -22 ${250 + (bytes.readUInt8(31) % 60)} -14`;
 }
 
-function renderSignature(name: string): Promise<Buffer> {
+export function renderSignature(name: string): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="420" height="250"><rect width="420" height="250" fill="#fff"/><path d="${drawSignaturePath(name)}" fill="none" stroke="#0f172a" stroke-width="4" stroke-linecap="round"/></svg>`;
   const image = renderedImages.get(name) ?? sharp(Buffer.from(svg)).png().toBuffer();
   renderedImages.set(name, image);

@@ -22,11 +22,12 @@ export interface NormalizedContent {
 
 /** The output has no metadata. Transparency becomes white, which keeps a signature legible. */
 function encodeJpeg(image: Buffer | string, edgePx: number): Promise<Buffer> {
+  // `optimiseCoding` holds a whole image in memory to make the file 5% smaller.
   // `failOn: 'warning'`, the default, rejects the valid photos of some phone cameras.
   return sharp(image, { failOn: 'error', autoOrient: true })
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
+    .jpeg({ quality: 85, optimiseCoding: false })
     .toBuffer();
 }
 

@@ -27,8 +27,8 @@ import {
 import { files, STORED_MIME_TYPES } from './tables.js';
 import { storeUpload } from './uploads.js';
 
-/** Bounds memory, and leaves one of libuv's 4 threads for file and DNS calls. */
-const runUploadTask = createConcurrencyLimit(3);
+/** Bounds memory, and leaves half of libuv's 4 threads for compression, file and DNS calls. */
+const runUploadTask = createConcurrencyLimit(2);
 
 function sendStream(response: Response, mime: string, stream: Readable): Promise<void> {
   return pipeline(stream, response.type(mime).set('Cache-Control', 'no-store'));
