@@ -442,7 +442,7 @@ CREATE TABLE "audit_log" (
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
-	"key" text PRIMARY KEY NOT NULL,
+	"key" text collate "C" PRIMARY KEY NOT NULL,
 	"request_hash" text NOT NULL,
 	"outcome" json NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL

@@ -9,6 +9,9 @@ import { notFound, ProblemError } from './http/problem.js';
 import { createRouter } from './http/router.js';
 import { routes } from './registry.js';
 
+/** A smaller body, such as a sync with one record, fits in one packet as it is. */
+const MIN_COMPRESSED_BYTES = 1400;
+
 /** Logs the route's name in place of the URL, which can hold a download token. */
 function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
@@ -36,7 +39,7 @@ export function createApp(dependencies: Dependencies): Express {
     .set('etag', false)
     .use(createRequestLogger(dependencies.logger))
     .use(helmet())
-    .use(compression())
+    .use(compression({ threshold: MIN_COMPRESSED_BYTES }))
     .use(express.json({ limit: '1mb' }))
     .use(createRouter(routes, dependencies))
     .use(() => {

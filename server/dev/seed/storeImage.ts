@@ -7,7 +7,11 @@ import { storeUpload } from '../../src/features/files/index.js';
 import type { Member } from '../../src/records/member.js';
 
 /** Stores `image` as an upload of `owner`, and returns the file id. */
-export async function storeImage(dependencies: Dependencies, owner: Member, image: Buffer): Promise<string> {
+export async function storeImage(
+  dependencies: Dependencies,
+  owner: Member,
+  image: Buffer,
+): Promise<string> {
   const id = randomUUID();
   const uploadPath = path.join(tmpdir(), `musahi-seed-${id}`);
   await writeFile(uploadPath, image);

@@ -1,4 +1,4 @@
-import { bigint, index, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, customType, index, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn, createVersionColumn } from '../database/columns.js';
 
 export const siteCounters = pgTable('site_counters', {
@@ -36,9 +36,12 @@ export const auditLog = pgTable(
   table => [index().on(table.siteId, table.createdAt)],
 );
 
+/** In this collation, the primary key's index also serves a prefix search for one user's keys. */
+const createByteOrderedText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+
 export const idempotencyKeys = pgTable('idempotency_keys', {
   /** `userId:Idempotency-Key`, so that one user's key never replays another's result. */
-  key: text().primaryKey(),
+  key: createByteOrderedText().primaryKey(),
   requestHash: text().notNull(),
   outcome: json().notNull(),
   createdAt: createInstantColumn().notNull(),

@@ -47,9 +47,7 @@ export const fileRoutes = [
     response: fileRefSchema,
     problems: [fileEmpty, fileDamaged, fileTooLarge, imageTooLarge, unsupportedFileType],
     handle: ({ dependencies, caller, body }) =>
-      runUploadTask(() =>
-        storeUpload(dependencies, caller, body.id, body.file.path),
-      ),
+      runUploadTask(() => storeUpload(dependencies, caller, body.id, body.file.path)),
   }),
   defineRoute({
     name: 'downloadFile',

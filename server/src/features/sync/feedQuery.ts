@@ -136,5 +136,7 @@ export function createFeedQuery(types: RecordType[]): QueryFeed {
     return getFirstRow(await rows);
   };
   return (database, request) =>
-    request.member.role === 'admin' ? executeQuery(database, request) : runWorkerQuery(() => executeQuery(database, request));
+    request.member.role === 'admin'
+      ? executeQuery(database, request)
+      : runWorkerQuery(() => executeQuery(database, request));
 }
