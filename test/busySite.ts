@@ -219,6 +219,18 @@ export async function saveBusySite({ device, api, userId }) {
     expiresAt: createInstant('07:00', '2027-01-18'),
     revokedAt: null,
   });
+  api.saveRecord('recordExport', {
+    format: 'xlsx',
+    firstDate: '2026-12-01',
+    lastDate: '2026-12-31',
+    includesHealthNotes: false,
+    requesterName: 'Lee Sujin',
+    createdAt: EARLIER,
+    expiresAt: createInstant('07:00', '2027-01-18'),
+    status: 'ready',
+    progressPercentage: 100,
+    byteCount: 48_000,
+  });
   saveLists(api);
   return {
     userId,

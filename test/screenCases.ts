@@ -28,6 +28,8 @@ export const screenCases = [
   ['DocumentAttendees', 'Kim Minsu', getDocumentParams],
   ['DocumentReader', 'The crane arrives at nine', getDocumentParams],
   ['EditMember', 'Crew', site => ({ userId: site.workerId })],
+  ['ExportForm', 'Excel spreadsheet'],
+  ['Exports', 'Kept until'],
   ['FindingDetail', 'Fit a cover', site => ({ findingId: site.finding.id })],
   ['FindingForm', '0/5'],
   ['FindingResolution', 'Uncovered floor opening', site => ({ findingId: site.finding.id })],
