@@ -15,10 +15,10 @@ import { seedWebDocuments } from './steps/webDocuments.js';
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedInvites,
   seedLists,
-  seedCredentials,
   seedAttendance,
   seedRollCall,
   seedStopWork,
+  seedCredentials,
   seedWebDocuments,
   seedDailyWorks,
   seedMachinery,
