@@ -1,32 +1,21 @@
-import { eq } from 'drizzle-orm';
-import { defineRoute } from '../../http/route.js';
-import { createListSchema, idParamsSchema, siteDateQuerySchema } from '../../http/schemas.js';
+import { defineDateListRoute } from '../../http/dateListRoute.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import { defineWriteRoute } from '../../http/writeRoute.js';
-import { getRecord, listRecords } from '../../records/recordQueries.js';
+import { getRecord } from '../../records/recordQueries.js';
 import { workHasTbmLog, workPlanUnavailable } from './problems.js';
 import { repeatPreviousWorks } from './repeatWorks.js';
-import {
-  createDailyWorkInputSchema,
-  dailyWorkType,
-  repeatDailyWorksInputSchema,
-  repeatResultSchema,
-  updateDailyWorkInputSchema,
-} from './schemas.js';
+import { createDailyWorkInputSchema, dailyWorkType, repeatDailyWorksInputSchema, repeatResultSchema, updateDailyWorkInputSchema } from './schemas.js';
 import { createDailyWork, deleteDailyWork, updateDailyWork } from './service.js';
 import { dailyWorks } from './tables.js';
 
 export const dailyWorkRoutes = [
-  defineRoute({
-    name: 'listDailyWorks',
-    summary: 'Lists the works of a date',
-    method: 'get',
-    path: '/daily-works',
-    access: 'member',
-    query: siteDateQuerySchema,
-    status: 200,
-    response: createListSchema(dailyWorkType.schema),
-    handle: ({ dependencies, caller, query }) =>
-      listRecords(dependencies.database, dailyWorkType, caller, eq(dailyWorks.date, query.date)),
+  defineDateListRoute({
+name: 'listDailyWorks',
+summary: 'Lists the works of a date',
+path: '/daily-works',
+access: 'member',
+type: dailyWorkType,
+dateColumn: dailyWorks.date,
   }),
   defineWriteRoute({
     name: 'createDailyWork',

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
-import { defineRoute } from '../../http/route.js';
-import { createListSchema, idParamsSchema, siteDateQuerySchema } from '../../http/schemas.js';
+import { defineDateListRoute } from '../../http/dateListRoute.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import { defineWriteRoute } from '../../http/writeRoute.js';
-import { getRecord, listRecords } from '../../records/recordQueries.js';
+import { getRecord } from '../../records/recordQueries.js';
 import { fileProblems } from '../files/index.js';
 import { findingAlreadyResolved, notFindingAuthor } from './problems.js';
 import { createFindingInputSchema, findingType, resolveFindingInputSchema } from './schemas.js';
@@ -10,17 +9,13 @@ import { createFinding, deleteFinding, resolveFinding } from './service.js';
 import { findings } from './tables.js';
 
 export const findingRoutes = [
-  defineRoute({
-    name: 'listFindings',
-    summary: 'Lists the findings of a date',
-    method: 'get',
-    path: '/findings',
-    access: 'admin',
-    query: siteDateQuerySchema,
-    status: 200,
-    response: createListSchema(findingType.schema),
-    handle: ({ dependencies, caller, query }) =>
-      listRecords(dependencies.database, findingType, caller, eq(findings.date, query.date)),
+  defineDateListRoute({
+name: 'listFindings',
+summary: 'Lists the findings of a date',
+path: '/findings',
+access: 'admin',
+type: findingType,
+dateColumn: findings.date,
   }),
   defineWriteRoute({
     name: 'createFinding',

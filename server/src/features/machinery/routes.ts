@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { defineDateListRoute } from '../../http/dateListRoute.js';
 import { defineRoute } from '../../http/route.js';
-import { createListSchema, idParamsSchema, siteDateQuerySchema } from '../../http/schemas.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import { defineWriteRoute } from '../../http/writeRoute.js';
-import { getRecord, listRecords } from '../../records/recordQueries.js';
+import { getRecord } from '../../records/recordQueries.js';
 import { fileProblems } from '../files/index.js';
 import { unknownMember } from '../members/index.js';
 import { invalidReinspection } from './problems.js';
@@ -23,22 +23,13 @@ export const machineryRoutes = [
     problems: [...fileProblems, unknownMember, invalidReinspection],
     handle: (write, { body }) => submitInspection(write, body),
   }),
-  defineRoute({
-    name: 'listMachineInspections',
-    summary: 'Lists the inspections of a date; a worker gets those of machines that they operate',
-    method: 'get',
-    path: '/machine-inspections',
-    access: 'member',
-    query: siteDateQuerySchema,
-    status: 200,
-    response: createListSchema(machineInspectionType.schema),
-    handle: ({ dependencies, caller, query }) =>
-      listRecords(
-        dependencies.database,
-        machineInspectionType,
-        caller,
-        eq(machineInspections.date, query.date),
-      ),
+  defineDateListRoute({
+name: 'listMachineInspections',
+summary: 'Lists the inspections of a date; a worker gets those of machines that they operate',
+path: '/machine-inspections',
+access: 'member',
+type: machineInspectionType,
+dateColumn: machineInspections.date,
   }),
   defineRoute({
     name: 'getMachineInspection',

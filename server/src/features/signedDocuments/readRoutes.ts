@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import { isInMonth } from '../../database/conditions.js';
+import { defineDateListRoute } from '../../http/dateListRoute.js';
 import { defineRoute } from '../../http/route.js';
-import { createListSchema, idParamsSchema, siteDateQuerySchema } from '../../http/schemas.js';
+import { createListSchema, idParamsSchema } from '../../http/schemas.js';
 import { getRecord, listRecords } from '../../records/recordQueries.js';
 import { documentNoteType, signatureRequestType, signedDocumentType } from './recordTypes.js';
 import { siteMonthQuerySchema } from './schemas.js';
@@ -11,20 +12,13 @@ const memberRead = { method: 'get', access: 'member', status: 200 } as const;
 const documentRead = { ...memberRead, siteOf: signedDocuments, params: idParamsSchema };
 
 export const readRoutes = [
-  defineRoute({
-    ...memberRead,
-    name: 'listSignedDocuments',
-    summary: "Lists a date's documents; for a worker, those that they are asked to sign",
-    path: '/signed-documents',
-    query: siteDateQuerySchema,
-    response: createListSchema(signedDocumentType.schema),
-    handle: ({ dependencies, caller, query }) =>
-      listRecords(
-        dependencies.database,
-        signedDocumentType,
-        caller,
-        eq(signedDocuments.date, query.date),
-      ),
+  defineDateListRoute({
+name: 'listSignedDocuments',
+summary: "Lists a date's documents; for a worker, those that they are asked to sign",
+path: '/signed-documents',
+access: 'member',
+type: signedDocumentType,
+dateColumn: signedDocuments.date,
   }),
   defineRoute({
     ...documentRead,
@@ -63,20 +57,13 @@ export const readRoutes = [
         eq(documentNotes.docId, params.id),
       ),
   }),
-  defineRoute({
-    ...memberRead,
-    name: 'listSignatureRequests',
-    summary: "Lists the signature requests on a date's documents; for a worker, their own",
-    path: '/signature-requests',
-    query: siteDateQuerySchema,
-    response: createListSchema(signatureRequestType.schema),
-    handle: ({ dependencies, caller, query }) =>
-      listRecords(
-        dependencies.database,
-        signatureRequestType,
-        caller,
-        eq(signatureRequests.docDate, query.date),
-      ),
+  defineDateListRoute({
+name: 'listSignatureRequests',
+summary: "Lists the signature requests on a date's documents; for a worker, their own",
+path: '/signature-requests',
+access: 'member',
+type: signatureRequestType,
+dateColumn: signatureRequests.docDate,
   }),
   defineRoute({
     ...memberRead,

@@ -1,16 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { defineDateListRoute } from '../../http/dateListRoute.js';
 import { defineRoute } from '../../http/route.js';
-import { createListSchema, idParamsSchema, siteDateQuerySchema } from '../../http/schemas.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import { defineWriteRoute } from '../../http/writeRoute.js';
-import { getRecord, listRecords } from '../../records/recordQueries.js';
+import { getRecord } from '../../records/recordQueries.js';
 import { fileProblems } from '../files/index.js';
 import { alreadyAcknowledged, alreadyResolved, notAcknowledged } from './problems.js';
-import {
-  acknowledgementInputSchema,
-  responseInputSchema,
-  stopWorkRequestInputSchema,
-  stopWorkRequestType,
-} from './schemas.js';
+import { acknowledgementInputSchema, responseInputSchema, stopWorkRequestInputSchema, stopWorkRequestType } from './schemas.js';
 import { createStopWorkRequest } from './service.js';
 import { stopWorkRequests } from './tables.js';
 import { acknowledgeRequest, resolveRequest, respondToRequest } from './transitions.js';
@@ -37,17 +32,13 @@ export const stopWorkRoutes = [
     problems: fileProblems,
     handle: (write, { body }) => createStopWorkRequest(write, body),
   }),
-  defineRoute({
-    name: 'listStopWorkRequests',
-    summary: "Lists a date's stop-work requests; a worker gets only their own",
-    method: 'get',
-    path: '/stop-work-requests',
-    access: 'member',
-    query: siteDateQuerySchema,
-    status: 200,
-    response: createListSchema(stopWorkRequestType.schema),
-    handle: ({ dependencies: { database }, caller, query }) =>
-      listRecords(database, stopWorkRequestType, caller, eq(stopWorkRequests.date, query.date)),
+  defineDateListRoute({
+name: 'listStopWorkRequests',
+summary: "Lists a date's stop-work requests; a worker gets only their own",
+path: '/stop-work-requests',
+access: 'member',
+type: stopWorkRequestType,
+dateColumn: stopWorkRequests.date,
   }),
   defineRoute({
     name: 'getStopWorkRequest',
