@@ -12,7 +12,11 @@ interface DateListDefinition extends Pick<Route, 'name' | 'summary' | 'path'> {
 }
 
 /** Declares `GET path?siteId&date`, which serves the dates that a first sync leaves out. */
-export function defineDateListRoute({ type, dateColumn, ...declaration }: DateListDefinition): Route {
+export function defineDateListRoute({
+  type,
+  dateColumn,
+  ...declaration
+}: DateListDefinition): Route {
   return defineRoute({
     ...declaration,
     method: 'get',

@@ -12,6 +12,7 @@ export {
   type ListItem,
   type ListKind,
 } from './services/listLabels';
+export { readListLabel } from './services/readListLabel';
 export { useMemberLabels } from './viewmodels/useMemberLabels';
 export { useListLabel, useListOptions, useSiteList } from './viewmodels/useSiteList';
 

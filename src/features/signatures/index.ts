@@ -6,7 +6,7 @@ import './routes';
 import { DocumentReaderScreen } from './screens/DocumentReaderScreen';
 import { SignatureHistoryScreen } from './screens/SignatureHistoryScreen';
 import { SignDocumentScreen } from './screens/SignDocumentScreen';
-import type { DocumentKind } from './services/documents';
+import { describeSignatureAlert } from './services/describeSignatureAlert';
 import { SIGN_PATH } from './services/signatureRequests';
 
 export { AppendedNotes } from './components/AppendedNotes';
@@ -43,10 +43,7 @@ export const signaturesFeature: Feature = {
     signatureRequested: {
       icon: 'edit-3',
       tone: 'warning',
-      describeAlert: ({ parameters }) => ({
-        title: i18next.t('signatures:alertTitle'),
-        body: `${i18next.t(`signatures:kinds.${parameters.docKind as DocumentKind}`)} · ${parameters.title}`,
-      }),
+      describeAlert: describeSignatureAlert,
       getDestination: alert => ({ name: 'SignDocument', params: { documentId: alert.recordId } }),
     },
   },

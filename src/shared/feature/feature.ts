@@ -3,6 +3,7 @@ import type { RecordOf, Role } from '../api/types';
 import type { IconName } from '../components/Icon';
 import type { Destination, RouteName, ScreenProps } from '../navigation/routes';
 import type { QueuedPath, QueuedWriteOf } from '../sync/queuedWrite';
+import type { RecordCache } from '../sync/RecordCache';
 import type { Tone } from '../theme';
 
 /** `user` screens need no site; `member` screens are for both roles. */
@@ -52,7 +53,7 @@ export interface AlertPresenter {
   tone: Tone;
   isUrgent?: boolean;
   /** The text also shows on the lock screen. */
-  describeAlert(alert: RecordOf<'alert'>): { title: string; body: string };
+  describeAlert(alert: RecordOf<'alert'>, cache: RecordCache): { title: string; body: string };
   getDestination(alert: RecordOf<'alert'>, role: Role): Destination;
 }
 

@@ -4,18 +4,24 @@ import { defineWriteRoute } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { workHasTbmLog, workPlanUnavailable } from './problems.js';
 import { repeatPreviousWorks } from './repeatWorks.js';
-import { createDailyWorkInputSchema, dailyWorkType, repeatDailyWorksInputSchema, repeatResultSchema, updateDailyWorkInputSchema } from './schemas.js';
+import {
+  createDailyWorkInputSchema,
+  dailyWorkType,
+  repeatDailyWorksInputSchema,
+  repeatResultSchema,
+  updateDailyWorkInputSchema,
+} from './schemas.js';
 import { createDailyWork, deleteDailyWork, updateDailyWork } from './service.js';
 import { dailyWorks } from './tables.js';
 
 export const dailyWorkRoutes = [
   defineDateListRoute({
-name: 'listDailyWorks',
-summary: 'Lists the works of a date',
-path: '/daily-works',
-access: 'member',
-type: dailyWorkType,
-dateColumn: dailyWorks.date,
+    name: 'listDailyWorks',
+    summary: 'Lists the works of a date',
+    path: '/daily-works',
+    access: 'member',
+    type: dailyWorkType,
+    dateColumn: dailyWorks.date,
   }),
   defineWriteRoute({
     name: 'createDailyWork',

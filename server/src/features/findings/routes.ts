@@ -10,12 +10,12 @@ import { findings } from './tables.js';
 
 export const findingRoutes = [
   defineDateListRoute({
-name: 'listFindings',
-summary: 'Lists the findings of a date',
-path: '/findings',
-access: 'admin',
-type: findingType,
-dateColumn: findings.date,
+    name: 'listFindings',
+    summary: 'Lists the findings of a date',
+    path: '/findings',
+    access: 'admin',
+    type: findingType,
+    dateColumn: findings.date,
   }),
   defineWriteRoute({
     name: 'createFinding',

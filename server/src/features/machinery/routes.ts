@@ -24,12 +24,12 @@ export const machineryRoutes = [
     handle: (write, { body }) => submitInspection(write, body),
   }),
   defineDateListRoute({
-name: 'listMachineInspections',
-summary: 'Lists the inspections of a date; a worker gets those of machines that they operate',
-path: '/machine-inspections',
-access: 'member',
-type: machineInspectionType,
-dateColumn: machineInspections.date,
+    name: 'listMachineInspections',
+    summary: 'Lists the inspections of a date; a worker gets those of machines that they operate',
+    path: '/machine-inspections',
+    access: 'member',
+    type: machineInspectionType,
+    dateColumn: machineInspections.date,
   }),
   defineRoute({
     name: 'getMachineInspection',

@@ -13,12 +13,12 @@ const documentRead = { ...memberRead, siteOf: signedDocuments, params: idParamsS
 
 export const readRoutes = [
   defineDateListRoute({
-name: 'listSignedDocuments',
-summary: "Lists a date's documents; for a worker, those that they are asked to sign",
-path: '/signed-documents',
-access: 'member',
-type: signedDocumentType,
-dateColumn: signedDocuments.date,
+    name: 'listSignedDocuments',
+    summary: "Lists a date's documents; for a worker, those that they are asked to sign",
+    path: '/signed-documents',
+    access: 'member',
+    type: signedDocumentType,
+    dateColumn: signedDocuments.date,
   }),
   defineRoute({
     ...documentRead,
@@ -58,12 +58,12 @@ dateColumn: signedDocuments.date,
       ),
   }),
   defineDateListRoute({
-name: 'listSignatureRequests',
-summary: "Lists the signature requests on a date's documents; for a worker, their own",
-path: '/signature-requests',
-access: 'member',
-type: signatureRequestType,
-dateColumn: signatureRequests.docDate,
+    name: 'listSignatureRequests',
+    summary: "Lists the signature requests on a date's documents; for a worker, their own",
+    path: '/signature-requests',
+    access: 'member',
+    type: signatureRequestType,
+    dateColumn: signatureRequests.docDate,
   }),
   defineRoute({
     ...memberRead,

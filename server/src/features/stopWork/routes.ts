@@ -5,7 +5,12 @@ import { defineWriteRoute } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { fileProblems } from '../files/index.js';
 import { alreadyAcknowledged, alreadyResolved, notAcknowledged } from './problems.js';
-import { acknowledgementInputSchema, responseInputSchema, stopWorkRequestInputSchema, stopWorkRequestType } from './schemas.js';
+import {
+  acknowledgementInputSchema,
+  responseInputSchema,
+  stopWorkRequestInputSchema,
+  stopWorkRequestType,
+} from './schemas.js';
 import { createStopWorkRequest } from './service.js';
 import { stopWorkRequests } from './tables.js';
 import { acknowledgeRequest, resolveRequest, respondToRequest } from './transitions.js';
@@ -33,12 +38,12 @@ export const stopWorkRoutes = [
     handle: (write, { body }) => createStopWorkRequest(write, body),
   }),
   defineDateListRoute({
-name: 'listStopWorkRequests',
-summary: "Lists a date's stop-work requests; a worker gets only their own",
-path: '/stop-work-requests',
-access: 'member',
-type: stopWorkRequestType,
-dateColumn: stopWorkRequests.date,
+    name: 'listStopWorkRequests',
+    summary: "Lists a date's stop-work requests; a worker gets only their own",
+    path: '/stop-work-requests',
+    access: 'member',
+    type: stopWorkRequestType,
+    dateColumn: stopWorkRequests.date,
   }),
   defineRoute({
     name: 'getStopWorkRequest',

@@ -30,7 +30,7 @@ function useNotificationDisplay(): void {
           const channelName = i18next.t(isUrgent ? 'alerts:urgentChannel' : 'alerts:normalChannel');
           notifier
             .showNotification({
-              ...presenter.describeAlert(alert),
+              ...presenter.describeAlert(alert, services.cache),
               siteId,
               alertId: alert.id,
               isUrgent,

@@ -7,18 +7,20 @@ import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { StateMessage } from '../../../shared/components/StateMessage';
+import { useUserServices } from '../../../shared/session/SessionContext';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { useAlertsViewModel, type AlertItem } from '../viewmodels/useAlertsViewModel';
 
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation('alerts');
+  const { cache } = useUserServices();
   const today = useToday();
   const model = useAlertsViewModel();
 
   function renderAlert(item: AlertItem): ReactElement {
     const { alert, presenter, isNew } = item;
-    const { title, body } = presenter.describeAlert(alert);
+    const { title, body } = presenter.describeAlert(alert, cache);
     return (
       <Card stripTone={isNew ? presenter.tone : undefined} onPress={() => model.openAlert(item)}>
         <RowContent
