@@ -2,10 +2,12 @@ import {
   createInviteCode,
   createNewUser,
   enterInviteCode,
+  LONG_PROFILE,
   requestVerificationCode,
   VERIFICATION_CODE,
 } from '../support/accounts';
 import { createSite, seededUsers } from '../support/api';
+import { holdRequests } from '../support/network';
 import { captureScreens, expect } from '../support/phone';
 
 captureScreens('sign-in, join and profile', async openPhone => {
@@ -15,6 +17,10 @@ captureScreens('sign-in, join and profile', async openPhone => {
   await phone.pressButton(t('auth:language'));
   await phone.saveScreenshot('sign-in-language');
   await phone.pressButton(t('close'));
+  await requestVerificationCode(phone, { phone: '02-123-4567' });
+  await expect(phone.getText(t('auth:invalidPhone'))).toBeVisible();
+  await phone.saveScreenshot('sign-in-invalid');
+
   await phone.updateSettings({ isAirplaneMode: true });
   await requestVerificationCode(phone, createNewUser());
   await expect(phone.getText(t('errors.offline'))).toBeVisible();
@@ -50,9 +56,18 @@ captureScreens('worker settings', async openPhone => {
   await phone.pressButton(t('cancel'));
   await phone.pressButton(t('settings:sites.title'));
   await phone.saveScreenshot('sites');
+  await phone.updateSettings({ isAirplaneMode: true });
+  await phone.pressButton(t('settings:sites.leave', { site: '한강 2공구' }));
+  await phone.pressButton(t('settings:sites.leaveConfirm'), { exact: true });
+  await expect(phone.getText(t('errors.offline'))).toBeVisible();
+  await phone.saveScreenshot('sites-leave-offline');
+  await phone.pressButton(t('cancel'));
   await phone.pressButton(t('back'));
   await phone.pressButton(t('settings:profile'));
   await phone.saveScreenshot('profile');
+  await phone.pressButton(t('save'), { exact: true });
+  await expect(phone.getText(t('errors.offline'))).toBeVisible();
+  await phone.saveScreenshot('profile-offline');
 });
 
 captureScreens('new site and invites', async openPhone => {
@@ -72,6 +87,11 @@ captureScreens('new site and invites', async openPhone => {
   await phone.pressButton(t('invites:roles.worker'));
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   await phone.saveScreenshot('invites');
+  await phone.updateSettings({ isAirplaneMode: true });
+  await phone.pressButton(t('invites:create'));
+  await phone.pressButton(t('invites:roles.worker'));
+  await expect(phone.getText(t('errors.offline'))).toBeVisible();
+  await phone.saveScreenshot('invites-offline');
 });
 
 captureScreens('members', async openPhone => {
@@ -83,12 +103,58 @@ captureScreens('members', async openPhone => {
   await phone.saveScreenshot('members');
   await phone.pressButton(t('members:add.title'));
   await phone.saveScreenshot('member-add');
+  await phone.pressButton(t('members:add.submit'));
+  await expect(phone.getText(t('validation.required'))).toBeVisible();
+  await phone.saveScreenshot('member-add-invalid');
   await phone.pressButton(t('back'));
+  await phone.getField(t('members:search')).fill('없는 이름');
+  await phone.saveScreenshot('members-no-match');
   await phone.getField(t('members:search')).fill('최유나');
   await phone.pressButton('최유나');
   await phone.saveScreenshot('member-detail');
+  await phone.pressButton(t('edit'), { exact: true });
+  await phone.saveScreenshot('member-edit');
+  await phone.pressButton(t('back'));
   await phone.getButton(t('members:actions.remove.label')).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('member-actions');
   await phone.pressButton(t('members:actions.remove.label'));
   await phone.saveScreenshot('member-remove');
+});
+
+captureScreens('settings screens before the first sync', async openPhone => {
+  const phone = await openPhone(createNewUser());
+  const { t } = phone;
+  const failRequests = await holdRequests(phone, '**/api/sync?*');
+  await enterInviteCode(phone, await createInviteCode(await createSite(), 'admin'));
+  await expect(phone.page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
+  await phone.pressButton(t('home:settings'));
+
+  async function captureState(state) {
+    const titleKeys = {
+      profile: 'settings:profile',
+      members: 'members:title',
+      invites: 'invites:title',
+      lists: 'lists:title',
+    };
+    for (const [name, titleKey] of Object.entries(titleKeys)) {
+      await phone.pressButton(t(titleKey));
+      await phone.saveScreenshot(`${name}-${state}`);
+      await phone.pressButton(t('back'), { exact: true });
+    }
+  }
+
+  await captureState('loading');
+  await failRequests();
+  await captureState('failed');
+});
+
+captureScreens('members with long names', async openPhone => {
+  const phone = await openPhone(
+    (await createSite([LONG_PROFILE, { name: '', phone: null }])).admin,
+  );
+  await phone.pressButton(phone.t('home:settings'));
+  await phone.pressButton(phone.t('members:title'));
+  await phone.saveScreenshot('members-long-names');
+  await phone.pressButton(LONG_PROFILE.name);
+  await phone.saveScreenshot('member-long-name');
 });

@@ -1,5 +1,13 @@
+import {
+  createInviteCode,
+  createNewUser,
+  enterInviteCode,
+  LONG_PROFILE,
+} from '../support/accounts';
 import { createSite, getQrPayload, seededUsers } from '../support/api';
-import { decodeSiteCode, openBoard, pressRadio } from '../support/attendance';
+import { checkInByApi, decodeSiteCode, openBoard, pressRadio } from '../support/attendance';
+import { chooseOldDate } from '../support/dates';
+import { holdRequests } from '../support/network';
 import { captureScreens, expect } from '../support/phone';
 
 function createControls(phone) {
@@ -61,6 +69,12 @@ captureScreens('check-in and check-out', async openPhone => {
   await press('report.title');
   await choose('report.illness');
   await capture('report', 'report.question');
+  await choose('phrases.chestPain');
+  await press('report.submit');
+  await capture('report-pending', 'report.saved');
+  await phone.pressButton(phone.t('done'));
+  await press('home.myRecord');
+  await capture('own-day', 'day.recordTitle');
 });
 
 captureScreens('check-in without consent', async openPhone => {
@@ -111,4 +125,49 @@ captureScreens('board, site code and review', async openPhone => {
   await goBack();
   await phone.getField(t('board.search')).fill('없는 이름');
   await capture('board-no-match', 'board.clearFilters');
+});
+
+captureScreens('board and site code of a new site', async openPhone => {
+  const phone = await openPhone(createNewUser());
+  const { press, capture } = createControls(phone);
+  const failCodeRequests = await holdRequests(phone, '**/api/qr-payloads?*');
+  await enterInviteCode(phone, await createInviteCode(await createSite([]), 'admin'));
+
+  await openBoard(phone);
+  await capture('board-empty', 'board.emptyTitle');
+  await press('siteCode.title');
+  await capture('site-code-loading', 'siteCode.instruction');
+  await failCodeRequests();
+  await capture('site-code-failed', 'siteCode.unavailableTitle');
+  await phone.pressButton(phone.t('close'));
+
+  const failBoardRequests = await holdRequests(phone, '**/api/attendance?*');
+  await chooseOldDate(phone);
+  await capture('board-loading', 'board.all');
+  await failBoardRequests();
+  await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
+  await phone.saveScreenshot('attendance-board-failed');
+});
+
+captureScreens('repeated scans of a worker with a long name', async openPhone => {
+  const { admin, worker, siteId } = await createSite([LONG_PROFILE]);
+  const expiredPayload = await getQrPayload(siteId, 11);
+  for (let scanCount = 0; scanCount < 3; scanCount += 1) {
+    await expect(checkInByApi(worker, expiredPayload)).rejects.toThrow('invalid_site_code');
+  }
+  const phone = await openPhone(admin);
+  const { t, press, capture, goBack } = createControls(phone);
+
+  await openBoard(phone);
+  await capture('board-long-name', 'status.inReview');
+  await phone.pressButton(t('review.count', { total: 3 }));
+  await capture('review-repeats', 'review.accept');
+  await press('review.accept');
+  await press('review.accept');
+  await capture('review-empty', 'review.emptyTitle');
+  await goBack();
+
+  await phone.updateSettings({ isAirplaneMode: true });
+  await phone.pressButton(LONG_PROFILE.name);
+  await capture('day-offline', 'day.recordTitle');
 });

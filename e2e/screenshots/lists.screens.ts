@@ -9,6 +9,11 @@ captureScreens('site lists', async openPhone => {
   await phone.pressButton(phone.t('lists:kinds.crews.title'));
   await phone.saveScreenshot('lists-empty');
   await phone.pressButton(phone.t('back'));
+  await phone.pressButton(phone.t('lists:kinds.jobs.title'));
+  await phone.page.getByRole('button').filter({ hasText: ' / ' }).first().click();
+  await phone.saveScreenshot('lists-job');
+  await phone.pressButton(phone.t('back'));
+  await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('lists:kinds.machineTypes.title'));
   await phone.saveScreenshot('lists-machine-types');
   await phone.pressButton(/^(굴착기|Excavator|挖掘机|Máy xúc(?! lật))/);

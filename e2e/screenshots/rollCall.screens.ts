@@ -1,6 +1,8 @@
-import { seededUsers } from '../support/api';
+import { LONG_PROFILE } from '../support/accounts';
+import { createSite, seededUsers } from '../support/api';
+import { checkInByApi } from '../support/attendance';
 import { captureScreens, expect } from '../support/phone';
-import { createOccupiedSite, startRollCall } from '../support/rollCall';
+import { createOccupiedSite, endRollCall, startRollCall } from '../support/rollCall';
 
 captureScreens('roll call, from the start to the end', async openPhone => {
   const site = await createOccupiedSite();
@@ -52,4 +54,18 @@ captureScreens('roll call history', async openPhone => {
   await phone.saveScreenshot('roll-call-history');
   await phone.pressButton(phone.t('rollCall:kind.drill'));
   await phone.saveScreenshot('roll-call-result');
+});
+
+captureScreens('drill with a long name', async openPhone => {
+  const site = await createSite([LONG_PROFILE]);
+  await checkInByApi(site.worker);
+  const [admin, worker] = await Promise.all([openPhone(site.admin), openPhone(site.worker)]);
+
+  await startRollCall(admin, 'drill');
+  await admin.saveScreenshot('roll-call-drill-board');
+  await expect(worker.getButton(worker.t('rollCall:answer.safe'))).toBeVisible();
+  await worker.saveScreenshot('roll-call-drill-answer');
+  await endRollCall(admin);
+  await expect(worker.getText(worker.t('rollCall:answer.endedTitle'))).toBeVisible();
+  await worker.saveScreenshot('roll-call-answer-ended');
 });

@@ -1,4 +1,7 @@
+import { LONG_PROFILE } from '../support/accounts';
 import { createSite, seededUsers } from '../support/api';
+import { chooseOldDate } from '../support/dates';
+import { holdRequests } from '../support/network';
 import { captureScreens, expect } from '../support/phone';
 import { fillStopWorkForm } from '../support/stopWork';
 
@@ -6,7 +9,7 @@ const DESCRIPTION = '동측 단부 안전난간이 해체되어 있습니다';
 const LOCATION = '102동 5층';
 
 captureScreens('stop-work request, from the form to its resolution', async openPhone => {
-  const site = await createSite([{ name: '김민수', crew: '대한건설' }]);
+  const site = await createSite([LONG_PROFILE]);
   const [worker, admin] = await Promise.all([openPhone(site.worker), openPhone(site.admin)]);
   const { t } = worker;
   await admin.pressButton(`${t('stopWork:shortTitle')} 0`, { exact: true });
@@ -33,6 +36,11 @@ captureScreens('stop-work request, from the form to its resolution', async openP
   await admin.saveScreenshot('stop-work-admin-home');
   await admin.pressButton(LOCATION);
   await admin.saveScreenshot('stop-work-admin-sent');
+  await admin.updateSettings({ isAirplaneMode: true });
+  await admin.pressButton(t('stopWork:response.acknowledge'));
+  await expect(admin.getText(t('errors.offline'))).toBeVisible();
+  await admin.saveScreenshot('stop-work-admin-offline');
+  await admin.updateSettings({ isAirplaneMode: false });
   await admin.pressButton(t('stopWork:response.acknowledge'));
   await admin.pressButton(t('stopWork:response.resolve'), { exact: true });
   await expect(admin.getText(t('stopWork:response.required'))).toBeVisible();
@@ -58,4 +66,11 @@ captureScreens('stop-work inbox', async openPhone => {
   const phone = await openPhone(seededUsers.admin);
   await phone.pressButton(`${phone.t('stopWork:shortTitle')} 1`, { exact: true });
   await phone.saveScreenshot('stop-work-inbox');
+
+  const failRequests = await holdRequests(phone, '**/api/stop-work-requests?*');
+  await chooseOldDate(phone);
+  await phone.saveScreenshot('stop-work-inbox-loading');
+  await failRequests();
+  await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
+  await phone.saveScreenshot('stop-work-inbox-failed');
 });

@@ -1,5 +1,6 @@
 import { createSite, getQrPayload } from '../support/api';
 import { pressRadio } from '../support/attendance';
+import { holdRequests } from '../support/network';
 import { captureScreens, expect } from '../support/phone';
 
 const EXPIRED_CODE_AGE_MINUTES = 11;
@@ -29,16 +30,14 @@ captureScreens('queue: pending, refused and empty', async openPhone => {
 captureScreens('first sync: loading and failed', async openPhone => {
   const [firstSite, secondSite] = [await createSite(), await createSite()];
   const phone = await openPhone(firstSite.admin);
-  const syncRoutes = [];
-  await phone.page.route('**/api/sync?*', route => syncRoutes.push(route));
+  const failRequests = await holdRequests(phone, '**/api/sync?*');
   await phone.page.goto(
     `${process.env.PREVIEW_URL}/phone.html?phone=${encodeURIComponent(secondSite.admin.phone)}`,
   );
   await expect(phone.page.getByRole('progressbar', { name: phone.t('loading') })).toBeVisible();
   await phone.saveScreenshot('home-loading');
 
-  await phone.page.route('**/api/sync?*', route => route.fulfill({ status: 502 }));
-  await Promise.all(syncRoutes.map(route => route.fulfill({ status: 502 })));
+  await failRequests();
   await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
   await phone.saveScreenshot('home-failed');
 });

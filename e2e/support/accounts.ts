@@ -4,6 +4,11 @@ import { callApiAs } from './api';
 /** The dev server's fixed code. */
 export const VERIFICATION_CODE = '123456';
 
+export const LONG_PROFILE = {
+  name: 'Abdurakhmonov Shokhrukhbek Ulugbek Ugli',
+  crew: '주식회사 대한종합건설 철근콘크리트 제2공구팀',
+};
+
 export function createNewUser() {
   return { phone: `010-${randomInt(1000, 10_000)}-${randomInt(1000, 10_000)}` };
 }

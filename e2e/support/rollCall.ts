@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { callApiAs, createSite, getQrPayload } from './api';
+import { createSite } from './api';
+import { checkInByApi } from './attendance';
 
 /** A site on which every worker but the last has checked in. */
 export async function createOccupiedSite() {
@@ -9,12 +9,8 @@ export async function createOccupiedSite() {
     { name: 'Nguyễn Văn An', crew: 'Seoil' },
     { name: 'Choi Yuna', crew: 'Seoil' },
   ]);
-  const { siteId } = site;
-  const qrPayload = await getQrPayload(siteId);
   for (const worker of site.workers.slice(0, -1)) {
-    const occurredAt = new Date().toISOString();
-    const body = { id: randomUUID(), siteId, occurredAt, qrPayload, healthStatus: 'normal' };
-    await callApiAs(worker, 'POST', '/attendance/check-in', body);
+    await checkInByApi(worker);
   }
   return site;
 }
@@ -32,4 +28,18 @@ export async function endRollCall(phone) {
   await phone.getText(phone.t('rollCall:end.title')).waitFor();
   await phone.pressButton(phone.t('rollCall:end.button'));
   await phone.getText(phone.t('rollCall:ended'), { exact: true }).waitFor();
+}
+
+/** A site on which `workerCount` workers, in eight crews, have checked in. */
+export async function createLargeSite(workerCount) {
+  const site = await createSite(
+    Array.from({ length: workerCount }, (_, index) => ({
+      name: `Worker ${index + 1}`,
+      crew: `Crew ${(index % 8) + 1}`,
+    })),
+  );
+  for (const worker of site.workers) {
+    await checkInByApi(worker);
+  }
+  return site;
 }

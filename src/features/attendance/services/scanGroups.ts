@@ -9,6 +9,7 @@ const MAX_REPEAT_INTERVAL_MS = 10 * MINUTE_MS;
 export type ScanSeries = [RefusedScan, ...RefusedScan[]];
 
 export interface ScanGroup extends Pick<RefusedScan, 'userId' | 'workerName' | 'date'> {
+  /** Oldest first. */
   scans: RefusedScan[];
 }
 

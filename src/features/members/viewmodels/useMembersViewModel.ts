@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../../shared/sync/useRecords';
+import { useFeedState, useRecords } from '../../../shared/sync/useRecords';
 import { sortBy } from '../../../shared/utils/collections';
 import { joinDetails, toSearchKey } from '../../../shared/utils/text';
 import { useMemberLabels } from '../../lists';
@@ -29,6 +29,7 @@ interface MembersViewModel {
 export function useMembersViewModel(): MembersViewModel {
   const { t } = useTranslation('members');
   const members = useRecords('member');
+  const { isLoaded } = useFeedState();
   const getLabels = useMemberLabels();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
@@ -50,7 +51,9 @@ export function useMembersViewModel(): MembersViewModel {
     ),
     filterOptions: (Object.keys(MEMBER_FILTERS) as MemberFilter[]).map(value => ({
       value,
-      label: `${t(`filters.${value}`)} ${members.filter(MEMBER_FILTERS[value]).length}`,
+      label: isLoaded
+        ? `${t(`filters.${value}`)} ${members.filter(MEMBER_FILTERS[value]).length}`
+        : t(`filters.${value}`),
     })),
     searchText,
     filter,
