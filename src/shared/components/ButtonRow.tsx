@@ -13,12 +13,15 @@ export function ButtonRow({
   const columnStyle = useTextColumnStyle(140);
   return (
     <View style={styles.row}>
-      {secondary}
-      <View style={columnStyle}>{children}</View>
+      <View style={styles.secondary}>{secondary}</View>
+      <View style={[columnStyle, styles.main]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The ratio lets the secondary action grow only when it has a line to itself.
+  secondary: { flexGrow: 1 },
+  main: { flexGrow: 1000 },
 });

@@ -38,10 +38,12 @@ export function Notice({ tone, icon, text, action }: NoticeProps): ReactNode {
   return (
     <Touchable onPress={() => action.onPress()} style={style}>
       {content}
-      <ThemedText variant="label" color={color}>
-        {action.label}
-      </ThemedText>
-      <Icon name="chevron-right" size={18} color={color} />
+      <View style={styles.action}>
+        <ThemedText variant="label" color={color} style={styles.actionLabel}>
+          {action.label}
+        </ThemedText>
+        <Icon name="chevron-right" size={18} color={color} />
+      </View>
     </Touchable>
   );
 }
@@ -87,6 +89,14 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.control,
   },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginLeft: 'auto',
+    maxWidth: '100%',
+  },
+  actionLabel: { flexShrink: 1 },
   banner: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -23,7 +23,7 @@ export function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactNode {
-  const columnStyle = useTextColumnStyle(84);
+  const columnStyle = useTextColumnStyle(108);
   return (
     <View style={styles.content}>
       {leading}

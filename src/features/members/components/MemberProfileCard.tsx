@@ -19,6 +19,7 @@ export function MemberProfileCard({ member }: { member: Member }): ReactNode {
   const job = joinDetails(upperJob && getJobLabel(upperJob), lowerJob && getJobLabel(lowerJob));
   return (
     <Card>
+      <DetailItem label={t('profile:name')} value={member.name || t('notSet')} />
       <DetailItem label={t('phone')} value={phone ? formatPhone(phone) : t('filters.noPhone')} />
       <DetailItem label={t('job')} value={job || t('notSet')} />
       <DetailItem label={t('profile:crew')} value={crew ? getCrewLabel(crew) : t('notSet')} />

@@ -7,16 +7,23 @@ import { spacing } from '../../../shared/theme';
 import { PhotoStrip } from '../../files';
 import { translateDescription } from '../services/phrases';
 import type { StopWorkRequest } from '../services/requests';
+import { StatusPill } from './RequestCard';
 
 interface Props {
   request: StopWorkRequest;
+  hasStatus?: boolean;
   children?: ReactNode;
 }
 
 /** What the worker reported. */
-export function ReportCard({ request, children }: Props): ReactNode {
+export function ReportCard({ request, hasStatus, children }: Props): ReactNode {
   return (
     <Card>
+      {hasStatus && (
+        <View style={styles.status}>
+          <StatusPill status={request.status} />
+        </View>
+      )}
       <View style={styles.text}>
         <ThemedText variant="rowTitle">{translateDescription(request.description)}</ThemedText>
         <View style={styles.location}>
@@ -33,6 +40,7 @@ export function ReportCard({ request, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  status: { alignItems: 'flex-start' },
   text: { gap: spacing.xs },
   location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   locationText: { flex: 1 },

@@ -10,7 +10,6 @@ import { formatDateTime } from '../../../shared/utils/siteTime';
 import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import { EmergencyCallButtons } from '../../calls';
 import { ReportCard } from '../components/ReportCard';
-import { StatusPill } from '../components/RequestCard';
 import { RequesterRow } from '../components/RequesterRow';
 import { ResponseForm } from '../components/ResponseForm';
 import { ResponseList } from '../components/ResponseList';
@@ -49,21 +48,16 @@ export function StopWorkDetailScreen({ route }: ScreenProps<'StopWorkDetail'>): 
     );
   }
 
-  const adminHeader = {
-    ...header,
-    title: t('shortTitle'),
-    headerActions: <StatusPill status={status} />,
-  };
   const report = (
     <>
-      <ReportCard request={request}>
+      <ReportCard request={request} hasStatus>
         <RequesterRow userId={record.requesterId} name={record.requesterName} />
       </ReportCard>
       <ResponseList responses={record.responses} />
     </>
   );
   if (status === 'acknowledged') {
-    return <ResponseForm request={request} header={adminHeader} report={report} />;
+    return <ResponseForm request={request} header={header} report={report} />;
   }
   const footer = status === 'sent' && (
     <>
@@ -79,7 +73,7 @@ export function StopWorkDetailScreen({ route }: ScreenProps<'StopWorkDetail'>): 
     </>
   );
   return (
-    <DetailContainer {...adminHeader} loadState={loadState} footer={footer}>
+    <DetailContainer {...header} loadState={loadState} footer={footer}>
       {report}
       <Timeline request={request} />
     </DetailContainer>
