@@ -224,7 +224,7 @@ export const ko: Translation<typeof en> = {
     unavailableHelp: '한 번 연결하면 24시간 동안 쓸 코드를 받습니다.',
   },
   review: {
-    title: '확인할 스캔',
+    title: '거부된 스캔',
     count: '확인할 스캔 {{total}}건',
     accept: '승인',
     reject: '반려',

@@ -2,7 +2,7 @@ export const en = {
   title: 'Site lists',
   summary: 'Crews, work types, jobs and checklists',
   recordsUnchanged: 'Changes apply from now on. Existing records keep their names.',
-  membersUnchanged: 'Members keep the earlier name until their profile is edited.',
+  membersUnchanged: 'Renaming or deleting this does not change members’ profiles.',
   entryCount: '{{total}} in the list',
   search: 'Search this list',
   emptyTitle: 'No crews yet',

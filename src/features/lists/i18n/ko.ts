@@ -2,10 +2,10 @@ import type { Translation } from '../../../shared/i18n/languages';
 import type { en } from './en';
 
 export const ko: Translation<typeof en> = {
-  title: '현장 목록',
+  title: '선택 항목 관리',
   summary: '협력업체, 공종, 직종, 점검표',
   recordsUnchanged: '변경 내용은 앞으로만 적용됩니다. 기존 기록은 그대로 남습니다.',
-  membersUnchanged: '구성원의 프로필은 직접 수정할 때까지 이전 이름으로 남습니다.',
+  membersUnchanged: '이름을 바꾸거나 삭제해도 구성원 정보에는 이전 이름이 남습니다.',
   entryCount: '{{total}}개 등록됨',
   search: '목록 검색',
   emptyTitle: '등록된 협력업체가 없습니다',

@@ -5,7 +5,7 @@ export const vi: Translation<typeof en> = {
   title: 'Danh mục công trường',
   summary: 'Tổ đội, công việc, nghề, bảng kiểm tra',
   recordsUnchanged: 'Thay đổi chỉ áp dụng từ nay. Hồ sơ cũ vẫn giữ nguyên tên.',
-  membersUnchanged: 'Hồ sơ của thành viên vẫn giữ tên cũ cho đến khi được sửa.',
+  membersUnchanged: 'Đổi tên hoặc xóa mục này không làm thay đổi hồ sơ của thành viên.',
   entryCount: '{{total}} mục',
   search: 'Tìm trong danh mục',
   emptyTitle: 'Chưa có tổ đội',

@@ -2,10 +2,10 @@ import type { Translation } from '../../../shared/i18n/languages';
 import type { en } from './en';
 
 export const zh: Translation<typeof en> = {
-  title: '工地列表',
+  title: '选项管理',
   summary: '班组、工程类别、工种和检查表',
   recordsUnchanged: '修改仅对今后生效，已有记录保持不变。',
-  membersUnchanged: '成员的资料在修改之前仍保留原名称。',
+  membersUnchanged: '改名或删除后，成员资料中仍保留原名称。',
   entryCount: '共 {{total}} 项',
   search: '搜索此列表',
   emptyTitle: '还没有班组',

@@ -7,7 +7,7 @@ export const ko: Translation<typeof en> = {
     admin: '관리자',
     worker: '근로자',
   },
-  search: '이름, 업체, 전화번호 검색',
+  search: '이름, 소속, 전화번호 검색',
   filters: {
     all: '전체',
     admins: '관리자',
