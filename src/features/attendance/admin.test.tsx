@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   createAttendanceFields,
   createHealthFlagFields,
@@ -173,4 +173,13 @@ it('names the author of an entry who has no name', async () => {
   await pressButton(/Nguyễn Văn An/);
 
   expect(screen.getByText('Checked in by Unnamed member')).toBeOnTheScreen();
+});
+
+it('shows the year of a date in another year', async () => {
+  const { device } = await openBoard();
+  await pressButton('Choose a date');
+
+  await act(async () => device.DateTimePicker.mock.lastCall[0].onConfirm('2026-12-30'));
+
+  expect(await screen.findByText('30 Dec 2026')).toBeOnTheScreen();
 });

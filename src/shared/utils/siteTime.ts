@@ -44,6 +44,11 @@ export function formatDate(
   return format(parseISO(date), i18next.t(`datePatterns.${style}`), { locale: getDateLocale() });
 }
 
+/** A date that the user chose: "Mon 11 Jan" in the year of `today`, otherwise "31 Dec 2026". */
+export function formatChosenDate(date: string, today: string): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear');
+}
+
 /** "Today 07:10" on `today`, otherwise "10 Jan 07:10". */
 export function formatDateTime(instant: Instant, today?: string): string {
   const date = getSiteDate(instant);

@@ -6,7 +6,7 @@ import { DateButton } from '../../../shared/components/DateButton';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate, formatDate } from '../../../shared/utils/siteTime';
 import { BoardRow } from '../components/BoardRow';
 import { BoardToolbar, CrewFilter } from '../components/BoardToolbar';
 import { ReviewNotice } from '../components/ReviewNotice';
@@ -45,7 +45,9 @@ export function AttendanceBoardScreen({
   return (
     <ListContainer
       title={t('board.title')}
-      subtitle={isLive ? t('board.live', { date: formatDate(date) }) : formatDate(date)}
+      subtitle={
+        isLive ? t('board.live', { date: formatDate(date) }) : formatChosenDate(date, today)
+      }
       headerActions={
         <>
           <DateButton date={date} maximumDate={today} onChange={viewModel.selectDate} />

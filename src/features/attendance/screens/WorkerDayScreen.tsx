@@ -6,7 +6,7 @@ import { DateButton } from '../../../shared/components/DateButton';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { WorkerDaySections } from '../components/WorkerDaySections';
 import { useWorkerDayViewModel } from '../viewmodels/useWorkerDayViewModel';
 
@@ -18,7 +18,7 @@ export function WorkerDayScreen({ navigation, route }: ScreenProps<'WorkerDay'>)
   return (
     <DetailContainer
       title={t(viewModel.isAdmin ? 'day.title' : 'home.myRecord')}
-      subtitle={formatDate(date)}
+      subtitle={formatChosenDate(date, viewModel.today)}
       headerActions={
         <>
           <DateButton

@@ -5,7 +5,7 @@ import { ListContainer } from '../../../shared/components/containers/ListContain
 import { DateButton } from '../../../shared/components/DateButton';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { useSite } from '../../../shared/session/SessionContext';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { RequestCard } from '../components/RequestCard';
 import { DangerButton } from '../components/WorkerHomeSlots';
 import { useRequestListViewModel } from '../viewmodels/useRequestListViewModel';
@@ -23,7 +23,7 @@ export function StopWorkListScreen(): ReactNode {
   return (
     <ListContainer
       title={t(isAdmin ? 'inboxTitle' : 'ownTitle')}
-      subtitle={isAdmin ? (date && formatDate(date)) || t('list.recent') : undefined}
+      subtitle={isAdmin ? (date && formatChosenDate(date, today)) || t('list.recent') : undefined}
       headerActions={
         isAdmin && <DateButton date={date ?? today} maximumDate={today} onChange={setDate} />
       }
