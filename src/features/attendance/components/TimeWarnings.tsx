@@ -4,7 +4,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { formatTimeOnDate } from '../services/descriptions';
 import type { RefusedScan } from '../services/types';
 
-export type EventTimes = Pick<
+type EventTimes = Pick<
   RefusedScan,
   'date' | 'occurredAt' | 'correctedAt' | 'receivedAt' | 'isSyncedLate' | 'isClockSkewed'
 >;

@@ -25,7 +25,7 @@ export const BODY_PARTS = [
   'other',
 ] as const;
 
-export type PhraseKey = (typeof PHRASE_KEYS)[DeclarationKind][number];
+type PhraseKey = (typeof PHRASE_KEYS)[DeclarationKind][number];
 export type HealthAnswer = Pick<Attendance, 'healthStatus' | 'healthNote' | 'healthPhraseKey'>;
 export type InjuryAnswer = Pick<
   Attendance,

@@ -14,8 +14,7 @@ type Shift = Pick<
   Attendance,
   'date' | 'checkInAt' | 'shiftStartedAt' | 'checkOutAt' | 'healthStatus' | 'injured'
 >;
-export type QueuedScan =
-  QueuedWriteOf<'/attendance/check-in'> | QueuedWriteOf<'/attendance/check-out'>;
+type QueuedScan = QueuedWriteOf<'/attendance/check-in'> | QueuedWriteOf<'/attendance/check-out'>;
 
 interface OwnAttendance {
   records: readonly Attendance[];

@@ -27,7 +27,7 @@ interface EntryValues {
   baseVersion: number | null;
 }
 
-export interface EntryViewModel {
+interface EntryViewModel {
   workerName: string;
   hasConsent: boolean;
   fields: EntryFields;

@@ -11,7 +11,7 @@ const { name: NAME_LIMIT, children: CHILD_LIMIT } = inputLimits.ListEntryInput;
 export type ItemValues = Record<'name' | (typeof TRANSLATED_LANGUAGES)[number], string>;
 export type ItemErrors = Partial<ItemValues>;
 
-export interface ChildValues extends ItemValues {
+interface ChildValues extends ItemValues {
   /** Identifies the row while its name is edited. */
   key: string;
 }

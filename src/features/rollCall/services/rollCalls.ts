@@ -7,9 +7,9 @@ export const MARK_PATH = '/roll-calls/mark';
 export const END_PATH = '/roll-calls/end';
 
 type RollCallRecord = RecordOf<'rollCall'>;
-export type StartWrite = QueuedWriteOf<typeof START_PATH>;
+type StartWrite = QueuedWriteOf<typeof START_PATH>;
 export type MarkWrite = QueuedWriteOf<typeof MARK_PATH>;
-export type EndWrite = QueuedWriteOf<typeof END_PATH>;
+type EndWrite = QueuedWriteOf<typeof END_PATH>;
 export type RollCallKind = RollCallRecord['kind'];
 
 /** A roll call as it will be once this phone's queued starts and ends are accepted. */

@@ -24,7 +24,7 @@ export const GROUP_STYLES: Record<Group, { tone: Tone; icon: IconName }> = {
   safe: { tone: 'success', icon: 'check' },
 };
 
-export interface RosterSources {
+interface RosterSources {
   rollCall: RollCall;
   entries: readonly Entry[];
   members: readonly RecordOf<'member'>[];

@@ -9,7 +9,7 @@ import { formatDateTime, getSiteDate, HOUR_MS, MINUTE_MS } from '../../../shared
 export const REQUESTS_PATH = '/stop-work-requests';
 
 type RequestRecord = RecordOf<'stopWorkRequest'>;
-export type RequestWrite = QueuedWriteOf<typeof REQUESTS_PATH>;
+type RequestWrite = QueuedWriteOf<typeof REQUESTS_PATH>;
 export type RequestStatus = RequestRecord['status'] | 'undelivered';
 
 /** A request from the cache, or one that is only in the queue. */
