@@ -199,3 +199,23 @@ it('refuses to delete a work whose log is in signing', async () => {
 
   await site.admin.delete(`/daily-works/${work.id}`).expect(409);
 });
+
+it('refuses a TBM draft whose risk assessments exceed 1.5 MB together', async () => {
+  const site = await server.createSite();
+  const text = '가'.repeat(500);
+  const riskRows = Array.from({ length: 280 }, (_, index) => ({
+    id: `r${index}`,
+    hazard: text,
+    level: 3,
+    control: text,
+  }));
+  const { plan, work } = await createTbmDraft(site, { riskRows });
+  await publishDocument(
+    site.integration,
+    buildRiskAssessment({ linkedWorkPlanId: plan.id, riskRows }),
+  );
+
+  const { body } = await postDraft(site.admin, 'tbm', work.id).expect(409);
+
+  expect(body.code).toBe('source_too_large');
+});

@@ -12,6 +12,11 @@ export const notDraftAuthor = defineProblem(
   'not_draft_author',
   'Only the author can delete a draft',
 );
+export const sourceTooLarge = defineProblem(
+  409,
+  'source_too_large',
+  'The web documents to copy exceed 1.5 MB',
+);
 export const sourceUnavailable = defineProblem(
   409,
   'source_unavailable',

@@ -11,7 +11,10 @@ import {
 } from '../webDocuments/index.js';
 import type { DocumentCopy } from './content.js';
 import { isMeetingKind, type DocumentKind } from './kinds.js';
-import { sourceUnavailable } from './problems.js';
+import { sourceTooLarge, sourceUnavailable } from './problems.js';
+
+/** A phone caches a record as one SQLite row, and Android reads at most 2 MB per row. */
+const MAX_COPY_BYTES = 1.5 * 1024 * 1024;
 
 interface SourceFields {
   copy: DocumentCopy;
@@ -96,5 +99,9 @@ export async function copySource(
   if (!sourceId) {
     throw createFieldError('sourceId', `Required for kind ${kind}`);
   }
-  return kind === 'tbm' ? copyDailyWork(write, sourceId) : copyRiskAssessment(write, sourceId);
+  const fields = await (kind === 'tbm' ? copyDailyWork : copyRiskAssessment)(write, sourceId);
+  if (Buffer.byteLength(JSON.stringify(fields.copy)) > MAX_COPY_BYTES) {
+    throw new ProblemError(sourceTooLarge);
+  }
+  return fields;
 }

@@ -45,7 +45,7 @@ export const writeRoutes = [
     body: schemas.createDraftInputSchema,
     status: 201,
     response: signedDocumentType.schema,
-    problems: [problems.sourceUnavailable],
+    problems: [problems.sourceUnavailable, problems.sourceTooLarge],
     async handle(write, { body }) {
       await createDraft(write, body);
       return getDocumentRecord(write, body.id);
@@ -70,7 +70,7 @@ export const writeRoutes = [
     summary: "Copies a draft's daily work or risk assessment again",
     path: '/signed-documents/{id}/refresh-copy',
     body: schemas.versionInputSchema,
-    problems: [problems.notADraft, problems.sourceUnavailable],
+    problems: [problems.notADraft, problems.sourceUnavailable, problems.sourceTooLarge],
     async handle(write, { params, body }) {
       await refreshDraftCopy(write, params.id, body.version);
       return getDocumentRecord(write, params.id);

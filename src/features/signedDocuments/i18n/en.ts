@@ -103,6 +103,8 @@ export const en = {
     document_is_draft: 'Request signatures first.',
     document_locked: 'This document is locked.',
     not_draft_author: 'Only its author can delete a draft.',
+    source_too_large:
+      'The risk assessments of this plan are too large for one log. Link fewer on the web.',
     source_unavailable: 'The work or the web document was deleted.',
     attendees_required: 'Choose at least one attendee.',
     too_many_attendees: 'A document can have at most 2,000 attendees.',

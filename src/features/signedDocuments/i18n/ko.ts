@@ -108,6 +108,8 @@ export const ko: Translation<typeof en> = {
     document_is_draft: '먼저 서명을 요청하세요.',
     document_locked: '마감된 문서입니다.',
     not_draft_author: '작성한 사람만 삭제할 수 있습니다.',
+    source_too_large:
+      '이 계획서의 위험성평가가 회의록 하나에 담기에는 너무 큽니다. 웹에서 연결된 평가를 줄여 주세요.',
     source_unavailable: '작업 또는 웹 문서가 삭제되었습니다.',
     attendees_required: '참석자를 한 명 이상 선택하세요.',
     too_many_attendees: '참석자는 최대 2,000명입니다.',

@@ -106,6 +106,8 @@ export const vi: Translation<typeof en> = {
     document_is_draft: 'Hãy yêu cầu ký trước.',
     document_locked: 'Tài liệu đã khóa.',
     not_draft_author: 'Chỉ người tạo mới xóa được bản nháp.',
+    source_too_large:
+      'Các đánh giá rủi ro của kế hoạch này quá lớn cho một biên bản. Hãy liên kết ít hơn trên web.',
     source_unavailable: 'Công việc hoặc tài liệu web đã bị xóa.',
     attendees_required: 'Hãy chọn ít nhất một người tham dự.',
     too_many_attendees: 'Mỗi tài liệu tối đa 2.000 người.',

@@ -104,6 +104,7 @@ export const zh: Translation<typeof en> = {
     document_is_draft: '请先发起签名。',
     document_locked: '文件已锁定。',
     not_draft_author: '只有起草人可以删除草稿。',
+    source_too_large: '该计划的风险评估过大，无法放入一份记录。请在网页端减少关联的评估。',
     source_unavailable: '作业或网页端文件已删除。',
     attendees_required: '请至少选择一名参加人员。',
     too_many_attendees: '每份文件最多 2,000 人。',
