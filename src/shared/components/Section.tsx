@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../theme';
+import { colors, spacing, useTextColumnStyle } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -12,6 +12,7 @@ interface Props {
 }
 
 export function Section({ title, action, children }: Props): ReactNode {
+  const titleStyle = useTextColumnStyle(80);
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -19,7 +20,7 @@ export function Section({ title, action, children }: Props): ReactNode {
           variant="rowTitle"
           color={colors.textSecondary}
           role="heading"
-          style={styles.title}
+          style={titleStyle}
         >
           {title}
         </ThemedText>
@@ -41,12 +42,13 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 2,
     paddingTop: spacing.xs,
   },
-  title: { flex: 1 },
+
   // The negative margin keeps the 48-point target from making the header taller.
   action: {
     flexDirection: 'row',
