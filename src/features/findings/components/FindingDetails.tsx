@@ -24,6 +24,10 @@ export function FindingDetails({ finding }: { finding: FindingItem }): ReactNode
         <ThemedText variant="header">{finding.hazard}</ThemedText>
         <LocationLine location={finding.location} />
         <PhotoStrip isLarge fileIds={finding.photoIds} />
+        <DetailItem
+          label={t('recorded')}
+          value={joinDetails(formatDateTime(finding.createdAt, today), finding.authorName)}
+        />
         {finding.measure ? <DetailItem label={t('measure')} value={finding.measure} /> : null}
       </Card>
       {finding.resolvedAt && (

@@ -16,6 +16,7 @@ export const en = {
   locationExample: 'e.g. Tower 102, 5F',
   measure: 'Measure taken',
   measureExample: 'e.g. Covered it and put up a sign',
+  recorded: 'Recorded',
   save: 'Save finding',
   saved: 'Finding saved',
   discard: 'Discard draft',

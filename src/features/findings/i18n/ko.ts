@@ -19,6 +19,7 @@ export const ko: Translation<typeof en> = {
   locationExample: '예: 102동 5층',
   measure: '조치 내용',
   measureExample: '예: 덮개 고정, 경고 표지 설치',
+  recorded: '등록',
   save: '위험요인 저장',
   saved: '위험요인을 저장했습니다',
   discard: '작성 내용 지우기',

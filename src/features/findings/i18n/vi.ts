@@ -19,6 +19,7 @@ export const vi: Translation<typeof en> = {
   locationExample: 'VD: Tòa 102, tầng 5',
   measure: 'Biện pháp đã thực hiện',
   measureExample: 'VD: Đã đậy nắp và đặt biển báo',
+  recorded: 'Ghi nhận',
   save: 'Lưu mối nguy',
   saved: 'Đã lưu mối nguy',
   discard: 'Bỏ bản nháp',

@@ -19,6 +19,7 @@ export const zh: Translation<typeof en> = {
   locationExample: '例：102 栋 5 层',
   measure: '已采取的措施',
   measureExample: '例：已加盖板并设置警示牌',
+  recorded: '记录',
   save: '保存隐患',
   saved: '隐患已保存',
   discard: '放弃草稿',

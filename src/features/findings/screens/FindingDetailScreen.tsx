@@ -5,9 +5,6 @@ import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useToday } from '../../../shared/sync/useServerTime';
-import { formatDateTime } from '../../../shared/utils/siteTime';
-import { joinDetails } from '../../../shared/utils/text';
 import { FindingDetails } from '../components/FindingDetails';
 import { StatusPill } from '../components/StatusPill';
 import { useFindingDetailViewModel } from '../viewmodels/useFindingDetailViewModel';
@@ -19,14 +16,12 @@ export function FindingDetailScreen({
   const { t } = useTranslation(['findings', 'common']);
   const { findingId } = route.params;
   const { finding, ...model } = useFindingDetailViewModel(findingId);
-  const today = useToday();
+
   return (
     <>
       <DetailContainer
         title={t('finding')}
-        subtitle={
-          finding && joinDetails(formatDateTime(finding.createdAt, today), finding.authorName)
-        }
+
         headerActions={finding && <StatusPill status={finding.status} />}
         loadState={model.loadState}
         emptyState={

@@ -44,7 +44,7 @@ export function InspectionDetail({ inspection, loadState }: Props): ReactNode {
     <DetailContainer
       title={getMachineLabel(inspection)}
       subtitle={joinDetails(inspection.regNo, inspection.operatorName)}
-      headerActions={<StatusPill status={status} />}
+      headerActions={status === 'passed' && <StatusPill status={status} />}
       loadState={loadState}
       footer={status === 'doNotUse' && failureAction}
     >
