@@ -3,8 +3,8 @@ import type { en } from './en';
 
 export const zh: Translation<typeof en> = {
   title: '证书与执照',
-  certificate: '基础安全卫生教育证书',
-  certificateHelp: '完成基础安全卫生教育后领取的证件。',
+  certificate: '基础安全健康教育证书',
+  certificateHelp: '完成基础安全健康教育后领取的证件。',
   certificateReminder: '请上传培训证',
   license: '工程机械操作执照',
   licenseHelp: '仅工程机械操作员需要登记。',

@@ -32,7 +32,7 @@ export const zh: Translation<typeof en> = {
   regNo: '登记号码',
   regNoHint: '无号牌时请填写出厂编号或工地编号。',
   operator: '操作员',
-  licensed: '有操作证',
+  licensed: '有执照',
   searchOperator: '搜索姓名、工种或班组',
   editMachine: '修改机械信息',
   startInspection: '开始检查',

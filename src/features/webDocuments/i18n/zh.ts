@@ -26,7 +26,7 @@ export const zh: Translation<typeof en> = {
   updated: '更新于 {{time}}',
   trainingContent: '教育内容',
   linkedDocuments: '关联文件',
-  hazards: '危险因素与对策',
+  hazards: '危险因素与措施',
   allRows: '全部 {{rowCount}}',
   highRows: '高风险 {{rowCount}}',
   levelScale: '风险等级：1 最低，5 最高',
