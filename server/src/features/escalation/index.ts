@@ -1,5 +1,4 @@
 import type { Feature } from '../../feature.js';
-import { releaseAbandonedSmsJob } from './releaseAbandonedSms.js';
 import { sendDeferredEscalationJob } from './service.js';
 import { sendSmsJob } from './smsQueue.js';
 
@@ -9,5 +8,5 @@ export { createSmsTexts, type SmsTexts } from './texts.js';
 
 export const escalationFeature: Feature = {
   routes: [],
-  jobs: [sendSmsJob, sendDeferredEscalationJob, releaseAbandonedSmsJob],
+  jobs: [sendSmsJob, sendDeferredEscalationJob],
 };

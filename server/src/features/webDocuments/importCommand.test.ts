@@ -83,3 +83,18 @@ it('names the encoding when the file is not UTF-8', async () => {
 it('rejects an unknown site', async () => {
   await expect(importContent(randomUUID(), '[]')).rejects.toThrow('No site has the id');
 });
+
+it('refuses a document over 1 MB', async () => {
+  const { siteId } = await server.createSite();
+  const text = '가'.repeat(500);
+  const riskRows = Array.from({ length: 400 }, (_, index) => ({
+    id: `r${index}`,
+    hazard: text,
+    level: 3,
+    control: text,
+  }));
+
+  await expect(
+    importContent(siteId, JSON.stringify(buildRiskAssessment({ riskRows }))),
+  ).rejects.toThrow('at most 1 MB');
+});

@@ -3,6 +3,8 @@ import { createTextSchema, dateSchema } from '../../http/schemas.js';
 import { documentIdSchema } from './documentId.js';
 import { WEB_DOCUMENT_KINDS } from './tables.js';
 
+/** The limit of a request body, which an imported file does not pass through. */
+const MAX_DOCUMENT_BYTES = 1024 * 1024;
 const MAX_SECTION_COUNT = 100;
 const MAX_RISK_ROW_COUNT = 500;
 
@@ -48,6 +50,10 @@ export const webDocumentInputSchema = z
     path: ['validUntil'],
     error: 'Expected validUntil on or after date',
   })
+  .refine(
+    document => Buffer.byteLength(JSON.stringify(document)) <= MAX_DOCUMENT_BYTES,
+    'Expected a document of at most 1 MB',
+  )
   .meta({ id: 'WebDocumentInput' });
 
 export const identifiedDocumentSchema = webDocumentInputSchema.safeExtend({ id: documentIdSchema });
