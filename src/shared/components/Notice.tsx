@@ -68,7 +68,7 @@ export function Banner({ tone, icon, title, message, onPress }: BannerProps): Re
       title={title}
       subtitle={message}
       leading={<IconBadge icon={icon} tone={tone} isSolid />}
-      trailing={onPress && <Icon name="chevron-right" />}
+      hasChevron={!!onPress}
     />
   );
   return onPress ? (

@@ -13,6 +13,8 @@ interface RowContentProps {
   leading?: ReactNode;
   /** A `Pill` or a compact `Button`. */
   trailing?: ReactNode;
+  /** Unlike `trailing`, the chevron never wraps under the text. */
+  hasChevron?: boolean;
 }
 
 /** The layout of a row with no padding, for use inside a `Card`. */
@@ -22,6 +24,7 @@ export function RowContent({
   titleColor,
   leading,
   trailing,
+  hasChevron,
 }: RowContentProps): ReactNode {
   const columnStyle = useTextColumnStyle(108);
   return (
@@ -36,6 +39,7 @@ export function RowContent({
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
+      {hasChevron && <Icon name="chevron-right" />}
     </View>
   );
 }
@@ -55,7 +59,7 @@ export function Row({
   }
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <RowContent {...content} trailing={trailing ?? <Icon name="chevron-right" />} />
+      <RowContent {...content} trailing={trailing} hasChevron={!trailing} />
     </Touchable>
   );
 }

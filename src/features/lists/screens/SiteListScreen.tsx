@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
-import { Icon } from '../../../shared/components/Icon';
 import { RowContent } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
@@ -32,7 +31,7 @@ export function SiteListScreen({ route, navigation }: ScreenProps<'SiteList'>): 
       getKey={row => row.name}
       renderItem={({ name, label, childLabels }) => (
         <Card onPress={() => openForm(name)} style={styles.card}>
-          <RowContent title={label} trailing={<Icon name="chevron-right" />} />
+          <RowContent title={label} hasChevron />
           {childLabels ? (
             <ThemedText variant="secondary" numberOfLines={2}>
               {childLabels}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
-import { Icon } from '../../../shared/components/Icon';
 import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { spacing } from '../../../shared/theme';
@@ -33,7 +32,7 @@ export function RollCallCard({
       <RowContent
         title={t(`kind.${kind}`)}
         subtitle={joinDetails(formatPeriod(rollCall), record?.startedByName)}
-        trailing={<Icon name="chevron-right" />}
+        hasChevron
       />
       <View style={styles.pills}>
         {!endedAt && <Pill tone={KIND_TONES[kind]} icon="radio" label={t('inProgress')} />}
