@@ -20,6 +20,8 @@ import { WORK_PACKAGES } from './workPackages.js';
 const DAYS_AGO = [6, 5, 4, 3, 2, 1, 0];
 const RISK_ROW_COUNT = 117;
 const WORKERS_PER_CREW = 40;
+/** The benchmark signs in as this worker, who is left a signature to give and is marked safe. */
+const MEASURED_WORKER_NAME = '김민수';
 
 async function listMembers(dependencies: Dependencies, siteId: string): Promise<InsertedMember[]> {
   const rows = await dependencies.database
@@ -128,7 +130,7 @@ async function addLog(context: SeedContext, workId: string, daysAgo: number): Pr
     unsignedAttendees: workers,
   });
   const signerIds = workers
-    .filter(({ name }, index) => daysAgo > 0 || (index % 2 === 0 && name !== '박지호'))
+    .filter(({ name }, index) => daysAgo > 0 || (index % 2 === 0 && name !== MEASURED_WORKER_NAME))
     .map(worker => worker.userId);
   await writeAsMember(context.dependencies, admin, signedAt, async write => {
     const requests = await write.transaction
@@ -162,7 +164,9 @@ async function addRollCall({ dependencies, busySite }: SeedContext): Promise<voi
   await writeAsMember(dependencies, admin, now, write =>
     startRollCall(write, { ...action, id, kind: 'drill' }),
   );
-  const markedWorkers = workers.filter(({ name }, index) => index % 2 === 0 || name === '박지호');
+  const markedWorkers = workers.filter(
+    ({ name }, index) => index % 2 === 0 || name === MEASURED_WORKER_NAME,
+  );
   for (const { userId } of markedWorkers) {
     await writeAsMember(dependencies, admin, now, write =>
       markMember(write, { ...action, userId, status: 'safe' }),
