@@ -35,9 +35,10 @@ export async function listRecords<Schema extends z.ZodObject>(
   member: Member,
   filter?: SQL,
 ): Promise<SerializedJson<{ items: z.output<Schema>[] }>> {
-  const { rows } = await database.execute<{ items: string }>(
-    sql`select coalesce(json_agg(record), '[]')::text as items from ${type.source}
+  const { rows } = await database.execute<{ body: string }>(
+    sql`select concat('{"items":[', string_agg(row_to_json(record)::text, ','), ']}') as body
+        from ${type.source}
         where ${and(buildVisibilityFilter(type, member), filter)}`,
   );
-  return new SerializedJson(`{"items":${getFirstRow(rows).items}}`);
+  return new SerializedJson(getFirstRow(rows).body);
 }
