@@ -9,9 +9,9 @@ export const ko: Translation<typeof en> = {
   emptyEarlier: '이 날짜에 제출된 점검이 없습니다.',
   backToToday: '오늘로 돌아가기',
   addMachine: '장비 추가',
-  addYesterday_one: '어제 장비 {{count}}대 불러오기',
+  addYesterday_one: '어제 장비 불러오기',
   addYesterday_other: '어제 장비 {{count}}대 불러오기',
-  addFromDate_one: '{{date}} 장비 {{count}}대 불러오기',
+  addFromDate_one: '{{date}} 장비 불러오기',
   addFromDate_other: '{{date}} 장비 {{count}}대 불러오기',
   earlierFailures: '이전에 불량 판정된 장비',
   status: {

@@ -9,9 +9,9 @@ export const vi: Translation<typeof en> = {
   emptyEarlier: 'Không có phiếu kiểm tra nào trong ngày này.',
   backToToday: 'Về hôm nay',
   addMachine: 'Thêm máy',
-  addYesterday_one: 'Thêm {{count}} máy của hôm qua',
+  addYesterday_one: 'Thêm máy của hôm qua',
   addYesterday_other: 'Thêm {{count}} máy của hôm qua',
-  addFromDate_one: 'Thêm {{count}} máy của ngày {{date}}',
+  addFromDate_one: 'Thêm máy của ngày {{date}}',
   addFromDate_other: 'Thêm {{count}} máy của ngày {{date}}',
   earlierFailures: 'Không đạt từ những ngày trước',
   status: {

@@ -9,9 +9,9 @@ export const zh: Translation<typeof en> = {
   emptyEarlier: '当天没有提交检查。',
   backToToday: '回到今天',
   addMachine: '添加机械',
-  addYesterday_one: '添加昨天的 {{count}} 台机械',
+  addYesterday_one: '添加昨天的机械',
   addYesterday_other: '添加昨天的 {{count}} 台机械',
-  addFromDate_one: '添加{{date}}的 {{count}} 台机械',
+  addFromDate_one: '添加{{date}}的机械',
   addFromDate_other: '添加{{date}}的 {{count}} 台机械',
   earlierFailures: '此前不合格的机械',
   status: {
