@@ -44,8 +44,12 @@ describe.each(Object.values(operations))('$operationId', ({ operationId, request
 
     expect(failures).toEqual([]);
   });
+});
 
-  it.runIf(requestBody)('refuses a malformed or oversized body', async () => {
+const operationsWithBody = Object.values(operations).filter(operation => operation.requestBody);
+
+describe.each(operationsWithBody)('$operationId', ({ operationId }) => {
+  it('refuses a malformed or oversized body', async () => {
     const { client, request } = await prepareExample(server, operationId);
     const sendText = body =>
       sendRequest(client, operationId, { params: request.params })

@@ -62,21 +62,9 @@ export async function openFile(
 }
 
 /**
- * Returns the bytes with no access check; an image is always a JPEG. Returns undefined for an
- * unknown id and for a reserved one that is not uploaded.
+ * Returns the bytes of each file with one query and no access check; an image is always a JPEG.
+ * The result omits unknown ids and reserved ones that are not uploaded.
  */
-export async function readFileContent(
-  dependencies: FileDependencies,
-  fileId: string,
-  size?: FileSize,
-): Promise<Buffer | undefined> {
-  const file = await findFile(dependencies, eq(files.id, fileId));
-  return file?.storageKey
-    ? buffer(await dependencies.fileStorage.openObject(getObjectKey(file.storageKey, size)))
-    : undefined;
-}
-
-/** As `readFileContent` for many files, with one query. The result omits ids that have no bytes. */
 export async function readFileContents(
   { database, fileStorage }: FileDependencies,
   fileIds: string[],

@@ -10,7 +10,7 @@ export {
   deleteLinkedObjects,
   type Download,
 } from './downloadLinks.js';
-export { readFileContent, readFileContents } from './downloads.js';
+export { readFileContents } from './downloads.js';
 export { fileProblems } from './problems.js';
 export {
   createPhotoIdsSchema,

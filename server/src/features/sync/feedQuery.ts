@@ -113,6 +113,7 @@ function selectFeed(database: Queryable, types: RecordType[], filter: FeedFilter
 
 /** Every phone asks for the changes after a whole version all day, so that form is prepared. */
 export function createFeedQuery(types: RecordType[]): QueryFeed {
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
   const defineRoleQuery = (role: Role) =>
     definePreparedQuery(database =>
       selectFeed(database, types, {
