@@ -26,6 +26,10 @@ interface Props<Item> extends ScreenFrameProps {
   listFooter?: ReactNode;
 }
 
+function RowSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
 /** A virtualized list screen with its loading, failed, empty and offline states. */
 export function ListContainer<Item>({
   items,
@@ -49,13 +53,14 @@ export function ListContainer<Item>({
         data={isNewSearch ? items.slice(0, INITIAL_ROW_COUNT) : items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}
-        ListHeaderComponent={listHeader ? <View style={styles.group}>{listHeader}</View> : null}
-        ListFooterComponent={listFooter ? <View style={styles.group}>{listFooter}</View> : null}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={listHeader ? <View style={styles.header}>{listHeader}</View> : null}
+        ListFooterComponent={listFooter ? <View style={styles.footer}>{listFooter}</View> : null}
         ListEmptyComponent={
           loadState.isLoaded ? emptyState : <LoadingState loadState={loadState} />
         }
         refreshControl={refreshControl}
-        contentContainerStyle={[contentStyle, toolbar ? styles.underToolbar : null]}
+        contentContainerStyle={[contentStyle, styles.content, toolbar ? styles.underToolbar : null]}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={INITIAL_ROW_COUNT}
@@ -73,5 +78,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   underToolbar: { paddingTop: spacing.xs },
-  group: { gap: spacing.md },
+  // FlatList mounts every row when its window ends in a gap. A separator is part of its row.
+  content: { gap: 0 },
+  separator: { height: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
 });
