@@ -13,6 +13,8 @@ const PDF_TRAILER_BYTES = 4096;
 
 // No image is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
+// Each thread keeps its own buffers, and `MALLOC_ARENA_MAX` raises the default to one per core.
+sharp.concurrency(1);
 
 export interface NormalizedContent {
   mime: StoredMimeType;

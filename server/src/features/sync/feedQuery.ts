@@ -31,6 +31,8 @@ interface FeedFilter {
   firstDate?: string;
 }
 
+type PreparedFeed = ReturnType<ReturnType<typeof selectFeed>['prepare']>;
+
 export type QueryFeed = (
   database: Queryable,
   request: FeedFilter & { member: Member; cursor?: Cursor },
@@ -112,20 +114,21 @@ function selectFeed(database: Queryable, types: RecordType[], filter: FeedFilter
 }
 
 /** Every phone asks for the changes after a whole version all day, so that form is prepared. */
+function defineIncrementalFeed(types: RecordType[], role: Role): (database: Queryable) => PreparedFeed {
+  return definePreparedQuery(database =>
+    selectFeed(database, types, {
+      member: {
+        role,
+        siteId: createParameter('siteId', 'uuid'),
+        userId: createParameter('userId', 'uuid'),
+      },
+      cursor: { version: createParameter('version', 'bigint') },
+    }).prepare(`${role}_feed`),
+  );
+}
+
 export function createFeedQuery(types: RecordType[]): QueryFeed {
-  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-  const defineRoleQuery = (role: Role) =>
-    definePreparedQuery(database =>
-      selectFeed(database, types, {
-        member: {
-          role,
-          siteId: createParameter('siteId', 'uuid'),
-          userId: createParameter('userId', 'uuid'),
-        },
-        cursor: { version: createParameter('version', 'bigint') },
-      }).prepare(`${role}_feed`),
-    );
-  const preparedQueries = { admin: defineRoleQuery('admin'), worker: defineRoleQuery('worker') };
+  const preparedQueries = { admin: defineIncrementalFeed(types, 'admin'), worker: defineIncrementalFeed(types, 'worker') };
   const runWorkerQuery = createConcurrencyLimit(MAX_CONCURRENT_WORKER_QUERIES);
 
   const executeQuery: QueryFeed = async (database, request) => {
