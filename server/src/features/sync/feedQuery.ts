@@ -114,7 +114,10 @@ function selectFeed(database: Queryable, types: RecordType[], filter: FeedFilter
 }
 
 /** Every phone asks for the changes after a whole version all day, so that form is prepared. */
-function defineIncrementalFeed(types: RecordType[], role: Role): (database: Queryable) => PreparedFeed {
+function defineIncrementalFeed(
+  types: RecordType[],
+  role: Role,
+): (database: Queryable) => PreparedFeed {
   return definePreparedQuery(database =>
     selectFeed(database, types, {
       member: {
@@ -128,7 +131,10 @@ function defineIncrementalFeed(types: RecordType[], role: Role): (database: Quer
 }
 
 export function createFeedQuery(types: RecordType[]): QueryFeed {
-  const preparedQueries = { admin: defineIncrementalFeed(types, 'admin'), worker: defineIncrementalFeed(types, 'worker') };
+  const preparedQueries = {
+    admin: defineIncrementalFeed(types, 'admin'),
+    worker: defineIncrementalFeed(types, 'worker'),
+  };
   const runWorkerQuery = createConcurrencyLimit(MAX_CONCURRENT_WORKER_QUERIES);
 
   const executeQuery: QueryFeed = async (database, request) => {
