@@ -26,7 +26,7 @@ export const exportsFeature: Feature = {
     { name: 'Exports', component: ExportsScreen, access: 'admin' },
     { name: 'ExportForm', component: ExportFormScreen, access: 'admin' },
   ],
-  slots: { adminTiles: [ExportsTile] },
+  slots: { adminSecondaryTiles: [ExportsTile] },
   alerts: {
     exportReady: createAlertPresenter('ready'),
     exportFailed: createAlertPresenter('failed'),
