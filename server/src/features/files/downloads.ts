@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { notFound, ProblemError } from '../../http/problem.js';
