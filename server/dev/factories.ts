@@ -9,8 +9,12 @@ import { runSiteWrite } from '../src/records/siteWrite.js';
 export type MemberFields = Partial<typeof memberships.$inferInsert> & { phone?: string | null };
 export type InsertedMember = Member & { phone: string | null };
 
+/** Sequential, because thousands of random numbers collide. */
+let nextSubscriberNumber = randomInt(10_000_000, 90_000_000);
+
 export function generatePhone(): string {
-  return `+8210${randomInt(10_000_000, 100_000_000)}`;
+  nextSubscriberNumber += 1;
+  return `+8210${nextSubscriberNumber}`;
 }
 
 /** Inserts users and their memberships. The default is a worker with a job and health consent. */
