@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { Notice } from '../../../shared/components/Notice';
 import { RowGroup } from '../../../shared/components/Row';
 import { StateMessage } from '../../../shared/components/StateMessage';
@@ -95,12 +95,9 @@ export function DailyWorkFormScreen({ route }: ScreenProps<'DailyWorkForm'>): Re
         />
       )}
       {isConfirmingDeletion && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('deleteTitle')}
           message={t('deleteMessage')}
-          confirmLabel={t('common:delete')}
           onConfirm={deleteWork}
           onClose={() => setIsConfirmingDeletion(false)}
         />

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { IconBadge } from '../../../shared/components/IconBadge';
-import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { RowContent } from '../../../shared/components/Row';
@@ -67,9 +67,7 @@ export const ExportCard = memo(function ExportCardContent({
         />
       )}
       <ThemedText variant="secondary">{details.filter(Boolean).join(' · ')}</ThemedText>
-      {status === 'failed' && (
-        <Notice tone="danger" icon="alert-circle" text={retry.errorMessage ?? t('failedHelp')} />
-      )}
+      {status === 'failed' && <ErrorNotice message={retry.errorMessage ?? t('failedHelp')} />}
       <ButtonRow
         secondary={
           <Button
@@ -101,12 +99,9 @@ export const ExportCard = memo(function ExportCardContent({
         )}
       </ButtonRow>
       {model.isDeleting && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('deleteTitle')}
           message={t('deleteMessage')}
-          confirmLabel={t('common:delete')}
           onConfirm={model.confirmDeletion}
           onClose={() => model.setIsDeleting(false)}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { Notice } from '../../../shared/components/Notice';
 import { InvalidFieldAnchor } from '../../../shared/forms/InvalidFieldAnchor';
 import { useStackNavigation } from '../../../shared/navigation/routes';
@@ -14,11 +15,11 @@ import { PhotoField } from '../../files';
 import { countAnswers, type InspectionDraft } from '../services/drafts';
 import { getMachineLabel } from '../services/labels';
 import { useChecklistViewModel } from '../viewmodels/useChecklistViewModel';
-import { DeleteDraftDialog, SubmitDialog } from './ChecklistDialogs';
 import { ChecklistItemCard } from './ChecklistItemCard';
 import { ChecklistProgress } from './ChecklistProgress';
 import { ReinspectionNotice } from './ReinspectionNotice';
 import { StatusPill } from './StatusPill';
+import { SubmitDialog } from './SubmitDialog';
 
 export function ChecklistForm({ draft }: { draft: InspectionDraft }): ReactNode {
   const { t } = useTranslation(['machinery', 'common']);
@@ -89,7 +90,12 @@ export function ChecklistForm({ draft }: { draft: InspectionDraft }): ReactNode 
         <SubmitDialog draft={draft} onConfirm={model.submitDraft} onClose={closeDialog} />
       )}
       {model.dialog === 'delete' && (
-        <DeleteDraftDialog onConfirm={model.deleteDraft} onClose={closeDialog} />
+        <DeleteDialog
+          title={t('deleteTitle')}
+          message={t('deleteMessage')}
+          onConfirm={model.deleteDraft}
+          onClose={closeDialog}
+        />
       )}
     </FormContainer>
   );

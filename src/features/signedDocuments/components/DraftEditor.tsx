@@ -4,6 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { Banner } from '../../../shared/components/Notice';
 import { formatDate } from '../../../shared/utils/siteTime';
 import { useIsKeyboardVisible } from '../../../shared/utils/useIsKeyboardVisible';
@@ -103,12 +104,9 @@ export function DraftEditor({ document }: { document: SignedDocument }): ReactNo
         />
       )}
       {dialog === 'delete' && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('deleteTitle')}
           message={t('deleteMessage')}
-          confirmLabel={t('common:delete')}
           onConfirm={model.deleteDraft}
           onClose={closeDialog}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { useStackNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import { useAction } from '../../../shared/utils/useAction';
 import type { SignatureRequest, SignedDocument } from '../../signatures';
@@ -47,9 +47,7 @@ function SigningAttendees({
       onChange={changeSelection}
       footer={
         <>
-          {save.errorMessage && (
-            <Notice tone="danger" icon="alert-circle" text={save.errorMessage} />
-          )}
+          <ErrorNotice message={save.errorMessage} />
           <Button label={t('save')} icon="check" isBusy={save.isRunning} onPress={save.run} />
         </>
       }

@@ -5,11 +5,12 @@ import type { InspectionDraft } from '../services/drafts';
 import { hasFailedItem } from '../services/inspections';
 
 interface Props {
+  draft: InspectionDraft;
   onConfirm(): Promise<void> | void;
   onClose(): void;
 }
 
-export function SubmitDialog({ draft, ...actions }: Props & { draft: InspectionDraft }): ReactNode {
+export function SubmitDialog({ draft, ...actions }: Props): ReactNode {
   const { t } = useTranslation('machinery');
   const hasFailure = hasFailedItem(draft.items);
   const passOutcome = draft.reinspectionOfId ? 'cleared' : 'passed';
@@ -20,20 +21,6 @@ export function SubmitDialog({ draft, ...actions }: Props & { draft: InspectionD
       title={t('confirm.title')}
       message={t(`confirm.${hasFailure ? 'failed' : passOutcome}`)}
       confirmLabel={t('confirm.action')}
-      {...actions}
-    />
-  );
-}
-
-export function DeleteDraftDialog(actions: Props): ReactNode {
-  const { t } = useTranslation(['machinery', 'common']);
-  return (
-    <ConfirmDialog
-      icon="trash-2"
-      tone="danger"
-      title={t('deleteTitle')}
-      message={t('deleteMessage')}
-      confirmLabel={t('common:delete')}
       {...actions}
     />
   );
