@@ -17,11 +17,11 @@ main {
 
 iframe {
   width: 390px;
-  height: min(844px, 100vh - 72px);
-  padding-top: 20px;
-  border: 12px solid #0f172a;
-  border-radius: 44px;
-  background: #0f1e35;
+  height: min(844px, 100vh - 104px);
+  border: solid #0f172a;
+  border-width: 28px 12px;
+  border-radius: 40px;
+  background: #0f172a;
 }
 
 aside {

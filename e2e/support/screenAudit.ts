@@ -13,6 +13,19 @@ export function listScreenFaults() {
     element &&
     (getComputedStyle(element).overflowX === 'auto' ||
       isInHorizontalScroller(element.parentElement));
+  /** Lists the Latin words that span two lines. A word of over 16 letters is free to break. */
+  const listBrokenWords = element =>
+    [...element.childNodes]
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/\p{Script=Latin}+/gu)].filter(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const lineTops = new Set([...range.getClientRects()].map(rect => rect.top));
+          return word.length <= 16 && lineTops.size > 1;
+        }),
+      );
   const faults = [];
 
   const controls = root.querySelectorAll('button, input, textarea, select, [tabindex="0"]');
@@ -33,6 +46,9 @@ export function listScreenFaults() {
     const { left, right } = element.getBoundingClientRect();
     if (RAW_VALUE.test(element.textContent)) {
       faults.push(`"${element.textContent}" shows a raw value`);
+    }
+    for (const [word] of listBrokenWords(element)) {
+      faults.push(`"${word}" breaks across two lines`);
     }
     if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element)) {
       faults.push(`"${element.textContent}" extends past the screen`);

@@ -2,7 +2,6 @@ import './routes';
 import type { Feature } from '../../shared/feature/feature';
 import { AttendanceSummary, AttendanceTile, FlaggedCount } from './components/AdminHomeParts';
 import { MemberAttendanceRow } from './components/MemberAttendanceRow';
-import { ReviewNotice } from './components/ReviewNotice';
 import { SiteCodePrefetcher } from './components/SiteCodePrefetcher';
 import { WorkerLinks } from './components/WorkerLinks';
 import { WorkerStatusPanel } from './components/WorkerStatusPanel';
@@ -36,7 +35,6 @@ export const attendanceFeature: Feature = {
   slots: {
     adminSummary: [AttendanceSummary],
     adminCounts: [FlaggedCount],
-    adminSections: [ReviewNotice],
     adminTiles: [AttendanceTile],
     workerSummary: [WorkerStatusPanel],
     workerLinks: [WorkerLinks],

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, spacing, targetSize, tones } from '../theme';
+import { IsInButtonRowContext } from './ButtonRow';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -44,12 +45,19 @@ export function Button({
   style,
 }: Props): ReactNode {
   const { textColor, style: variantStyle } = VARIANTS[variant];
+  const isInButtonRow = useContext(IsInButtonRowContext);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, size === 'regular' && styles.regular, variantStyle, style]}
+      style={[
+        styles.button,
+        size === 'regular' && styles.regular,
+        isInButtonRow && styles.stretched,
+        variantStyle,
+        style,
+      ]}
     >
       {variant === 'primary' && (
         <View style={styles.background}>
@@ -79,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   regular: { minHeight: targetSize.primary },
+  stretched: { flexGrow: 1 },
   background: {
     ...StyleSheet.absoluteFillObject,
     borderRadius: radius.control,

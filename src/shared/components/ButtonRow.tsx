@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTextColumnStyle } from '../theme';
+
+/** A `Button` in a row takes the row's height, which a label of two lines increases. */
+export const IsInButtonRowContext = createContext(false);
 
 /** A narrow secondary action beside the main one, which takes the remaining width. */
 export function ButtonRow({
@@ -13,8 +16,10 @@ export function ButtonRow({
   const columnStyle = useTextColumnStyle(140);
   return (
     <View style={styles.row}>
-      <View style={styles.secondary}>{secondary}</View>
-      <View style={[columnStyle, styles.main]}>{children}</View>
+      <IsInButtonRowContext value>
+        <View style={styles.secondary}>{secondary}</View>
+        <View style={[columnStyle, styles.main]}>{children}</View>
+      </IsInButtonRowContext>
     </View>
   );
 }
@@ -22,6 +27,6 @@ export function ButtonRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The ratio lets the secondary action grow only when it has a line to itself.
-  secondary: { flexGrow: 1 },
+  secondary: { flexGrow: 1, maxWidth: '100%' },
   main: { flexGrow: 1000 },
 });

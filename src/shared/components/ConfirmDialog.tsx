@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../utils/useAction';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 
 interface Props extends Omit<DialogProps, 'children'> {
   confirmLabel: string;
@@ -22,9 +22,7 @@ export function ConfirmDialog({ confirmLabel, onConfirm, children, ...dialog }: 
   return (
     <Dialog {...dialog}>
       {children}
-      {confirmation.errorMessage && (
-        <Notice tone="danger" icon="alert-circle" text={confirmation.errorMessage} />
-      )}
+      <ErrorNotice message={confirmation.errorMessage} />
       <Button
         label={confirmLabel}
         variant={dialog.tone === 'danger' ? 'danger' : 'primary'}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, useTextColumnStyle } from '../theme';
+import { colors, estimateLongestWordWidth, radius, spacing, useTextColumnStyle } from '../theme';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 108;
 
 interface RowContentProps {
   title: string;
@@ -26,7 +28,9 @@ export function RowContent({
   trailing,
   hasChevron,
 }: RowContentProps): ReactNode {
-  const columnStyle = useTextColumnStyle(108);
+  const columnStyle = useTextColumnStyle(
+    Math.max(MIN_TEXT_WIDTH, estimateLongestWordWidth(title, 'rowTitle')),
+  );
   return (
     <View style={styles.content}>
       {leading}
@@ -44,7 +48,7 @@ export function RowContent({
   );
 }
 
-/** A row of a `RowGroup`. One that can be pressed shows a chevron unless it has `trailing`. */
+/** A row of a `RowGroup`. One that can be pressed has a chevron by default, unless it has `trailing`. */
 export function Row({
   onPress,
   trailing,
@@ -59,7 +63,7 @@ export function Row({
   }
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <RowContent {...content} trailing={trailing} hasChevron={!trailing} />
+      <RowContent hasChevron={!trailing} {...content} trailing={trailing} />
     </Touchable>
   );
 }

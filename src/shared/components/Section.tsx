@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing, useTextColumnStyle } from '../theme';
+import { colors, estimateLongestWordWidth, spacing, useTextColumnStyle } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+
+const MIN_TITLE_WIDTH = 80;
 
 interface Props {
   title: string;
@@ -12,7 +14,9 @@ interface Props {
 }
 
 export function Section({ title, action, children }: Props): ReactNode {
-  const titleStyle = useTextColumnStyle(80);
+  const titleStyle = useTextColumnStyle(
+    Math.max(MIN_TITLE_WIDTH, estimateLongestWordWidth(title, 'rowTitle')),
+  );
   return (
     <View style={styles.section}>
       <View style={styles.header}>

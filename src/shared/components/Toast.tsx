@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.onDarkBorder,
     backgroundColor: colors.navy,
     boxShadow: `0 6px 16px ${colors.shadow}`,
     pointerEvents: 'none',

@@ -30,6 +30,8 @@ export interface SlotProps {
   /** `CountTile`s: the four daily tasks, then the rest. */
   adminTiles: object;
   adminSecondaryTiles: object;
+  /** `RowGroup`s, for screens that have no count. */
+  adminLinks: object;
   /** Worker home, top to bottom. The first is inside the header's summary panel. */
   workerSummary: object;
   workerBanners: object;

@@ -39,7 +39,7 @@ export function FieldFrame({
           {label}
           {isRequired && (
             <ThemedText variant="label" color={colors.danger}>
-              {' *'}
+              {'\u00a0*'}
             </ThemedText>
           )}
         </ThemedText>

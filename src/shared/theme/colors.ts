@@ -17,7 +17,7 @@ export const colors = {
   navy: '#0f1e35',
   onDark: '#ffffff',
   onDarkSecondary: '#cbd5e1',
-  onDarkDanger: '#fca5a5',
+  onDarkDanger: '#fdb0b0',
   onDarkWarning: '#fde68a',
   onDarkSuccess: '#34d399',
   onDarkInfo: '#60a5fa',
@@ -35,7 +35,7 @@ export const colors = {
 export const tones = {
   info: { text: '#1d4ed8', fill: '#dbeafe', accent: colors.action },
   success: { text: '#166534', fill: '#dcfce7', accent: colors.pass },
-  warning: { text: '#92400e', fill: '#fef3c7', accent: '#f59e0b' },
+  warning: { text: '#92400e', fill: '#fef3c7', accent: '#d97706' },
   danger: { text: '#b91c1c', fill: '#fee2e2', accent: colors.danger },
   neutral: { text: '#475569', fill: '#e2e8f0', accent: '#64748b' },
 };

@@ -1,4 +1,4 @@
 export { colors, gradients, tones, type Tone } from './colors';
 export { radius, spacing, targetSize } from './metrics';
-export { typography, type TextVariant } from './typography';
+export { estimateLongestWordWidth, typography, type TextVariant } from './typography';
 export { useTextColumnStyle } from './useTextColumnStyle';

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../shared/components/Icon';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { Pill } from '../../../shared/components/Pill';
 import { Row, RowGroup } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
-import { spacing } from '../../../shared/theme';
 import { CATEGORIES, countItems } from '../services/groups';
 import { useAttentionGroups } from '../viewmodels/useAttentionGroups';
 
@@ -31,18 +28,10 @@ export function AttentionCard(): ReactNode {
           total: firstGroup.items.length,
         })}
         leading={<IconBadge icon="list" tone={tone} />}
-        trailing={
-          <View style={styles.trailing}>
-            <Pill tone={tone} label={String(countItems(groups))} />
-            <Icon name="chevron-right" />
-          </View>
-        }
+        trailing={<Pill tone={tone} label={String(countItems(groups))} />}
+        hasChevron
         onPress={() => navigation.navigate('Attention')}
       />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});

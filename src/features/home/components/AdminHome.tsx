@@ -36,6 +36,7 @@ export function AdminHome(): ReactNode {
         <Slot name="adminTiles" />
         <Slot name="adminSecondaryTiles" />
       </View>
+      <Slot name="adminLinks" />
     </HomeFrame>
   );
 }

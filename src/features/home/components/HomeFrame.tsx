@@ -13,7 +13,12 @@ import { SummaryPanel } from '../../../shared/components/SummaryPanel';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useFeedState } from '../../../shared/sync/useRecords';
-import { colors, spacing } from '../../../shared/theme';
+import {
+  colors,
+  estimateLongestWordWidth,
+  spacing,
+  useTextColumnStyle,
+} from '../../../shared/theme';
 import { AlertsButton } from '../../alerts';
 
 interface Props {
@@ -40,6 +45,7 @@ export function HomeFrame({
   const [isScrolled, setIsScrolled] = useState(false);
   const feedState = useFeedState();
   const refreshControl = useRefreshControl(feedState);
+  const titleStyle = useTextColumnStyle(estimateLongestWordWidth(title, 'title'));
   return (
     <PageFrame footer={footer}>
       <ScrollView
@@ -51,7 +57,7 @@ export function HomeFrame({
       >
         <HeaderFrame>
           <View style={styles.bar}>
-            <View style={styles.titles}>
+            <View style={titleStyle}>
               <ThemedText variant="secondary" color={colors.onDarkSecondary}>
                 {overline}
               </ThemedText>
@@ -59,12 +65,14 @@ export function HomeFrame({
                 {title}
               </ThemedText>
             </View>
-            <AlertsButton />
-            <HeaderButton
-              icon={settingsIcon}
-              label={t('settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
+            <View style={styles.actions}>
+              <AlertsButton />
+              <HeaderButton
+                icon={settingsIcon}
+                label={t('settings')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            </View>
           </View>
           {summary ? <SummaryPanel>{summary}</SummaryPanel> : null}
         </HeaderFrame>
@@ -80,8 +88,9 @@ export function HomeFrame({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
+  // A title with a word too long to fit beside the buttons moves under them.
+  bar: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
   statusBarBackground: {
     position: 'absolute',
     top: 0,

@@ -16,11 +16,16 @@ const PENDING_DISPLAY_DELAY_MS = 700;
 function useIsPendingShown(hasPendingWrites: boolean, isOffline: boolean): boolean {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => {
-    const delayMs = hasPendingWrites && !isOffline ? PENDING_DISPLAY_DELAY_MS : 0;
-    const timer = setTimeout(() => setHasDelayElapsed(hasPendingWrites), delayMs);
-    return () => clearTimeout(timer);
-  }, [hasPendingWrites, isOffline]);
-  return hasPendingWrites && hasDelayElapsed;
+    if (!hasPendingWrites) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setHasDelayElapsed(true), PENDING_DISPLAY_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setHasDelayElapsed(false);
+    };
+  }, [hasPendingWrites]);
+  return hasPendingWrites && (isOffline || hasDelayElapsed);
 }
 
 function SiteSyncBanner(): ReactNode {
