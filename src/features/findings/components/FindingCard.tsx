@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
+import { LocationLine } from '../../../shared/components/LocationLine';
 import { SyncStatusStrip } from '../../../shared/components/SyncStatusStrip';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useStackNavigation } from '../../../shared/navigation/routes';
@@ -8,7 +9,6 @@ import { spacing } from '../../../shared/theme';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { FileImage } from '../../files';
 import type { FindingItem } from '../services/findingItems';
-import { LocationLine } from './LocationLine';
 import { STATUS_APPEARANCE, StatusPill } from './StatusPill';
 
 export const FindingCard = memo(function FindingCard({

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
 import { DetailItem } from '../../../shared/components/DetailItem';
 import { IconBadge } from '../../../shared/components/IconBadge';
+import { LocationLine } from '../../../shared/components/LocationLine';
 import { RefusalNotice } from '../../../shared/components/RefusalNotice';
 import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
@@ -11,7 +12,6 @@ import { formatDateTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { PhotoStrip } from '../../files';
 import type { FindingItem } from '../services/findingItems';
-import { LocationLine } from './LocationLine';
 
 export function FindingDetails({ finding }: { finding: FindingItem }): ReactNode {
   const { t } = useTranslation('findings');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
-import { StateMessage } from '../../../shared/components/StateMessage';
+import { MissingRecordScreen } from '../../../shared/components/containers/MissingRecordScreen';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { FindingDetails } from '../components/FindingDetails';
 import { StatusPill } from '../components/StatusPill';
@@ -16,22 +16,23 @@ export function FindingDetailScreen({
   const { t } = useTranslation(['findings', 'common']);
   const { findingId } = route.params;
   const { finding, ...model } = useFindingDetailViewModel(findingId);
+  if (!finding) {
+    return (
+      <MissingRecordScreen
+        headerTitle={t('finding')}
+        icon="slash"
+        title={t('goneTitle')}
+        message={t('goneMessage')}
+      />
+    );
+  }
 
   return (
     <>
       <DetailContainer
         title={t('finding')}
-
-        headerActions={finding && <StatusPill status={finding.status} />}
+        headerActions={<StatusPill status={finding.status} />}
         loadState={model.loadState}
-        emptyState={
-          <StateMessage
-            icon="slash"
-            tone="neutral"
-            title={t('goneTitle')}
-            message={t('goneMessage')}
-          />
-        }
         footer={
           model.canResolve && (
             <Button
@@ -42,18 +43,14 @@ export function FindingDetailScreen({
           )
         }
       >
-        {finding && (
-          <>
-            <FindingDetails finding={finding} />
-            {model.canDelete && (
-              <Button
-                label={t('common:delete')}
-                icon="trash-2"
-                variant="dangerLink"
-                onPress={() => model.setIsDeleting(true)}
-              />
-            )}
-          </>
+        <FindingDetails finding={finding} />
+        {model.canDelete && (
+          <Button
+            label={t('common:delete')}
+            icon="trash-2"
+            variant="dangerLink"
+            onPress={() => model.setIsDeleting(true)}
+          />
         )}
       </DetailContainer>
       {model.isDeleting && (

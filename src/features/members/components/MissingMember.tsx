@@ -1,24 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
-import { StateMessage } from '../../../shared/components/StateMessage';
-import { useFeedState } from '../../../shared/sync/useRecords';
+import { MissingRecordScreen } from '../../../shared/components/containers/MissingRecordScreen';
 
-/** Stands in for a member's screen while the cache loads, and after their account is deleted. */
 export function MissingMember(): ReactNode {
   const { t } = useTranslation('members');
   return (
-    <DetailContainer
-      title={t('title')}
-      loadState={useFeedState()}
-      emptyState={
-        <StateMessage
-          icon="user-x"
-          tone="neutral"
-          title={t('missingTitle')}
-          message={t('missingMessage')}
-        />
-      }
+    <MissingRecordScreen
+      headerTitle={t('title')}
+      icon="user-x"
+      title={t('missingTitle')}
+      message={t('missingMessage')}
     />
   );
 }

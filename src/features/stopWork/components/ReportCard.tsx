@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
-import { Icon } from '../../../shared/components/Icon';
+import { LocationLine } from '../../../shared/components/LocationLine';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { spacing } from '../../../shared/theme';
 import { PhotoStrip } from '../../files';
@@ -26,12 +26,7 @@ export function ReportCard({ request, hasStatus, children }: Props): ReactNode {
       )}
       <View style={styles.text}>
         <ThemedText variant="rowTitle">{translateDescription(request.description)}</ThemedText>
-        <View style={styles.location}>
-          <Icon name="map-pin" size={16} />
-          <ThemedText variant="secondary" style={styles.locationText}>
-            {request.location}
-          </ThemedText>
-        </View>
+        <LocationLine location={request.location} />
       </View>
       <PhotoStrip fileIds={request.photoIds} />
       {children}
@@ -42,6 +37,4 @@ export function ReportCard({ request, hasStatus, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   status: { alignItems: 'flex-start' },
   text: { gap: spacing.xs },
-  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  locationText: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../shared/components/Icon';
-import { ThemedText } from '../../../shared/components/ThemedText';
-import { spacing } from '../../../shared/theme';
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
+import { spacing } from '../theme';
 
 export function LocationLine({
   location,
