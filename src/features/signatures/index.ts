@@ -22,7 +22,7 @@ export {
   type DocumentKind,
   type SignedDocument,
 } from './services/documents';
-export type { SignatureRequest } from './services/signatureRequests';
+export { hasEveryAttendee, type SignatureRequest } from './services/signatureRequests';
 export { findWorkLog, getWorkLogDestination } from './services/workLogs';
 export { useDocumentTitle } from './viewmodels/useDocumentTitle';
 export { useSignatureRequests } from './viewmodels/useSignatureRequests';

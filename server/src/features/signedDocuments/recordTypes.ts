@@ -1,7 +1,6 @@
-import { eq, gte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { isInSubquery } from '../../database/conditions.js';
 import { dateSchema, instantSchema } from '../../http/schemas.js';
 import type { Viewer } from '../../records/member.js';
 import {
@@ -17,6 +16,11 @@ import {
   REQUEST_STATUSES,
   SIGNER_ROLES,
 } from './kinds.js';
+import {
+  belongsToSnapshotDocument,
+  isDocumentInSnapshot,
+  isRequestInSnapshot,
+} from './snapshot.js';
 import { documentNotes, signatureRequests, signatures, signedDocuments } from './tables.js';
 
 function allowAdministratorsAndSigners(member: Viewer, docId: PgColumn): SQL {
@@ -24,27 +28,6 @@ function allowAdministratorsAndSigners(member: Viewer, docId: PgColumn): SQL {
     ? sql`true`
     : sql`exists (select from ${signatureRequests} own
                   where own.doc_id = ${docId} and own.user_id = ${member.userId})`;
-}
-
-/** Recent and open documents, and older ones that `member` has yet to sign. */
-function isDocumentInSnapshot(firstDate: string, member: Viewer): SQL | undefined {
-  return or(
-    gte(signedDocuments.date, firstDate),
-    ne(signedDocuments.status, 'locked'),
-    isInSubquery(
-      signedDocuments.id,
-      sql`select own.doc_id from ${signatureRequests} own
-          where own.user_id = ${member.userId} and own.status = 'pending'`,
-    ),
-  );
-}
-
-function belongsToSnapshotDocument(docId: PgColumn, firstDate: string, member: Viewer): SQL {
-  return isInSubquery(
-    docId,
-    sql`select ${signedDocuments.id} from ${signedDocuments}
-        where ${eq(signedDocuments.siteId, member.siteId)} and ${isDocumentInSnapshot(firstDate, member)}`,
-  );
 }
 
 export const signedDocumentType = defineRecordType({
@@ -125,8 +108,7 @@ export const signatureRequestType = defineRecordType({
       from ${signatures} where ${signatures.requestId} = ${signatureRequests.id})`,
   },
   isVisibleTo: member => allowAdministratorsAndOwner(member, signatureRequests.userId),
-  isInSnapshot: (firstDate, member) =>
-    belongsToSnapshotDocument(signatureRequests.docId, firstDate, member),
+  isInSnapshot: isRequestInSnapshot,
 });
 
 export const documentNoteType = defineRecordType({

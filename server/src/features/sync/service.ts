@@ -1,11 +1,10 @@
 import type { Dependencies } from '../../dependencies.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Member } from '../../records/member.js';
+import { SNAPSHOT_DAY_COUNT } from '../../records/recordType.js';
 import { addDays, getSiteDate } from '../../utils/siteTime.js';
 import { cursorExpired, decodeCursor, encodeCursor, type Cursor } from './cursor.js';
 import { PAGE_SIZE, type QueryFeed } from './feedQuery.js';
-
-const SNAPSHOT_DAY_COUNT = 7;
 
 export interface SyncPage {
   records: Record<string, object[]>;

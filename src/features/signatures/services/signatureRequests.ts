@@ -49,3 +49,12 @@ export function getSignedAt(request: SignatureRequest): string | undefined {
 export function formatRequestTime({ requestedAt }: SignatureRequest, today: string): string {
   return getSiteDate(requestedAt) === today ? formatTime(requestedAt) : formatDateTime(requestedAt);
 }
+
+/** On a large site, a snapshot omits the signed attendees' requests of older locked documents. */
+export function hasEveryAttendee(
+  document: RecordOf<'signedDocument'>,
+  requests: readonly SignatureRequest[],
+): boolean {
+  const attendees = requests.filter(request => request.signerRole === 'attendee');
+  return document.status !== 'locked' || attendees.length >= document.attendeeCount;
+}

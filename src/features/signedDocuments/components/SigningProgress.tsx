@@ -55,7 +55,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
       headerSummary={
         <DocumentPanel document={document} leaderName={document.leaderName}>
           <SigningProgressBar
-            signedCount={attendees.length - pendingCount}
+            signedCount={document.attendeeCount - pendingCount}
             attendeeCount={document.attendeeCount}
           />
         </DocumentPanel>
@@ -88,6 +88,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
         document={document}
         attendees={attendees}
         pendingCount={pendingCount}
+        loadState={loadState}
         onRemind={() => setDialog('remind')}
       />
       {leaderRequest && (

@@ -18,7 +18,7 @@ export function DocumentAttendeesScreen({
 }: ScreenProps<'DocumentAttendees'>): ReactNode {
   const { t } = useTranslation(['signedDocuments', 'common']);
   const { documentId, isHandOver } = route.params;
-  const { requests, loadState } = useSignedDocument(documentId);
+  const { document, requests, loadState } = useSignedDocument(documentId);
   const [searchText, setSearchText] = useState('');
   // The next attendee starts from the whole list.
   useEffect(() => navigation.addListener('blur', () => setSearchText('')), [navigation]);
@@ -29,14 +29,15 @@ export function DocumentAttendeesScreen({
     ({ userName, crew }) =>
       !query || toSearchKey(userName).includes(query) || toSearchKey(crew ?? '').includes(query),
   );
+  const attendeeCount = document?.attendeeCount ?? 0;
   const isHandOverFinished = isHandOver && pending.length === 0;
 
   return (
     <ListContainer
       title={t(isHandOver ? 'handOver' : 'attendees')}
       subtitle={t('progress', {
-        signedCount: attendees.length - pending.length,
-        attendeeCount: attendees.length,
+        signedCount: attendeeCount - pending.length,
+        attendeeCount,
       })}
       toolbar={
         !isHandOverFinished && (

@@ -58,7 +58,7 @@ export function SignedDocumentsScreen({ navigation }: ScreenProps<'SignedDocumen
         renderItem={document => (
           <DocumentCard
             document={document}
-            signedCount={getSignedCount(document.id)}
+            signedCount={getSignedCount(document)}
             listDate={date}
           />
         )}

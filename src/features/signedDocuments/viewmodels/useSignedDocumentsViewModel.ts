@@ -13,7 +13,7 @@ interface SignedDocumentsViewModel {
   setDate(date: string): void;
   documents: SignedDocument[];
   worksWithoutLog: RecordOf<'dailyWork'>[];
-  getSignedCount(documentId: string): number;
+  getSignedCount(document: SignedDocument): number;
   loadState: LoadState;
 }
 
@@ -26,11 +26,12 @@ export function useSignedDocumentsViewModel(): SignedDocumentsViewModel {
   const allDocuments = useRecords('signedDocument');
   const requests = useSignatureRequests();
   const works = useDailyWorks(date);
-  const signaturesByDocumentId = useMemo(
+  // Pending requests are always cached; signed ones may not be.
+  const pendingByDocumentId = useMemo(
     () =>
       groupBy(
         requests.filter(
-          ({ signerRole, status }) => signerRole === 'attendee' && status === 'signed',
+          ({ signerRole, status }) => signerRole === 'attendee' && status === 'pending',
         ),
         request => request.docId,
       ),
@@ -52,7 +53,8 @@ export function useSignedDocumentsViewModel(): SignedDocumentsViewModel {
     documents: selectDocuments(allDocuments, date, today),
     worksWithoutLog:
       date === today ? works.filter(work => !findWorkLog(allDocuments, work.id)) : [],
-    getSignedCount: documentId => signaturesByDocumentId.get(documentId)?.length ?? 0,
+    getSignedCount: ({ id, attendeeCount }) =>
+      attendeeCount - (pendingByDocumentId.get(id)?.length ?? 0),
     loadState: useFetchedRecords(
       'signedDocument',
       isBeforeSnapshot(date, today) ? fetchDocuments : null,
