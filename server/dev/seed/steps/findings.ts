@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createFinding, resolveFinding } from '../../../src/features/findings/service.js';
+import { createFinding, resolveFinding } from '../../../src/features/findings/index.js';
 import { writeAsMember } from '../../factories.js';
 import { getSeedInstant, type SeedContext } from '../context.js';
 import { storeSeedPhoto, type Scene } from '../photos.js';

@@ -43,6 +43,15 @@ it('delivers a finding with its author and site date to administrators', async (
   ]);
 });
 
+it.each(['2101-01-01T00:00:00Z', '1970-01-01T00:10:00Z'])(
+  'uses the receipt date for the implausible device time %s',
+  async occurredAt => {
+    const { admin } = await server.createSite();
+
+    expect((await createFinding(admin, { occurredAt })).date).toBe('2100-01-11');
+  },
+);
+
 it('records the author as the resolver of a finding saved as resolved', async () => {
   const { admin } = await server.createSite();
 

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
+import { getActionDate } from '../../http/actionTime.js';
 import { createFieldError, duplicateId, notFound, ProblemError } from '../../http/problem.js';
-import { correctDeviceTime, type MemberWrite } from '../../http/writeRoute.js';
+import type { MemberWrite } from '../../http/writeRoute.js';
 import { recordDeletion } from '../../records/siteWrite.js';
-import { getSiteDate } from '../../utils/siteTime.js';
 import { claimFiles, MAX_PHOTO_COUNT } from '../files/index.js';
 import { listMemberUserIds } from '../members/index.js';
 import { findingAlreadyResolved, notFindingAuthor } from './problems.js';
@@ -34,7 +34,7 @@ export async function createFinding(
       ...(input.status === 'resolved' && getResolverFields(write, occurredAt)),
       ...input,
       version: write.version,
-      date: getSiteDate(correctDeviceTime(write, occurredAt)),
+      date: getActionDate(write, occurredAt),
       authorId: write.actor.userId,
       authorName: write.actor.name,
       createdAt: new Date(occurredAt),

@@ -69,6 +69,26 @@ it("tells the failure's operator when a reinspection with another operator passe
   });
 });
 
+it('does not tell the operator of a pass while another failure stops the machine', async () => {
+  const site = await server.createSite();
+  const { id } = await submitFailure(site);
+  await submitFailure(site, { regNo: '002가4568' });
+
+  await submitInspection(site, { reinspectionOfId: id });
+
+  expect(server.pushGateway.getAlertKindsTo(site.worker.userId)).not.toContain('machineCleared');
+});
+
+it('tells the operator of a pass while a different machine has a failure', async () => {
+  const site = await server.createSite();
+  const { id } = await submitFailure(site);
+  await submitFailure(site, { regNo: '002가 9999' });
+
+  await submitInspection(site, { reinspectionOfId: id });
+
+  expect(server.pushGateway.getAlertKindsTo(site.worker.userId)).toContain('machineCleared');
+});
+
 it('ignores spacing and character width in the registration number', async () => {
   const site = await server.createSite();
   const { id } = await submitFailure(site);

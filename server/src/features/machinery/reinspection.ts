@@ -9,6 +9,11 @@ interface Machine {
   regNo: string;
 }
 
+export interface ClearedFailure {
+  id: string;
+  operatorUserId: string;
+}
+
 /** Ignores spacing, letter case and character width in `regNo`. */
 function getMachineKey({ machineType, regNo }: Machine): string {
   return `${machineType}|${regNo.normalize('NFKC').replace(/\s/g, '').toUpperCase()}`;
@@ -34,7 +39,7 @@ export async function clearFailures(
   write: SiteWrite,
   failureId: string,
   clearedById: string,
-): Promise<{ id: string; operatorUserId: string }[]> {
+): Promise<ClearedFailure[]> {
   const isInChain = sql`${machineInspections.id} in (
     with recursive chain (id) as (
       select ${failureId}::uuid
@@ -47,4 +52,14 @@ export async function clearFailures(
     .set({ clearedById, version: write.version })
     .where(and(isInChain, isNull(machineInspections.clearedById)))
     .returning({ id: machineInspections.id, operatorUserId: machineInspections.operatorUserId });
+}
+
+/** Two administrators who are offline can each record a failure of the same machine. */
+export async function hasUnclearedFailure(write: SiteWrite, machine: Machine): Promise<boolean> {
+  const { siteId, machineType, regNo, hasFailure, clearedById } = machineInspections;
+  const failures = await write.transaction
+    .select({ machineType, regNo })
+    .from(machineInspections)
+    .where(and(eq(siteId, write.siteId), hasFailure.getSQL(), isNull(clearedById)));
+  return failures.some(failure => getMachineKey(failure) === getMachineKey(machine));
 }

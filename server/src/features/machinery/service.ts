@@ -1,14 +1,19 @@
 import { and, eq } from 'drizzle-orm';
+import { getActionDate } from '../../http/actionTime.js';
 import { duplicateId, ProblemError } from '../../http/problem.js';
-import { correctDeviceTime, type MemberWrite } from '../../http/writeRoute.js';
+import type { MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { announceToUsers } from '../../records/siteWrite.js';
-import { getSiteDate } from '../../utils/siteTime.js';
 import { alertUsers } from '../alerts/index.js';
 import { claimFiles } from '../files/index.js';
 import { unknownMember } from '../members/index.js';
 import { memberships } from '../members/tables.js';
-import { assertFailureOfMachine, clearFailures } from './reinspection.js';
+import {
+  assertFailureOfMachine,
+  clearFailures,
+  hasUnclearedFailure,
+  type ClearedFailure,
+} from './reinspection.js';
 import {
   machineInspectionType,
   type MachineInspection,
@@ -28,9 +33,16 @@ async function getOperatorName(write: MemberWrite, userId: string): Promise<stri
   return operator.name;
 }
 
-function getInspectionDate(write: MemberWrite, occurredAt: string): string {
-  const correctedTime = correctDeviceTime(write, occurredAt);
-  return getSiteDate(correctedTime < write.now ? correctedTime : write.now);
+/** One alert per operator, on their own failed inspection: they may not see the reinspection. */
+async function alertOperatorsOfClearance(
+  write: MemberWrite,
+  failures: ClearedFailure[],
+  regNo: string,
+): Promise<void> {
+  const failureIdByUserId = new Map(failures.map(failure => [failure.operatorUserId, failure.id]));
+  for (const [userId, recordId] of failureIdByUserId) {
+    await alertUsers(write, [userId], { kind: 'machineCleared', recordId, parameters: { regNo } });
+  }
 }
 
 export async function submitInspection(
@@ -47,7 +59,7 @@ export async function submitInspection(
     .values({
       ...input,
       version: write.version,
-      date: getInspectionDate(write, input.occurredAt),
+      date: getActionDate(write, input.occurredAt),
       operatorName: await getOperatorName(write, operatorUserId),
       inspectorId: write.actor.userId,
       inspectorName: write.actor.name,
@@ -63,19 +75,21 @@ export async function submitInspection(
   await claimFiles(write, input.photoIds, 'image');
   announceToUsers(write, [operatorUserId]);
 
-  const parameters = { regNo };
   if (hasFailure) {
-    await alertUsers(write, [operatorUserId], { kind: 'machineFailed', recordId: id, parameters });
+    await alertUsers(write, [operatorUserId], {
+      kind: 'machineFailed',
+      recordId: id,
+      parameters: { regNo },
+    });
   } else if (reinspectionOfId) {
     const failures = await clearFailures(write, reinspectionOfId, id);
-    // One alert per operator, on their own failed inspection: they may not see this one.
-    const failureIdByUserId = new Map(
-      failures.map(failure => [failure.operatorUserId, failure.id]),
+    announceToUsers(
+      write,
+      failures.map(failure => failure.operatorUserId),
     );
-    for (const [userId, recordId] of failureIdByUserId) {
-      await alertUsers(write, [userId], { kind: 'machineCleared', recordId, parameters });
+    if (!(await hasUnclearedFailure(write, input))) {
+      await alertOperatorsOfClearance(write, failures, regNo);
     }
-    announceToUsers(write, [...failureIdByUserId.keys()]);
   }
   return getRecord(write.transaction, machineInspectionType, write.actor, id);
 }

@@ -76,6 +76,15 @@ it('lists a request that was queued overnight under the date it was made', async
   expect((await admin.get(PATH, { siteId, date: TODAY })).body.items).toMatchObject([{ id }]);
 });
 
+it.each(['2101-01-01T00:00:00Z', '1970-01-01T00:10:00Z'])(
+  'uses the receipt date for the implausible device time %s',
+  async occurredAt => {
+    const { worker } = await server.createSite();
+
+    expect((await sendStopWorkRequest(worker, { occurredAt })).date).toBe(TODAY);
+  },
+);
+
 it('keeps only open requests in a first sync after 7 days', async () => {
   const { admin, worker } = await server.createSite();
   const openRequest = await sendStopWorkRequest(worker);

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { getActionDate } from '../../http/actionTime.js';
 import { duplicateId, ProblemError } from '../../http/problem.js';
-import { correctDeviceTime, type MemberWrite } from '../../http/writeRoute.js';
+import type { MemberWrite } from '../../http/writeRoute.js';
 import { enqueueJobs, type Job } from '../../jobs/job.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { runSiteWrite } from '../../records/siteWrite.js';
-import { addMilliseconds, getSiteDate, MINUTE_MS } from '../../utils/siteTime.js';
+import { addMilliseconds, MINUTE_MS } from '../../utils/siteTime.js';
 import { alertAdministrators } from '../alerts/index.js';
 import { escalateBySms, SMS_PRIORITIES } from '../escalation/index.js';
 import { reserveFiles } from '../files/index.js';
@@ -36,13 +37,12 @@ export async function createStopWorkRequest(
   { occurredAt, ...input }: StopWorkRequestInput,
 ): Promise<StopWorkRequest> {
   const { transaction, siteId, version, now, actor } = write;
-  const correctedTime = correctDeviceTime(write, occurredAt);
   const { rowCount } = await transaction
     .insert(stopWorkRequests)
     .values({
       ...input,
       version,
-      date: getSiteDate(correctedTime < now ? correctedTime : now),
+      date: getActionDate(write, occurredAt),
       requesterId: actor.userId,
       requesterName: actor.name,
       createdAt: new Date(occurredAt),
