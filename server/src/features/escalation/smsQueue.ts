@@ -9,18 +9,23 @@ import type { SmsTexts } from './texts.js';
 export const SMS_PRIORITIES = { escalation: -20, evacuation: -10, routine: 0 } as const;
 
 /** With graphile-worker's backoff, the last attempt is about 3.5 hours after the first. */
-const DEFAULT_MAX_ATTEMPTS = 10;
+const MAX_ATTEMPTS = 10;
 
-export interface SmsOptions {
+interface SmsOptions {
   /** Default: `routine`. */
   priority?: keyof typeof SMS_PRIORITIES;
-  maxAttempts?: number;
+  /** A message that the gateway has not accepted by this instant is discarded. */
+  expiresAt?: Date;
 }
 
 /** The payload holds no phone number, so an account deletion also cancels the user's queued SMS. */
-export const sendSmsJob: Job<{ userId: string; text: string }> = {
+export const sendSmsJob: Job<{ userId: string; text: string; expiresAt?: string }> = {
   name: 'sendSms',
-  async run({ database, smsGateway, logger }, { userId, text }) {
+  async run({ database, clock, smsGateway, logger }, { userId, text, expiresAt }) {
+    if (expiresAt && clock.now() > new Date(expiresAt)) {
+      logger.warn({ userId, expiresAt }, 'The SMS expired before the gateway accepted it');
+      return;
+    }
     const [user] = await database
       .select({ phone: users.phone })
       .from(users)
@@ -44,7 +49,7 @@ export async function queueSms(
   write: SiteWrite,
   userIds: string[],
   texts: SmsTexts,
-  { priority = 'routine', maxAttempts = DEFAULT_MAX_ATTEMPTS }: SmsOptions = {},
+  { priority = 'routine', expiresAt }: SmsOptions = {},
 ): Promise<void> {
   const recipients = await write.transaction
     .select({ userId: users.id, language: users.language })
@@ -53,7 +58,11 @@ export async function queueSms(
   await enqueueJobs(
     write.transaction,
     sendSmsJob,
-    recipients.map(({ userId, language }) => ({ userId, text: texts[language] })),
-    { priority: SMS_PRIORITIES[priority], maxAttempts },
+    recipients.map(({ userId, language }) => ({
+      userId,
+      text: texts[language],
+      expiresAt: expiresAt?.toISOString(),
+    })),
+    { priority: SMS_PRIORITIES[priority], maxAttempts: MAX_ATTEMPTS },
   );
 }

@@ -1,13 +1,5 @@
 import type { Language } from '../../utils/languages.js';
-
-/** Most urgent first. */
-export const ESCALATION_KINDS = [
-  'stopWork',
-  'unacknowledgedStopWork',
-  'injury',
-  'abnormalHealth',
-] as const;
-export type EscalationKind = (typeof ESCALATION_KINDS)[number];
+import type { EscalationKind } from './kinds.js';
 
 export type SmsTexts = Record<Language, string>;
 

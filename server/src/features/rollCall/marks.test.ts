@@ -80,6 +80,30 @@ it('keeps a request for help when an older mark arrives after it', async () => {
   expect(body.status).toBe('needsHelp');
 });
 
+it('keeps a repeated request for help when a mark made before the repeat arrives', async () => {
+  const { admin, worker, id } = await arrangeRollCall();
+  await postMark(worker, id, worker, 'needsHelp').expect(200);
+  const occurredAt = addMilliseconds(server.clock.now(), MINUTE_MS);
+  server.clock.advanceTime(2 * MINUTE_MS);
+  await postMark(admin, id, worker, 'needsHelp').expect(200);
+
+  const { body } = await postMark(admin, id, worker, 'safe', { occurredAt }).expect(200);
+
+  expect(body.status).toBe('needsHelp');
+});
+
+it('keeps a request for help when an older request and an older mark arrive', async () => {
+  const { admin, worker, id } = await arrangeRollCall();
+  const occurredAt = server.clock.now();
+  server.clock.advanceTime(MINUTE_MS);
+  await postMark(worker, id, worker, 'needsHelp').expect(200);
+  await postMark(admin, id, worker, 'needsHelp', { occurredAt }).expect(200);
+
+  const { body } = await postMark(admin, id, worker, 'safe', { occurredAt }).expect(200);
+
+  expect(body.status).toBe('needsHelp');
+});
+
 it('ignores a safe mark that was made an hour before the start', async () => {
   const { admin, worker, id } = await arrangeRollCall();
   const occurredAt = addMilliseconds(server.clock.now(), -HOUR_MS);

@@ -1,16 +1,17 @@
 import { and, eq } from 'drizzle-orm';
 import { getFirstRow } from '../../database/rows.js';
+import { getActionTime } from '../../http/actionTime.js';
 import { forbidden, notFound, ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { announceToUsers } from '../../records/siteWrite.js';
 import { getMemberships } from '../members/index.js';
-import { getActionTime, isStale } from './actionTime.js';
 import { notifyOfHelpRequest } from './notifications.js';
 import { helpNotCleared } from './problems.js';
 import { findRollCallByStartId, updateRollCall } from './queries.js';
 import { rollCallEntryType, type MarkInput, type RollCallEntry } from './schemas.js';
 import { rollCallEntries, type EntryRow, type RollCallRow } from './tables.js';
+import { isStale } from './timeLimits.js';
 
 /** A member who joined the site after the start has no entry yet. */
 async function getOrCreateEntry(
@@ -35,8 +36,9 @@ async function getOrCreateEntry(
 }
 
 /**
- * Queued marks arrive in any order. A request for help always applies. Any other mark applies only
- * if it is the newest, and was not made long before a roll call that its own start later joined.
+ * Queued marks arrive in any order. A request for help always applies, and its repeat advances
+ * `markedAt`. Any other mark applies only if it is the newest, and was not made long before a roll
+ * call that its own start later joined.
  */
 function isMarkApplicable(
   rollCall: RollCallRow,
@@ -44,10 +46,10 @@ function isMarkApplicable(
   status: EntryRow['status'],
   markedAt: Date,
 ): boolean {
-  if (status === entry.status) {
-    return false;
-  }
   const isNewest = !entry.markedAt || markedAt >= entry.markedAt;
+  if (status === entry.status) {
+    return status === 'needsHelp' && isNewest;
+  }
   return status === 'needsHelp' || (isNewest && !isStale(markedAt, rollCall.startedAt));
 }
 
@@ -70,6 +72,7 @@ export async function markMember(write: MemberWrite, input: MarkInput): Promise<
   write.auditDetails = { status };
   const markedAt = getActionTime(write, input.occurredAt);
   if (isMarkApplicable(rollCall, entry, status, markedAt)) {
+    const isNewHelpRequest = status === 'needsHelp' && entry.status !== 'needsHelp';
     await transaction
       .update(rollCallEntries)
       .set({
@@ -78,11 +81,11 @@ export async function markMember(write: MemberWrite, input: MarkInput): Promise<
         markedAt,
         markedById: actor.userId,
         markedByName: actor.name,
-        ...(status === 'needsHelp' && { helpRequestedAt: markedAt, isExpected: true }),
+        ...(isNewHelpRequest && { helpRequestedAt: markedAt, isExpected: true }),
       })
       .where(eq(rollCallEntries.id, entry.id));
     announceToUsers(write, [userId]);
-    if (status === 'needsHelp') {
+    if (isNewHelpRequest) {
       await notifyOfHelpRequest(write, rollCall, entry.name);
     }
     if (rollCall.endedAt) {

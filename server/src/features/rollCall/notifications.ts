@@ -1,14 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { getFirstRow } from '../../database/rows.js';
 import { announceToEveryMember, type SiteWrite } from '../../records/siteWrite.js';
+import { addMilliseconds } from '../../utils/siteTime.js';
 import { alertUsers } from '../alerts/index.js';
 import { createSmsTexts, queueSms, type SmsTexts } from '../escalation/index.js';
 import { listMemberUserIds } from '../members/index.js';
 import { sites } from '../sites/tables.js';
 import type { RollCallRow } from './tables.js';
-
-/** Retries stop after about 10 minutes, so that no evacuation order arrives hours later. */
-const EVACUATION_SMS_MAX_ATTEMPTS = 7;
+import { MAX_ACTION_AGE_MS } from './timeLimits.js';
 
 const EVACUATION_HEADINGS: SmsTexts = {
   ko: '[무사히] 즉시 대피한 뒤 앱에서 응답하세요',
@@ -40,7 +39,8 @@ export async function notifyOfStart(write: SiteWrite, { id, kind }: RollCallKey)
     );
     await queueSms(write, userIds, createSmsTexts(EVACUATION_HEADINGS, site.name), {
       priority: 'evacuation',
-      maxAttempts: EVACUATION_SMS_MAX_ATTEMPTS,
+      // An outage of the gateway or of this server must not order an evacuation hours later.
+      expiresAt: addMilliseconds(write.now, MAX_ACTION_AGE_MS),
     });
   }
 }

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { getActionTime } from '../../http/actionTime.js';
 import { duplicateId, notFound, ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { alertAdministrators } from '../alerts/index.js';
 import { listOnSiteUserIds } from '../attendance/index.js';
-import { getActionTime, isStale } from './actionTime.js';
 import { notifyOfEnd, notifyOfStart } from './notifications.js';
 import {
   findOpenRollCall,
@@ -14,6 +15,7 @@ import {
 } from './queries.js';
 import { rollCallType, type EndInput, type RollCall, type StartInput } from './schemas.js';
 import { rollCalls, type RollCallRow } from './tables.js';
+import { getLatestAlarmTime, isAlarmExpired, isStale } from './timeLimits.js';
 
 /** Current attendance says nothing about a stale action, which uses only the phone's list. */
 async function recordExpectedMembers(
@@ -59,18 +61,22 @@ async function insertRollCall(write: MemberWrite, input: StartInput): Promise<Ro
   return rollCall;
 }
 
-/** Alerts every member, unless they were already alerted to a roll call at least as serious. */
+/** Alerts every member, unless they were recently alerted to a roll call at least as serious. */
 async function alertMembers(
   write: MemberWrite,
   rollCall: RollCallRow,
-  input: StartInput,
+  { kind, occurredAt }: StartInput,
 ): Promise<void> {
-  const kind = rollCall.kind === 'real' ? 'real' : input.kind;
-  if (kind !== rollCall.kind) {
-    // "Safe" in a drill says nothing about a real evacuation.
-    await resetSafeMarks(write, rollCall.id, getActionTime(write, input.occurredAt));
+  if (rollCall.kind === 'real' && kind === 'drill') {
+    return;
   }
-  if (!rollCall.workersAlertedAt || kind !== rollCall.kind) {
+  const startTime = getActionTime(write, occurredAt);
+  const isNewEvent = kind !== rollCall.kind || isAlarmExpired(rollCall, startTime);
+  if (isNewEvent) {
+    // "Safe" in a drill, or hours earlier, says nothing about this evacuation.
+    await resetSafeMarks(write, rollCall.id, startTime);
+  }
+  if (isNewEvent || !rollCall.workersAlertedAt) {
     await updateRollCall(write, rollCall.id, { kind, workersAlertedAt: write.now });
     await notifyOfStart(write, { id: rollCall.id, kind });
   }
@@ -82,8 +88,7 @@ export async function endRollCall(write: MemberWrite, input: EndInput): Promise<
     throw new ProblemError(notFound);
   }
   // An end that was queued before the latest alarm must not cancel that alarm.
-  const isSuperseded =
-    getActionTime(write, input.occurredAt) < (rollCall.workersAlertedAt ?? rollCall.startedAt);
+  const isSuperseded = getActionTime(write, input.occurredAt) < getLatestAlarmTime(rollCall);
   if (!rollCall.endedAt && !isSuperseded) {
     await recordExpectedMembers(write, rollCall.id, input);
     await updateRollCall(write, rollCall.id, getEndFields(write, input.occurredAt));
@@ -111,7 +116,11 @@ async function joinOrInsertRollCall(write: MemberWrite, input: StartInput): Prom
 export async function startRollCall(write: MemberWrite, input: StartInput): Promise<RollCall> {
   const knownRollCall = await findRollCallByStartId(write, input.id);
   if (knownRollCall?.endedAt) {
-    return getRecord(write.transaction, rollCallType, write.actor, knownRollCall.id);
+    // A phone may make a drill real before it learns that another administrator ended the drill.
+    const isNewAlarm = knownRollCall.kind === 'drill' && input.kind === 'real' && !input.endedAt;
+    return isNewAlarm
+      ? startRollCall(write, { ...input, id: randomUUID() })
+      : getRecord(write.transaction, rollCallType, write.actor, knownRollCall.id);
   }
   if (knownRollCall && input.endedAt) {
     return endRollCall(write, { ...input, rollCallId: input.id, occurredAt: input.endedAt });

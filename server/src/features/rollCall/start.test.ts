@@ -24,6 +24,16 @@ it('alerts every member of a real roll call, also by SMS', async () => {
   }
 });
 
+it('discards an evacuation SMS that is still unsent after 15 minutes', async () => {
+  const { admin } = await server.createSite();
+  await startRollCall(admin);
+  server.clock.advanceTime(15 * MINUTE_MS + 1);
+
+  await server.runJobs();
+
+  expect(server.smsGateway.messages).toEqual([]);
+});
+
 it('alerts a worker of a drill with no SMS', async () => {
   const { admin, worker } = await server.createSite();
 
@@ -103,6 +113,17 @@ it('turns a drill into a real roll call when its start is sent again as real', a
   expect(await startRollCall(admin, { id, kind: 'real' })).toMatchObject({ id, kind: 'real' });
 });
 
+it('starts a new roll call when a drill is made real after it has ended', async () => {
+  const { admin, worker } = await server.createSite();
+  const { id } = await startRollCall(admin, { kind: 'drill' });
+  await postEnd(admin, id).expect(200);
+
+  const rollCall = await startRollCall(admin, { id, kind: 'real' });
+
+  expect(rollCall).toMatchObject({ kind: 'real', endedAt: null });
+  expect(server.pushGateway.getAlertKindsTo(worker.userId)).toContain('evacuationStarted');
+});
+
 describe('a second start', () => {
   it('joins the open roll call with no second alert', async () => {
     const { admin, worker } = await server.createSite();
@@ -163,6 +184,31 @@ describe('a second start', () => {
     await startRollCall(admin);
 
     expect(server.pushGateway.getAlertKindsTo(worker.userId)).toEqual(['evacuationStarted']);
+  });
+
+  it('sends no evacuation SMS if it is a drill that joins a stale real start', async () => {
+    const { admin } = await server.createSite();
+    await startRollCall(admin, { kind: 'real', occurredAt: getPastInstant(HOUR_MS) });
+
+    await startRollCall(admin, { kind: 'drill' });
+    await server.runJobs();
+
+    expect(server.smsGateway.messages).toEqual([]);
+  });
+
+  it.each([
+    [2 * HOUR_MS, 1, 'safe'],
+    [2 * HOUR_MS + 1, 2, 'unconfirmed'],
+  ])('%i ms after the alarm gives %i alerts and status %s', async (ageMs, alertCount, status) => {
+    const { admin, worker } = await server.createSite();
+    const { id } = await startRollCall(admin);
+    await postMark(worker, id, worker, 'safe').expect(200);
+    server.clock.advanceTime(ageMs);
+
+    await startRollCall(admin);
+
+    expect(server.pushGateway.getAlertKindsTo(worker.userId)).toHaveLength(alertCount);
+    expect(await readRecords(worker, 'rollCallEntry')).toMatchObject([{ status }]);
   });
 
   it('is stored separately if it has already ended', async () => {
