@@ -1,16 +1,49 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, notInArray, sql } from 'drizzle-orm';
 import {
   announceToEveryMember,
   recordAudit,
   recordDeletion,
   type SiteWrite,
 } from '../../records/siteWrite.js';
+import { getSnapshotFirstDate } from '../../records/snapshot.js';
 import type { WebDocumentInput } from './inputSchemas.js';
+import { isValidOnOrAfter } from './queries.js';
 import { webDocumentType } from './schemas.js';
 import { webDocuments } from './tables.js';
 
 const isContentChanged = sql`
   to_jsonb(${webDocuments}) - 'version' - 'updated_at' <> to_jsonb(excluded) - 'version' - 'updated_at'`;
+
+/**
+ * A snapshot holds an old assessment only with its plan. When `documents` bring a plan into the
+ * snapshot, a new `version` delivers such assessments to the phones that synced without them.
+ */
+async function redeliverLinkedAssessments(
+  { transaction, siteId, version, now }: SiteWrite,
+  documents: WebDocumentInput[],
+): Promise<void> {
+  const firstDate = getSnapshotFirstDate(now);
+  const planIds = documents
+    .filter(
+      ({ kind, date, validUntil }) => kind === 'workPlan' && (validUntil ?? date) >= firstDate,
+    )
+    .map(plan => plan.id);
+  const snapshotIds = transaction
+    .select({ id: webDocuments.id })
+    .from(webDocuments)
+    .where(and(eq(webDocuments.siteId, siteId), isValidOnOrAfter(firstDate)));
+  await transaction
+    .update(webDocuments)
+    .set({ version })
+    .where(
+      and(
+        eq(webDocuments.siteId, siteId),
+        inArray(webDocuments.linkedWorkPlanId, planIds),
+        notInArray(webDocuments.linkedWorkPlanId, snapshotIds),
+        not(isValidOnOrAfter(firstDate)),
+      ),
+    );
+}
 
 /**
  * Creates or replaces `documents`, whose ids must be distinct. An unchanged document keeps its
@@ -21,6 +54,7 @@ export async function saveWebDocuments(
   documents: WebDocumentInput[],
 ): Promise<void> {
   const { transaction, siteId, version, now } = write;
+  await redeliverLinkedAssessments(write, documents);
   const changedRows = await transaction
     .insert(webDocuments)
     .values(documents.map(document => ({ ...document, siteId, version, updatedAt: now })))

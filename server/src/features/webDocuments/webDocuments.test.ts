@@ -149,6 +149,26 @@ describe('reads', () => {
     expect(await readRecords(worker, 'webDocument')).toHaveLength(2);
   });
 
+  it.each([
+    ['expired before the snapshot', -7, ['riskAssessment', 'workPlan']],
+    ['in the snapshot', -6, ['workPlan']],
+  ])(
+    'delivers what a phone lacks when a plan that is %s is extended',
+    async (_title, dayCount, kinds) => {
+      const { integration, worker } = await server.createSite();
+      const date = addDays(TEST_DATE, -30);
+      const validUntil = addDays(TEST_DATE, dayCount);
+      const plan = await publishDocument(integration, buildWorkPlan({ date, validUntil }));
+      await publishDocument(integration, buildRiskAssessment({ date, linkedWorkPlanId: plan.id }));
+      const { cursor } = await readFeed(worker);
+
+      await publishDocument(integration, { ...plan, validUntil: TEST_DATE });
+
+      const { records } = await readFeed(worker, cursor);
+      expect(records.webDocument.map(document => document.kind).sort()).toEqual(kinds);
+    },
+  );
+
   it("hides a document from another site's member", async () => {
     const { siteId, integration } = await server.createSite();
     const { admin: outsider } = await server.createSite();
