@@ -1,22 +1,23 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
-import { notFound, ProblemError } from '../../http/problem.js';
+import { notFound, ProblemError, type Problem } from '../../http/problem.js';
 import { dailyWorks } from './tables.js';
 
 export type DailyWorkRow = typeof dailyWorks.$inferSelect;
 
-/** Throws `not_found` for an unknown `id` and for another site's work. */
+/** Throws `problem` for an unknown `id` and for another site's work. */
 export async function getDailyWork(
   database: Queryable,
   siteId: string,
   id: string,
+  problem: Problem = notFound,
 ): Promise<DailyWorkRow> {
   const [row] = await database
     .select()
     .from(dailyWorks)
     .where(and(eq(dailyWorks.siteId, siteId), eq(dailyWorks.id, id)));
   if (!row) {
-    throw new ProblemError(notFound);
+    throw new ProblemError(problem);
   }
   return row;
 }

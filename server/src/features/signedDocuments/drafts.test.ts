@@ -82,6 +82,16 @@ it('returns the same draft when its creation is repeated', async () => {
   expect(body).toEqual(draft);
 });
 
+it('refuses the id of a draft that has another source', async () => {
+  const site = await server.createSite();
+  const { draft } = await createTbmDraft(site);
+  const { work: otherWork } = await createTbmDraft(site);
+
+  const { body } = await postDraft(site.admin, 'tbm', otherWork.id, draft.id).expect(409);
+
+  expect(body.code).toBe('duplicate_id');
+});
+
 it("refuses the id of another site's document", async () => {
   const { draft } = await createTbmDraft(await server.createSite());
   const { admin } = await server.createSite();

@@ -14,7 +14,12 @@ import type { CreateDraftInput, UpdateDraftInput } from './schemas.js';
 import { copySource } from './sourceCopy.js';
 import { signedDocuments, type SignedDocumentRow } from './tables.js';
 
-/** Repeating the call with the same `id` and `kind` changes nothing. */
+/** Returns the `sourceId` that `document` was created with; undefined for a meeting record. */
+function getSourceId(document: SignedDocumentRow): string | undefined {
+  return document.dailyWorkId ?? document.copy.sources[0]?.id;
+}
+
+/** Repeating the call with the same `input` changes nothing. */
 export async function createDraft(write: MemberWrite, input: CreateDraftInput): Promise<void> {
   const { transaction, siteId, version, now, actor } = write;
   const { id, kind, sourceId } = input;
@@ -43,7 +48,8 @@ export async function createDraft(write: MemberWrite, input: CreateDraftInput): 
     if (
       existing.siteId !== siteId ||
       existing.authorId !== actor.userId ||
-      existing.kind !== kind
+      existing.kind !== kind ||
+      (!isMeetingKind(kind) && getSourceId(existing) !== sourceId)
     ) {
       throw new ProblemError(duplicateId);
     }
@@ -99,11 +105,7 @@ export async function refreshDraftCopy(
   if (isMeetingKind(draft.kind)) {
     return;
   }
-  const { copy, title } = await copySource(
-    write,
-    draft.kind,
-    draft.dailyWorkId ?? draft.copy.sources[0]?.id,
-  );
+  const { copy, title } = await copySource(write, draft.kind, getSourceId(draft));
   await updateDocument(write, id, { copy, title, keyRiskRowId: null, controlChecks: [] });
 }
 

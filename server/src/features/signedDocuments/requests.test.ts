@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import pg from 'pg';
 import { expect, it, vi } from 'vitest';
 import { insertMembers } from '../../../dev/factories.js';
@@ -19,6 +20,7 @@ import {
 } from '../../../test/signedDocuments.js';
 import { useTestServer } from '../../../test/testServer.js';
 import { MINUTE_MS } from '../../utils/siteTime.js';
+import { memberships } from '../members/tables.js';
 
 const server = useTestServer();
 
@@ -178,6 +180,19 @@ it('refuses to change the attendees of a locked log', async () => {
 it('sends a reminder SMS to unsigned attendees only', async () => {
   const { admin, worker, otherWorker, log } = await createSigningLog(server);
   await postSignature(worker, log);
+
+  await admin.post(`/signed-documents/${log.id}/remind`).expect(204);
+  await server.runJobs();
+
+  expect(server.smsGateway.messages.map(message => message.phone)).toEqual([otherWorker.phone]);
+});
+
+it('sends no reminder SMS to an attendee who was removed from the site', async () => {
+  const { admin, worker, otherWorker, log } = await createSigningLog(server);
+  await server.database
+    .update(memberships)
+    .set({ removedAt: server.clock.now() })
+    .where(eq(memberships.userId, worker.userId));
 
   await admin.post(`/signed-documents/${log.id}/remind`).expect(204);
   await server.runJobs();

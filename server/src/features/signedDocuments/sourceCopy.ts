@@ -1,9 +1,7 @@
-import { and, eq } from 'drizzle-orm';
 import { createFieldError, ProblemError } from '../../http/problem.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
 import { getSiteDate } from '../../utils/siteTime.js';
-import type { DailyWorkRow } from '../dailyWorks/index.js';
-import { dailyWorks } from '../dailyWorks/tables.js';
+import { getDailyWork, type DailyWorkRow } from '../dailyWorks/index.js';
 import {
   findWebDocument,
   listLinkedRiskAssessments,
@@ -40,15 +38,8 @@ function copyWebDocuments(documents: WebDocumentRow[]): DocumentCopy {
 }
 
 /** Throws `source_unavailable` for a work that was deleted or belongs to another site. */
-export async function getSourceWork(write: SiteWrite, id: string): Promise<DailyWorkRow> {
-  const [work] = await write.transaction
-    .select()
-    .from(dailyWorks)
-    .where(and(eq(dailyWorks.siteId, write.siteId), eq(dailyWorks.id, id)));
-  if (!work) {
-    throw new ProblemError(sourceUnavailable);
-  }
-  return work;
+export function getSourceWork(write: SiteWrite, id: string): Promise<DailyWorkRow> {
+  return getDailyWork(write.transaction, write.siteId, id, sourceUnavailable);
 }
 
 /** A work whose plan was deleted on the web still gets a log, without training content. */
