@@ -1,6 +1,8 @@
 import { SmsError, type SmsGateway } from './smsGateway.js';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** Kannel never answers these, but a reverse proxy in front of it can. */
+const RETRYABLE_CLIENT_STATUSES = [408, 429];
 const UCS2_CODING = '2';
 
 export interface KannelOptions {
@@ -13,7 +15,8 @@ export interface KannelOptions {
 export function createKannelSmsGateway(options: KannelOptions): SmsGateway {
   return {
     async sendSms({ phone, text }) {
-      const url = new URL('/cgi-bin/sendsms', options.url);
+      const url = new URL(options.url);
+      url.pathname = url.pathname.replace(/(\/cgi-bin\/sendsms)?\/?$/, '/cgi-bin/sendsms');
       url.search = new URLSearchParams({
         username: options.username,
         password: options.password,
@@ -30,8 +33,12 @@ export function createKannelSmsGateway(options: KannelOptions): SmsGateway {
         },
       );
       await response.body?.cancel();
-      if (response.status !== 202) {
-        throw new SmsError(String(response.status), response.status >= 500);
+      const { status } = response;
+      if (status !== 202) {
+        throw new SmsError(
+          String(status),
+          status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status),
+        );
       }
     },
   };

@@ -7,6 +7,8 @@ const CHANNEL = 'musahi_push';
 /** A NOTIFY payload must be under 8,000 bytes, and a user id takes 39. */
 const USER_IDS_PER_NOTIFICATION = 150;
 const RECONNECT_DELAY_MS = 1000;
+/** The listener only reads, and the system's default of 2 hours outlasts a NAT's idle timeout. */
+const KEEPALIVE_DELAY_MS = 30_000;
 
 export interface PushMessage {
   userIds: string[];
@@ -45,7 +47,11 @@ export async function subscribeToPushMessages(
   }
 
   async function connectListener(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client({
+      connectionString: databaseUrl,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    });
     client.on('error', logError);
     client.on('notification', ({ payload }) => onMessage(JSON.parse(payload ?? '') as PushMessage));
     client.once('end', () => {
