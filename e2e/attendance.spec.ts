@@ -73,6 +73,7 @@ test('acceptance 6: an old code is invalid, and the administrator can accept the
   await worker.pressButton('Close');
   await expect(worker.getText('In review')).toBeVisible();
   await expect(worker.getText('Not accepted · 1')).toBeHidden();
+  await openBoard(admin);
   await admin.pressButton('Refused scans to review: 1');
   await admin.pressButton('Accept');
   await admin.page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();

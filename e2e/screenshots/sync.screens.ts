@@ -17,12 +17,12 @@ captureScreens('queue: pending, refused and empty', async openPhone => {
   await phone.saveScreenshot('queue-pending');
 
   await phone.updateSettings({ isAirplaneMode: false });
-  await expect(phone.getButton(phone.t('queue:dismiss'))).toBeVisible();
+  await expect(phone.getButton(phone.t('delete'))).toBeVisible();
   await phone.saveScreenshot('queue-refused');
 
-  await phone.pressButton(phone.t('queue:dismiss'));
+  await phone.pressButton(phone.t('delete'));
   await phone.saveScreenshot('queue-dismiss');
-  await phone.pressButton(phone.t('queue:dismiss'));
+  await phone.pressButton(phone.t('delete'));
   await expect(phone.getText(phone.t('queue:emptyTitle'))).toBeVisible();
   await phone.saveScreenshot('queue-empty');
 });

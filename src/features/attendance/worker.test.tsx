@@ -155,6 +155,28 @@ describe('check-in', () => {
     );
   });
 
+  it('announces a missing note to a screen reader', async () => {
+    await renderWorkerApp();
+    await pressButton('Check in');
+    await pressRadio('Abnormal');
+
+    await pressButton('Scan site code');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Tap a phrase or write at least 5 characters',
+    );
+  });
+
+  it("announces another site's code once", async () => {
+    const { device } = await renderWorkerApp();
+    await openScanner();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await scanCode(device, QR_PAYLOAD.replace('5b0f', '0000'));
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Invalid site code']]);
+  });
+
   it('turns on the torch', async () => {
     const { device } = await renderWorkerApp();
     await openScanner();
@@ -192,6 +214,16 @@ describe('home', () => {
     expect(screen.queryByText('Health normal')).toBeNull();
   });
 
+  it('shows a queued health report in place of the normal answer at check-in', async () => {
+    const { api } = await renderWorkerApp({ record: {} });
+    api.isOnline = false;
+    await sendHealthReport();
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Abnormal health')).toBeOnTheScreen();
+  });
+
   it.each(['22:00', '07:00'])(
     "offers check-out and today's check-in while yesterday's %s record is open",
     async time => {
@@ -206,6 +238,47 @@ describe('home', () => {
     await renderWorkerApp({ record: { date: YESTERDAY, time: '07:00' } });
 
     expect(screen.getByText(/No check-out on 10 Jan/)).toBeOnTheScreen();
+  });
+});
+
+describe('my attendance', () => {
+  it('lists a queued check-in, and shows the worker as on site', async () => {
+    const { api, device } = await renderWorkerApp();
+    api.isOnline = false;
+    await openScanner();
+    await scanCode(device);
+    await pressButton('Done');
+
+    await pressButton(/My attendance/);
+
+    expect(await screen.findByText('07:12')).toBeOnTheScreen();
+    expect(screen.getByText('On site')).toBeOnTheScreen();
+    expect(screen.queryByText('No check-in on this date')).toBeNull();
+  });
+
+  it('does not call a queued check-out "Not recorded"', async () => {
+    const { api, device } = await renderWorkerApp({ record: {} });
+    api.isOnline = false;
+    await pressButton('Check out');
+    await pressRadio('No');
+    await scanCode(device);
+    await pressButton('Done');
+
+    await pressButton(/My attendance/);
+
+    expect(await screen.findByText('Not injured')).toBeOnTheScreen();
+    expect(screen.queryByText('Not recorded')).toBeNull();
+  });
+
+  it('lists a queued health report', async () => {
+    const { api } = await renderWorkerApp();
+    api.isOnline = false;
+    await sendHealthReport();
+    await pressButton('Done');
+
+    await pressButton(/My attendance/);
+
+    expect(await screen.findByText('Abnormal health · My chest hurts')).toBeOnTheScreen();
   });
 });
 

@@ -43,18 +43,29 @@ it('sends a pending write on "Send now"', async () => {
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
 });
 
+it('says why "Send now" sends nothing with no connection', async () => {
+  const { api } = await renderApp();
+  api.isOnline = false;
+  await queueStopWorkRequest();
+  await pressButton(/Pending sync · 1/);
+
+  await pressButton('Send now');
+
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+});
+
 it('says why a write was refused', async () => {
   await openRefusedWrite();
 
   expect(await screen.findByText('Your role cannot do this.')).toBeOnTheScreen();
 });
 
-it('dismisses a refused write after a confirmation', async () => {
+it('deletes a refused write after a confirmation', async () => {
   await openRefusedWrite();
-  await pressButton('Dismiss');
-  await screen.findByText('Dismiss this record?');
+  await pressButton('Delete');
+  await screen.findByText('Delete this record?');
 
-  await pressButton('Dismiss');
+  await pressButton('Delete');
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, Vibration, View } from 'react-native';
+import { StyleSheet, Vibration, View } from 'react-native';
 import { colors, spacing } from '../theme';
+import { joinDetails } from '../utils/text';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { Button } from './Button';
 import { DarkScreen } from './containers/DarkScreen';
 import { IconBadge } from './IconBadge';
@@ -33,10 +35,8 @@ export function ConfirmationView({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  useEffect(() => {
-    Vibration.vibrate(VIBRATION_MS);
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useEffect(() => void Vibration.vibrate(VIBRATION_MS), []);
+  useAnnouncement(joinDetails(title, isPending && t('pendingSync')));
 
   return (
     <DarkScreen footer={<Button label={doneLabel ?? t('done')} variant="light" onPress={onDone} />}>

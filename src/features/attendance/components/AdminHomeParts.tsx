@@ -68,6 +68,7 @@ export function AttendanceTile(): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  count: { flexGrow: 1, lineHeight: 40 },
-  button: { borderRadius: radius.pill },
+  // The ratio lets the button grow only when it has a line to itself.
+  count: { flexGrow: 1000, lineHeight: 40 },
+  button: { flexGrow: 1, borderRadius: radius.pill },
 });

@@ -4,7 +4,9 @@ import type { IconName } from '../../../shared/components/Icon';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radius, spacing } from '../../../shared/theme';
+import { colors, radius, spacing, useTextColumnStyle } from '../../../shared/theme';
+
+const MIN_CARD_WIDTH = 84;
 
 interface AnswerCardProps {
   icon: IconName;
@@ -23,6 +25,7 @@ export function AnswerCard({
   isSelected = false,
   onPress,
 }: AnswerCardProps): ReactNode {
+  const columnStyle = useTextColumnStyle(MIN_CARD_WIDTH);
   return (
     <Touchable
       role="radio"
@@ -30,7 +33,7 @@ export function AnswerCard({
       aria-checked={isSelected}
       accessibilityHint={help}
       onPress={() => onPress()}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, columnStyle, isSelected && styles.selected]}
     >
       <IconBadge icon={icon} tone={tone} shape="disc" size={56} isSolid={isSelected} />
       <View>
@@ -67,9 +70,8 @@ export function AnswerCards({
 
 const styles = StyleSheet.create({
   question: { marginTop: spacing.sm, marginBottom: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: {
-    flex: 1,
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.xl,

@@ -14,9 +14,15 @@ import {
 import type { Attendance } from '../services/types';
 import { TimeWarnings } from './TimeWarnings';
 
+interface Props {
+  record: Attendance;
+  date: string;
+  isCheckOutPending: boolean;
+}
+
 /** The check-in and check-out of `record`. Times on another date than `date` show their date. */
-export function RecordCard({ record, date }: { record: Attendance; date: string }): ReactNode {
-  const { t } = useTranslation('attendance');
+export function RecordCard({ record, date, isCheckOutPending }: Props): ReactNode {
+  const { t } = useTranslation(['attendance', 'common']);
   const { checkOutAt, checkOutCorrectedAt, checkOutReceivedAt } = record;
   const lastChange = record.history.at(-1);
   const renderTime = (instant: string): ReactNode => (
@@ -47,7 +53,11 @@ export function RecordCard({ record, date }: { record: Attendance; date: string 
       />
       <RowContent
         title={t('direction.checkOut')}
-        subtitle={checkOutAt ? describeInjuryAnswer(record) : t('day.notRecorded')}
+        subtitle={
+          checkOutAt
+            ? describeInjuryAnswer(record)
+            : t(isCheckOutPending ? 'common:pendingSync' : 'day.notRecorded')
+        }
         leading={
           <IconBadge
             icon="log-out"

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/Button';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
 import { ScreenHeader } from '../../../shared/components/containers/ScreenHeader';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useDevice } from '../../../shared/device/DeviceContext';
@@ -35,11 +35,6 @@ export function ScannerStep({
   const { isSending, hasWrongCode, errorMessage } = viewModel;
   useAnnouncement(hasWrongCode ? t('errors.invalid_site_code') : undefined);
   const header = { title, subtitle: t('scanner.step'), onBack: viewModel.closeScanner };
-  useEffect(() => {
-    if (hasWrongCode) {
-      AccessibilityInfo.announceForAccessibility(t('errors.invalid_site_code'));
-    }
-  }, [hasWrongCode, t]);
 
   if (permission === 'denied') {
     return (
@@ -90,7 +85,7 @@ export function ScannerStep({
         <Viewfinder isBusy={isSending} hasError={!!error} />
       </View>
       <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-        {error && <Notice tone="danger" icon="alert-circle" text={error} />}
+        <ErrorNotice message={error} />
         <ThemedText
           variant="rowTitle"
           color={colors.onDark}

@@ -10,6 +10,7 @@ import type { WorkerDay } from '../services/workerDay';
 import type { WorkerDayViewModel } from '../viewmodels/useWorkerDayViewModel';
 import { FlagCard } from './FlagCard';
 import { HistorySection } from './HistorySection';
+import { PendingEntryCard } from './PendingEntryCard';
 import { RecordCard } from './RecordCard';
 import { RefusedScanCards } from './RefusedScanCards';
 import { WorkerRowContent } from './WorkerRowContent';
@@ -23,7 +24,7 @@ interface Props {
 export function WorkerDaySections({
   day,
   date,
-  viewModel: { isAdmin, today, openEntry },
+  viewModel: { pendingEntries, isAdmin, today, openEntry },
 }: Props): ReactNode {
   const { t } = useTranslation('attendance');
   const navigation = useStackNavigation();
@@ -35,6 +36,9 @@ export function WorkerDaySections({
         <WorkerRowContent day={day} />
         <LicenseNotice member={member} today={date} />
       </Card>
+      {pendingEntries.map(entry => (
+        <PendingEntryCard key={entry.id} entry={entry} />
+      ))}
       {sortBy(flags, flag => Date.parse(flag.correctedAt), 'desc').map(flag => (
         <FlagCard
           key={flag.id}
@@ -57,7 +61,11 @@ export function WorkerDaySections({
               : undefined
           }
         >
-          <RecordCard record={record} date={date} />
+          <RecordCard
+            record={record}
+            date={date}
+            isCheckOutPending={pendingEntries.some(({ kind }) => kind === 'checkOut')}
+          />
         </Section>
       )}
       {scans.length > 0 && (
@@ -66,7 +74,7 @@ export function WorkerDaySections({
         </Section>
       )}
       {record && record.history.length > 0 && <HistorySection record={record} today={today} />}
-      {!record && scans.length === 0 && (
+      {!record && scans.length === 0 && pendingEntries.length === 0 && (
         <StateMessage
           icon="clock"
           tone="neutral"

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   link: { justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },

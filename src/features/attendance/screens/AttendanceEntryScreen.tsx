@@ -8,7 +8,8 @@ import { Notice } from '../../../shared/components/Notice';
 import { DateTimeField } from '../../../shared/forms/DateTimeField';
 import { TextField } from '../../../shared/forms/TextField';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { EntryAnswerField } from '../components/EntryAnswerField';
 import { EMPTY_DECLARATION } from '../services/declaration';
@@ -19,6 +20,7 @@ const CORRECTION_REASON_KEYS = ['mistake', 'forgot'] as const;
 
 export function AttendanceEntryScreen({ route }: ScreenProps<'AttendanceEntry'>): ReactNode {
   const { t } = useTranslation('attendance');
+  const today = useToday();
   const { mode, date } = route.params;
   const { workerName, hasConsent, fields, form, updateFields, updateReason } = useEntryViewModel(
     route.params,
@@ -31,7 +33,7 @@ export function AttendanceEntryScreen({ route }: ScreenProps<'AttendanceEntry'>)
   return (
     <FormContainer
       title={t(`entry.${mode}`)}
-      subtitle={joinDetails(workerName, formatDate(date))}
+      subtitle={joinDetails(workerName, formatChosenDate(date, today))}
       form={form}
       footer={
         <Button

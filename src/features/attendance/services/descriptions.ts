@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import type { IconName } from '../../../shared/components/Icon';
+import type { QueuedWriteOf } from '../../../shared/sync/queuedWrite';
 import type { Tone } from '../../../shared/theme';
 import { formatDateTime, formatTime, getSiteDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
@@ -53,6 +54,16 @@ export function describeFlag({
   return kind === 'injury'
     ? describeInjuredPart(injuryPart)
     : i18next.t('attendance:flags.abnormalHealth');
+}
+
+/** A health report's kind, body part and note. */
+export function describeReport({
+  kind,
+  injuryPart = null,
+  note,
+  phraseKey,
+}: QueuedWriteOf<'/health-flags'>['body']): string {
+  return joinDetails(describeFlag({ kind, injuryPart }), describeNote(note, phraseKey));
 }
 
 export function describeHealthAnswer({

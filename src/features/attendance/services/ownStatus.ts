@@ -1,12 +1,13 @@
 import type { QueuedWriteOf } from '../../../shared/sync/queuedWrite';
 import { sortBy } from '../../../shared/utils/collections';
 import { addDays, getSiteDate } from '../../../shared/utils/siteTime';
-import { isCheckInInReview, isShiftOpen } from './shifts';
+import { correctTime, isCheckInInReview, isShiftOpen } from './shifts';
 import type {
   Attendance,
   AttendanceStatus,
   DeclarationKind,
   HealthFlag,
+  QueuedScan,
   RefusedScan,
 } from './types';
 
@@ -14,13 +15,13 @@ type Shift = Pick<
   Attendance,
   'date' | 'checkInAt' | 'shiftStartedAt' | 'checkOutAt' | 'healthStatus' | 'injured'
 >;
-type QueuedScan = QueuedWriteOf<'/attendance/check-in'> | QueuedWriteOf<'/attendance/check-out'>;
 
 interface OwnAttendance {
   records: readonly Attendance[];
   flags: readonly HealthFlag[];
   scans: readonly RefusedScan[];
   queuedScans: QueuedScan[];
+  queuedReports: QueuedWriteOf<'/health-flags'>[];
   now: Date;
   /** The server's clock minus the phone's. */
   clockOffsetMs: number;
@@ -47,7 +48,7 @@ function applyPendingScans(
 ): Shift[] {
   const shifts: Shift[] = sortBy(records, record => record.date);
   for (const { body } of sortBy(pendingScans, write => write.sequenceNumber)) {
-    const scannedAt = new Date(Date.parse(body.occurredAt) + clockOffsetMs);
+    const scannedAt = correctTime(body.occurredAt, clockOffsetMs);
     const date = getSiteDate(scannedAt);
     const latest = shifts.at(-1);
     if ('injured' in body) {
@@ -74,10 +75,14 @@ function applyPendingScans(
 
 function getHealth(
   shift: Shift | undefined,
-  flags: readonly HealthFlag[],
+  { flags, queuedReports, clockOffsetMs }: OwnAttendance,
   today: string,
 ): OwnStatus['health'] {
-  const kinds = flags
+  const reports = queuedReports.map(({ body }) => ({
+    kind: body.kind,
+    date: getSiteDate(correctTime(body.occurredAt, clockOffsetMs)),
+  }));
+  const kinds = [...flags, ...reports]
     .filter(({ date }) => date === today || date === shift?.date)
     .map(flag => flag.kind);
   if (shift?.injured || kinds.includes('injury')) {
@@ -90,7 +95,7 @@ function getHealth(
 }
 
 export function getOwnStatus(attendance: OwnAttendance): OwnStatus {
-  const { flags, scans, queuedScans, now } = attendance;
+  const { scans, queuedScans, now } = attendance;
   const today = getSiteDate(now);
   const pendingScans = queuedScans.filter(write => !write.refusalCode);
   const latest = applyPendingScans(attendance, pendingScans).at(-1);
@@ -106,7 +111,7 @@ export function getOwnStatus(attendance: OwnAttendance): OwnStatus {
   return {
     status: isOnSite ? 'onSite' : isInReview ? 'inReview' : restingStatus,
     shift,
-    health: getHealth(shift, flags, today),
+    health: getHealth(shift, attendance, today),
     hasScanInReview:
       isInReview ||
       scans.some(scan => scan.status === 'open' && getSiteDate(scan.correctedAt) === today),

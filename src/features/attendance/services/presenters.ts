@@ -2,13 +2,7 @@ import i18next from 'i18next';
 import type { AlertPresenter, Feature } from '../../../shared/feature/feature';
 import { getDisplayName } from '../../../shared/i18n/displayName';
 import { getSiteDate } from '../../../shared/utils/siteTime';
-import { joinDetails } from '../../../shared/utils/text';
-import {
-  describeFlag,
-  describeHealthAnswer,
-  describeInjuryAnswer,
-  describeNote,
-} from './descriptions';
+import { describeEntry } from './pendingEntries';
 
 /** One text for both kinds, because a lock screen must not tell an illness from an injury. */
 const healthAlertPresenter: AlertPresenter = {
@@ -35,10 +29,7 @@ export const alertPresenters = {
 export const queuedWritePresenters: Feature['queuedWrites'] = {
   '/attendance/check-in': {
     icon: 'log-in',
-    describeWrite: ({ body }) => ({
-      title: i18next.t('attendance:direction.checkIn'),
-      detail: describeHealthAnswer(body),
-    }),
+    describeWrite: ({ body }) => describeEntry(body),
     getCorrectionDestination: ({ id, refusalCode }) =>
       refusalCode === 'invalid_site_code'
         ? { name: 'CheckIn', params: { replacesId: id } }
@@ -46,10 +37,7 @@ export const queuedWritePresenters: Feature['queuedWrites'] = {
   },
   '/attendance/check-out': {
     icon: 'log-out',
-    describeWrite: ({ body }) => ({
-      title: i18next.t('attendance:direction.checkOut'),
-      detail: describeInjuryAnswer(body),
-    }),
+    describeWrite: ({ body }) => describeEntry(body),
     getCorrectionDestination: ({ id, refusalCode }) =>
       refusalCode === 'invalid_site_code'
         ? { name: 'CheckOut', params: { replacesId: id } }
@@ -57,9 +45,6 @@ export const queuedWritePresenters: Feature['queuedWrites'] = {
   },
   '/health-flags': {
     icon: 'thermometer',
-    describeWrite: ({ body: { kind, injuryPart = null, note, phraseKey } }) => ({
-      title: i18next.t('attendance:report.queueTitle'),
-      detail: joinDetails(describeFlag({ kind, injuryPart }), describeNote(note, phraseKey)),
-    }),
+    describeWrite: ({ body }) => describeEntry(body),
   },
 };

@@ -4,6 +4,11 @@ import type { Attendance, RefusedScan } from './types';
 /** The server closes no record that began earlier than this before the check-out. */
 const MAX_SHIFT_DURATION_MS = 20 * HOUR_MS;
 
+/** Converts a time on the phone's clock to the server's. */
+export function correctTime(deviceTime: string, clockOffsetMs: number): Date {
+  return new Date(Date.parse(deviceTime) + clockOffsetMs);
+}
+
 function isWithinShiftDuration(instant: string, now: Date): boolean {
   return now.getTime() - Date.parse(instant) <= MAX_SHIFT_DURATION_MS;
 }

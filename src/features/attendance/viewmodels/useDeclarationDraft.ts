@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useDraft } from '../../../shared/forms/useDraft';
 import type { FormErrors, FormStatus } from '../../../shared/forms/useForm';
 import { useToday } from '../../../shared/sync/useServerTime';
@@ -30,9 +31,12 @@ export function useDeclarationDraft(draftName: string, kind: DeclarationKind): D
     saveDeclaration: changed => saveDraft({ ...changed, date: today }),
     discardDraft: () => saveDraft(undefined),
     validateDraft() {
-      const isValid = Object.keys(errors).length === 0;
-      setInvalidSubmitCount(count => (isValid ? 0 : count + 1));
-      return isValid;
+      const firstError = Object.values(errors).find(Boolean);
+      setInvalidSubmitCount(count => (firstError ? count + 1 : 0));
+      if (firstError) {
+        AccessibilityInfo.announceForAccessibility(firstError);
+      }
+      return !firstError;
     },
   };
 }

@@ -4,12 +4,17 @@ import { useRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { usePhoneCall } from '../../calls';
 import type { EntryMode } from '../services/manualEntry';
+import { getOwnStatus } from '../services/ownStatus';
+import { listPendingEntries, type PendingEntry } from '../services/pendingEntries';
 import { buildWorkerDay, type WorkerDay } from '../services/workerDay';
 import { useAttendanceData, useCurrentTime, useDateLoadState } from './useAttendanceData';
+import { useQueuedAttendance } from './useQueuedAttendance';
 
 export interface WorkerDayViewModel {
   /** Undefined until the date is loaded. */
   day?: WorkerDay;
+  /** Empty for another member's day. */
+  pendingEntries: PendingEntry[];
   today: string;
   isAdmin: boolean;
   loadState: LoadState;
@@ -33,7 +38,10 @@ function getNextEntryMode(
 export function useWorkerDayViewModel(userId: string, date: string): WorkerDayViewModel {
   const navigation = useStackNavigation();
   const callPhone = usePhoneCall();
-  const isAdmin = useSite().role === 'admin';
+  const site = useSite();
+  const isAdmin = site.role === 'admin';
+  const today = useToday();
+  const queued = useQueuedAttendance();
   const loadState = useDateLoadState(date);
   const { records, flags, scans } = useAttendanceData();
   const now = useCurrentTime();
@@ -45,10 +53,17 @@ export function useWorkerDayViewModel(userId: string, date: string): WorkerDayVi
     scans: scans.filter(isOwn),
   };
   const day = member && loadState.isLoaded ? buildWorkerDay(member, data, date, now) : undefined;
+  const ownWrites = userId === site.userId ? [...queued.queuedScans, ...queued.queuedReports] : [];
+  const pendingEntries = listPendingEntries(ownWrites, date, queued.clockOffsetMs);
+  const hasPendingScan = date === today && pendingEntries.some(({ kind }) => kind !== 'report');
   const phone = member?.phone;
   return {
-    day,
-    today: useToday(),
+    day:
+      day && hasPendingScan
+        ? { ...day, status: getOwnStatus({ ...data, ...queued, now }).status }
+        : day,
+    pendingEntries,
+    today,
     isAdmin,
     loadState,
     nextEntryMode: isAdmin && day ? getNextEntryMode(day, date) : undefined,

@@ -40,12 +40,13 @@ export function AttentionCategoryScreen({
         totalCount > 0 ? (
           <StateMessage
             icon="search"
+            tone="neutral"
             title={t('common:noMatchesTitle')}
             message={t('common:noMatchesMessage')}
           />
         ) : (
           <StateMessage
-            icon="check"
+            icon="check-circle"
             tone="success"
             title={t('emptyTitle')}
             message={t('categoryEmptyMessage')}

@@ -20,7 +20,7 @@ export function AttentionScreen(): ReactNode {
       loadState={useFeedState()}
       emptyState={
         <StateMessage
-          icon="check"
+          icon="check-circle"
           tone="success"
           title={t('emptyTitle')}
           message={t('emptyMessage')}

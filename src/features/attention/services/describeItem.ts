@@ -1,6 +1,11 @@
 import i18next from 'i18next';
 import { getDisplayName } from '../../../shared/i18n/displayName';
-import { formatDate, formatDateTime, getSiteDate } from '../../../shared/utils/siteTime';
+import {
+  formatChosenDate,
+  formatDate,
+  formatDateTime,
+  getSiteDate,
+} from '../../../shared/utils/siteTime';
 import { formatPhone, joinDetails } from '../../../shared/utils/text';
 import { describeFlag } from '../../attendance';
 import type { GetListLabel } from '../../lists';
@@ -83,7 +88,13 @@ export function describeItem(
     case 'noCertificate':
       return describeMember(item.member, item.isOnSite && i18next.t('attention:onSite'));
     case 'refusedScan':
-      return describePerson(item.scanGroup.workerName, formatDate(item.scanGroup.date));
+      return describePerson(
+        item.scanGroup.workerName,
+        ...new Set(
+          item.scanGroup.scans.map(scan => i18next.t(`attendance:review.reasons.${scan.reason}`)),
+        ),
+        formatChosenDate(item.scanGroup.date, getSiteDate(now)),
+      );
     case 'noCheckOut':
       return describePerson(
         item.record.workerName,

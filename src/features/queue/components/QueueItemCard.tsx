@@ -22,9 +22,9 @@ interface Props {
 }
 
 export function QueueItemCard({ item, onCorrect, onResend, onDismiss }: Props): ReactNode {
-  const { t } = useTranslation('queue');
+  const { t } = useTranslation(['queue', 'common']);
   const today = useToday();
-  const { write, icon, title, detail, correction } = item;
+  const { write, icon, title, detail, siteName, correction } = item;
   const tone = write.refusalCode ? 'danger' : 'warning';
   const uploadProgress =
     write.files.length > 0 &&
@@ -37,7 +37,7 @@ export function QueueItemCard({ item, onCorrect, onResend, onDismiss }: Props): 
     <Card stripTone={tone}>
       <RowContent
         title={title}
-        subtitle={joinDetails(formatDateTime(write.createdAt, today), detail)}
+        subtitle={joinDetails(formatDateTime(write.createdAt, today), siteName, detail)}
         leading={<IconBadge icon={icon} tone={tone} />}
       />
       {write.refusalCode ? (
@@ -53,7 +53,12 @@ export function QueueItemCard({ item, onCorrect, onResend, onDismiss }: Props): 
           </ThemedText>
           <ButtonRow
             secondary={
-              <Button label={t('dismiss')} variant="secondary" size="compact" onPress={onDismiss} />
+              <Button
+                label={t('common:delete')}
+                variant="secondary"
+                size="compact"
+                onPress={onDismiss}
+              />
             }
           >
             <Button

@@ -11,7 +11,6 @@ export const ko: Translation<typeof en> = {
   correctHelp: '입력한 내용은 남아 있습니다. 고쳐서 보내거나 삭제하세요.',
   resend: '다시 전송',
   resendHelp: '다시 전송하거나, 관리자에게 알린 뒤 삭제하세요.',
-  dismiss: '삭제',
   dismissTitle: '이 기록을 삭제할까요?',
   dismissMessage: '사진과 함께 휴대폰에서 삭제됩니다.',
   emptyTitle: '모두 전송했습니다',

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
+import { Notice } from '../../../shared/components/Notice';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { useAction } from '../../../shared/utils/useAction';
 import { QueueItemCard } from '../components/QueueItemCard';
@@ -40,22 +41,24 @@ export function QueueScreen(): ReactNode {
         }
         footer={
           model.hasPendingWrites && (
-            <Button
-              label={t('sendNow')}
-              icon="refresh-cw"
-              onPress={retry.run}
-              isBusy={retry.isRunning}
-            />
+            <>
+              {model.connectionError && (
+                <Notice tone="neutral" icon="wifi-off" text={model.connectionError} />
+              )}
+              <Button
+                label={t('sendNow')}
+                icon="refresh-cw"
+                onPress={retry.run}
+                isBusy={retry.isRunning}
+              />
+            </>
           )
         }
       />
       {dismissedId && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('dismissTitle')}
           message={t('dismissMessage')}
-          confirmLabel={t('dismiss')}
           onConfirm={() => model.dismissWrite(dismissedId)}
           onClose={() => model.setDismissedId(undefined)}
         />

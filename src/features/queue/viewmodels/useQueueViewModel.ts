@@ -3,9 +3,10 @@ import { useState } from 'react';
 import type { IconName } from '../../../shared/components/Icon';
 import type { Feature, QueuedWritePresenter } from '../../../shared/feature/feature';
 import { useFeatures } from '../../../shared/feature/Slot';
+import { translateErrorCode } from '../../../shared/i18n/errorMessages';
 import { openDestination } from '../../../shared/navigation/openDestination';
 import { useStackNavigation, type Destination } from '../../../shared/navigation/routes';
-import { useSite, useUserServices } from '../../../shared/session/SessionContext';
+import { useAccount, useSite, useUserServices } from '../../../shared/session/SessionContext';
 import type { QueuedPath, QueuedWrite, QueuedWriteOf } from '../../../shared/sync/queuedWrite';
 import { useAllQueuedWrites } from '../../../shared/sync/useQueue';
 import { useFeedState } from '../../../shared/sync/useRecords';
@@ -16,6 +17,8 @@ export interface QueueItem {
   icon: IconName;
   title: string;
   detail?: string;
+  /** Set for a write to a site other than the current one. */
+  siteName?: string;
   correction?: Destination;
 }
 
@@ -23,6 +26,8 @@ interface QueueViewModel {
   /** Refused writes first. */
   items: QueueItem[];
   hasPendingWrites: boolean;
+  /** Why the server could not be reached at the last attempt. */
+  connectionError?: string;
   /** The write whose dismissal awaits confirmation. */
   dismissedId?: string;
   setDismissedId(id: string | undefined): void;
@@ -53,18 +58,22 @@ export function useQueueViewModel(): QueueViewModel {
   const navigation = useStackNavigation();
   const { queue } = useUserServices();
   const { siteId } = useSite();
+  const otherSites = useAccount().memberships.filter(membership => membership.siteId !== siteId);
+  const { errorCode, reload } = useFeedState();
   const writes = useAllQueuedWrites();
   const [dismissedId, setDismissedId] = useState<string>();
   return {
-    items: sortBy(writes, write => (write.refusalCode ? 0 : 1)).map(write =>
-      toQueueItem(features, siteId, write),
-    ),
+    items: sortBy(writes, write => (write.refusalCode ? 0 : 1)).map(write => ({
+      ...toQueueItem(features, siteId, write),
+      siteName: otherSites.find(site => site.siteId === write.siteId)?.siteName,
+    })),
+    connectionError: errorCode && translateErrorCode(errorCode),
     hasPendingWrites: writes.some(write => !write.refusalCode),
     dismissedId,
     setDismissedId,
     dismissWrite: id => queue.dismissWrite(id),
     resendWrite: id => queue.resendWrite(id),
     openCorrection: destination => openDestination(navigation, destination),
-    retryNow: useFeedState().reload,
+    retryNow: reload,
   };
 }
