@@ -106,4 +106,5 @@ test('prefills a finding from a failed item', async ({ openPhone }) => {
   await expect(phone.getField('Hazard')).toHaveValue(
     'Pin missing (failed check: Quick coupler safety pin engaged)',
   );
+  await expect(phone.getText('1/5')).toBeVisible();
 });

@@ -7,3 +7,4 @@ export { PhotoStrip } from './components/PhotoStrip';
 export { MAX_PHOTO_COUNT, validatePhotos } from './services/pickFiles';
 export { useDiscardFiles } from './viewmodels/useDiscardFiles';
 export { useOpenDownload } from './viewmodels/useOpenDownload';
+export { usePhotoCopies } from './viewmodels/usePhotoCopies';

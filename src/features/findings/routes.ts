@@ -4,6 +4,7 @@ export interface FindingFormParams {
   /** Prefills the form, as from a failed inspection item. */
   hazard?: string;
   location?: string;
+  photoIds?: string[];
   /** The refused write that the form corrects. */
   writeId?: string;
 }

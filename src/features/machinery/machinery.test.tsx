@@ -195,3 +195,56 @@ it('says that an inspection is not available when the server does not have it', 
 
   expect(await screen.findByText('Inspection not available')).toBeOnTheScreen();
 });
+
+describe('a finding from a failed item', () => {
+  async function openFailure() {
+    const app = await openMachinery({ inspection: { ...FAILURE, photoIds: ['inspection-photo'] } });
+    await pressButton(/Do not use/);
+    return app;
+  }
+
+  it("is saved with a copy of the inspection's photo", async () => {
+    const { api } = await openFailure();
+    await pressButton('Record as a finding');
+    await screen.findByText('1/5');
+
+    await pressButton('Save finding');
+
+    await waitFor(() => expect(api.createdRecords).toHaveLength(1));
+    expect(api.createdRecords[0].photoIds).toEqual([expect.not.stringMatching('inspection-photo')]);
+  });
+
+  it('keeps one copy of the photo when its form is opened again', async () => {
+    const { device } = await openFailure();
+    await pressButton('Record as a finding');
+    await screen.findByText('1/5');
+    await pressButton('Back');
+
+    await pressButton('Record as a finding');
+
+    expect(screen.getByText('1/5')).toBeOnTheScreen();
+    expect(device.fileStore.names.size).toBe(1);
+  });
+
+  it('says that the photo could not be loaded when its download fails', async () => {
+    const { device } = await openFailure();
+    device.fileStore.downloadFile.mockRejectedValue(new Error('No connection'));
+
+    await pressButton('Record as a finding');
+
+    expect(await screen.findByText('Some earlier photos could not be loaded.')).toBeOnTheScreen();
+  });
+
+  it('takes the photo of a queued inspection with no download', async () => {
+    const { api, device } = await openChecklist();
+    api.isOnline = false;
+    device.fileStore.downloadFile.mockRejectedValue(new Error('No connection'));
+    await fillChecklist('Fail');
+    await userEvent.type(screen.getByLabelText('Note for item 1'), 'Worn');
+    await submitChecklist();
+
+    await pressButton('Record as a finding');
+
+    expect(await screen.findByText('1/5')).toBeOnTheScreen();
+  });
+});

@@ -10,6 +10,8 @@ export const en = {
   photoLimit: 'You can add up to {{maxCount}} photos.',
   photoRequired: 'Add at least one photo',
   pickFailed: 'The file could not be added. Try another, or free some storage.',
+  copying: 'Adding the earlier photos…',
+  copyIncomplete: 'Some earlier photos could not be loaded.',
   cameraDenied: 'The camera is off for Musahi.',
   turnOn: 'Turn on',
   sources: {

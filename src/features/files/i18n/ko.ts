@@ -13,6 +13,8 @@ export const ko: Translation<typeof en> = {
   photoLimit: '사진은 최대 {{maxCount}}장까지 추가할 수 있습니다.',
   photoRequired: '사진을 1장 이상 추가하세요',
   pickFailed: '파일을 추가하지 못했습니다. 다른 파일을 고르거나 저장 공간을 확보하세요.',
+  copying: '기존 사진을 불러오는 중…',
+  copyIncomplete: '불러오지 못한 기존 사진이 있습니다.',
   cameraDenied: '카메라 권한이 꺼져 있습니다.',
   turnOn: '켜기',
   sources: {

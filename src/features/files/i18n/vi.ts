@@ -13,6 +13,8 @@ export const vi: Translation<typeof en> = {
   photoLimit: 'Chỉ được thêm tối đa {{maxCount}} ảnh.',
   photoRequired: 'Hãy thêm ít nhất một ảnh',
   pickFailed: 'Không thêm được tệp. Hãy chọn tệp khác hoặc giải phóng bộ nhớ.',
+  copying: 'Đang thêm ảnh có sẵn…',
+  copyIncomplete: 'Không tải được một số ảnh có sẵn.',
   cameraDenied: 'Quyền máy ảnh đang tắt.',
   turnOn: 'Bật',
   sources: {

@@ -13,6 +13,8 @@ export const zh: Translation<typeof en> = {
   photoLimit: '最多可添加 {{maxCount}} 张照片。',
   photoRequired: '请至少添加一张照片',
   pickFailed: '无法添加文件。请换一个文件或清理存储空间。',
+  copying: '正在添加原有照片…',
+  copyIncomplete: '部分原有照片无法加载。',
   cameraDenied: '相机权限已关闭。',
   turnOn: '开启',
   sources: {

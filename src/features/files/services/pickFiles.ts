@@ -33,7 +33,7 @@ async function openPicker(
   return file ? [file] : [];
 }
 
-async function importFile(
+export async function importFile(
   { fileStore }: Device,
   { uri, mime, size }: PickedFile,
 ): Promise<LocalFile> {

@@ -57,6 +57,7 @@ export function FindingFormScreen({ route }: ScreenProps<'FindingForm'>): ReactN
         <PhotoField
           isRequired
           value={values.photos}
+          hint={model.photoHint}
           error={errors.photos}
           onChange={photos => updateValues({ photos })}
         />

@@ -7,13 +7,14 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useEnqueue, useQueuedWrites } from '../../../shared/sync/useQueue';
 import { createId } from '../../../shared/utils/ids';
-import { useDiscardFiles } from '../../files';
+import { useDiscardFiles, usePhotoCopies } from '../../files';
 import type { FindingFormParams } from '../routes';
 import { getSequenceKey } from '../services/findingItems';
 import { NEW_FINDING_DRAFT, validateFinding, type FindingValues } from '../services/findingValues';
 
 interface FindingFormViewModel {
   form: Form<FindingValues>;
+  photoHint?: string;
   isDiscarding: boolean;
   setIsDiscarding(isDiscarding: boolean): void;
   discardDraft(): void;
@@ -22,6 +23,7 @@ interface FindingFormViewModel {
 export function useFindingFormViewModel({
   hazard = '',
   location = '',
+  photoIds = [],
   writeId,
 }: FindingFormParams): FindingFormViewModel {
   const { t } = useTranslation('findings');
@@ -62,6 +64,9 @@ export function useFindingFormViewModel({
 
   return {
     form,
+    photoHint: usePhotoCopies(photoIds, form.values.photos, photos =>
+      form.updateValues({ photos }),
+    ),
     isDiscarding,
     setIsDiscarding,
     discardDraft() {

@@ -31,6 +31,7 @@ export function FailedItemCard({ inspection, item, canCreateFinding }: Props): R
             navigation.navigate('FindingForm', {
               hazard: t('findingHazard', { label, note: item.note }),
               location: machineName,
+              photoIds: inspection.photoIds,
             })
           }
         />
