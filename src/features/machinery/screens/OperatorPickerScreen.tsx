@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../shared/components/Avatar';
 import { Card } from '../../../shared/components/Card';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
-import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useFeedState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
@@ -14,7 +14,7 @@ import { getLicenseStatus, LicenseNotice } from '../../credentials';
 import { useOperatorPickerViewModel } from '../viewmodels/useOperatorPickerViewModel';
 
 export function OperatorPickerScreen({ route }: ScreenProps<'OperatorPicker'>): ReactNode {
-  const { t } = useTranslation(['machinery', 'common']);
+  const { t } = useTranslation('machinery');
   const today = useToday();
   const { candidates, query, setQuery, selectOperator } = useOperatorPickerViewModel(
     route.params.draftName,
@@ -43,13 +43,7 @@ export function OperatorPickerScreen({ route }: ScreenProps<'OperatorPicker'>): 
           <LicenseNotice member={member} today={today} />
         </Card>
       )}
-      emptyState={
-        <StateMessage
-          icon="search"
-          title={t('common:noMatchesTitle')}
-          message={t('common:noMatchesMessage')}
-        />
-      }
+      emptyState={<NoMatchesMessage />}
     />
   );
 }

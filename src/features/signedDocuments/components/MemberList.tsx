@@ -6,10 +6,10 @@ import { FilterChips } from '../../../shared/components/Chip';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
 import type { ScreenFrameProps } from '../../../shared/components/containers/ScreenFrame';
 import { Icon } from '../../../shared/components/Icon';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
-import { StateMessage } from '../../../shared/components/StateMessage';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useFeedState } from '../../../shared/sync/useRecords';
 import { colors, radius, spacing } from '../../../shared/theme';
@@ -76,7 +76,7 @@ export function MemberList({
   onPressMember,
   ...frame
 }: Props): ReactNode {
-  const { t } = useTranslation(['signedDocuments', 'common']);
+  const { t } = useTranslation('signedDocuments');
   const { members, onSiteUserIds, searchText, setSearchText, filterOptions, filter, setFilter } =
     memberFilter;
   return (
@@ -113,13 +113,7 @@ export function MemberList({
         );
       }}
       loadState={useFeedState()}
-      emptyState={
-        <StateMessage
-          icon="search"
-          title={t('common:noMatchesTitle')}
-          message={t('common:noMatchesMessage')}
-        />
-      }
+      emptyState={<NoMatchesMessage />}
     />
   );
 }

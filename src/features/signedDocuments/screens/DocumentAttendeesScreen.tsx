@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { Notice } from '../../../shared/components/Notice';
 import { RowGroup } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
@@ -68,11 +69,7 @@ export function DocumentAttendeesScreen({
             <Button label={t('common:done')} onPress={navigation.goBack} />
           </StateMessage>
         ) : (
-          <StateMessage
-            icon="search"
-            title={t('common:noMatchesTitle')}
-            message={t('common:noMatchesMessage')}
-          />
+          <NoMatchesMessage />
         )
       }
     />

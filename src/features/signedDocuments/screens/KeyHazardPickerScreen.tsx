@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { SearchField } from '../../../shared/components/SearchField';
-import { StateMessage } from '../../../shared/components/StateMessage';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useStackNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import type { LoadState } from '../../../shared/sync/useRecords';
@@ -20,7 +20,7 @@ function HazardList({
   document: SignedDocument;
   loadState: LoadState;
 }): ReactNode {
-  const { t } = useTranslation(['signedDocuments', 'common']);
+  const { t } = useTranslation('signedDocuments');
   const navigation = useStackNavigation();
   const [{ keyRiskRowId }, updateValues] = useDraftValues(document);
 
@@ -58,13 +58,7 @@ function HazardList({
         </Touchable>
       )}
       loadState={loadState}
-      emptyState={
-        <StateMessage
-          icon="search"
-          title={t('common:noMatchesTitle')}
-          message={t('common:noMatchesMessage')}
-        />
-      }
+      emptyState={<NoMatchesMessage />}
       footer={
         keyRiskRowId && (
           <Button label={t('clearKeyHazard')} variant="secondary" onPress={() => chooseRow(null)} />
