@@ -1,8 +1,6 @@
 import { groupBy, sortBy } from '../../../shared/utils/collections';
 import { addDays, getSiteDate } from '../../../shared/utils/siteTime';
-import { toSearchKey } from '../../../shared/utils/text';
 import { getLicenseStatus } from '../../credentials';
-import type { GetListLabel } from '../../lists';
 import type { AttendanceStatus, Member } from './types';
 import { buildWorkerDay, type AttendanceData, type WorkerDay } from './workerDay';
 
@@ -57,18 +55,6 @@ export function buildBoard(
 
 export function matchesFilter(day: WorkerDay, filter: BoardFilter): boolean {
   return filter === 'all' || (filter === 'flagged' ? day.flags.length > 0 : day.status === filter);
-}
-
-export function matchesSearch(
-  { name, member }: WorkerDay,
-  searchKey: string,
-  getCrewLabel: GetListLabel,
-): boolean {
-  const crew = member.crew ?? '';
-  return (
-    !searchKey ||
-    [name, crew, getCrewLabel(crew)].some(text => toSearchKey(text).includes(searchKey))
-  );
 }
 
 export function countBoard(days: WorkerDay[]): BoardCounts {

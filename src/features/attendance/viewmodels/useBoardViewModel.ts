@@ -4,9 +4,9 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { sortBy } from '../../../shared/utils/collections';
-import { toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useListLabel } from '../../lists';
-import { matchesFilter, matchesSearch, sortBoard, type BoardFilter } from '../services/board';
+import { matchesFilter, sortBoard, type BoardFilter } from '../services/board';
 import type { WorkerDay } from '../services/workerDay';
 import { useBoard, useDateLoadState } from './useAttendanceData';
 
@@ -50,12 +50,12 @@ export function useBoardViewModel(initialFilter: BoardFilter = 'all'): BoardView
   const allDays = useBoard(date);
   const sortedDays = useMemo(() => sortBoard(allDays, date), [allDays, date]);
 
-  const searchKey = toSearchKey(criteria.searchText);
+  const matchesSearch = useSearchMatcher(criteria.searchText);
   // Before a date is loaded, every worker would wrongly read as not arrived.
   const searchedDays = (loadState.isLoaded ? sortedDays : []).filter(
-    day =>
-      (!criteria.crew || day.member.crew === criteria.crew) &&
-      matchesSearch(day, searchKey, getCrewLabel),
+    ({ name, member: { crew } }) =>
+      (!criteria.crew || crew === criteria.crew) &&
+      matchesSearch([name, crew, crew && getCrewLabel(crew)]),
   );
   const filterCounts = FILTERS.map(filter => ({
     filter,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import type { ItemText } from '../services/describeItem';
 import type { AttentionItem, Category } from '../services/types';
 import { useAttentionGroups } from './useAttentionGroups';
@@ -18,13 +18,13 @@ export function useCategoryViewModel(category: Category): CategoryViewModel {
   const [searchText, setSearchText] = useState('');
   const describeItem = useItemDescription();
   const allItems = useAttentionGroups().find(group => group.category === category)?.items ?? [];
-  const searchKey = toSearchKey(searchText);
-  function matchesSearch(item: AttentionItem): boolean {
+  const matchesSearch = useSearchMatcher(searchText);
+  function isMatch(item: AttentionItem): boolean {
     const { title, subtitle } = describeItem(item);
-    return [title, subtitle].some(text => toSearchKey(text).includes(searchKey));
+    return matchesSearch([title, subtitle]);
   }
   return {
-    items: searchKey ? allItems.filter(matchesSearch) : allItems,
+    items: searchText ? allItems.filter(isMatch) : allItems,
     totalCount: allItems.length,
     searchText,
     setSearchText,

@@ -3,7 +3,6 @@ import type { QueuedWrite, QueuedWriteOf } from '../../../shared/sync/queuedWrit
 import { isBeforeSnapshot } from '../../../shared/sync/useServerTime';
 import { sortBy } from '../../../shared/utils/collections';
 import { getSiteDate } from '../../../shared/utils/siteTime';
-import { toSearchKey } from '../../../shared/utils/text';
 
 export type FindingStatus = RecordOf<'finding'>['status'];
 
@@ -78,15 +77,6 @@ export function mergeFindings(
     }
   }
   return sortBy([...itemsById.values()], item => Date.parse(item.createdAt), 'desc');
-}
-
-export function searchFindings(items: FindingItem[], searchText: string): FindingItem[] {
-  const searchKey = toSearchKey(searchText);
-  return searchKey
-    ? items.filter(({ hazard, location }) =>
-        [hazard, location].some(text => toSearchKey(text).includes(searchKey)),
-      )
-    : items;
 }
 
 /** The rule of the server's snapshot. The cache can also hold older findings that were fetched. */

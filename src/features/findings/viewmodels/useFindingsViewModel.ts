@@ -3,12 +3,8 @@ import { useDraft } from '../../../shared/forms/useDraft';
 import { useApi, useSite } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
-import {
-  isOpenOrRecent,
-  searchFindings,
-  type FindingItem,
-  type FindingStatus,
-} from '../services/findingItems';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
+import { isOpenOrRecent, type FindingItem, type FindingStatus } from '../services/findingItems';
 import { NEW_FINDING_DRAFT } from '../services/findingValues';
 import { useFindings } from './useFindings';
 
@@ -37,6 +33,7 @@ export function useFindingsViewModel(): FindingsViewModel {
   const [date, setDate] = useState<string | null>(null);
   const [filter, setFilter] = useState<FindingFilter>('all');
   const [searchText, setSearchText] = useState('');
+  const matchesSearch = useSearchMatcher(searchText);
   const shownDate = date ?? today;
   const fetchFindings = useCallback(
     async () => (await api.get('/findings', { query: { siteId, date: shownDate } })).items,
@@ -52,8 +49,9 @@ export function useFindingsViewModel(): FindingsViewModel {
   );
   const openCount = findings.filter(item => item.status === 'open').length;
   return {
-    items: searchFindings(findings, searchText).filter(
-      item => filter === 'all' || item.status === filter,
+    items: findings.filter(
+      ({ status, hazard, location }) =>
+        (filter === 'all' || status === filter) && matchesSearch([hazard, location]),
     ),
     counts: { all: findings.length, open: openCount, resolved: findings.length - openCount },
     loadState,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLanguage } from '../../../shared/i18n/useLanguage';
-import { toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { getItemLabel, type ListKind } from '../services/listLabels';
 import { useSiteList } from './useSiteList';
 
@@ -16,11 +16,11 @@ export function useSiteListViewModel(kind: ListKind): SiteListViewModel {
   const entries = useSiteList(kind);
   const { language } = useLanguage();
   const [query, setQuery] = useState('');
-  const searchKey = toSearchKey(query);
+  const matchesSearch = useSearchMatcher(query);
   const rows = entries
     .filter(entry =>
-      [entry, ...entry.children].some(item =>
-        toSearchKey(`${item.name}|${getItemLabel(item, language)}`).includes(searchKey),
+      matchesSearch(
+        [entry, ...entry.children].flatMap(item => [item.name, getItemLabel(item, language)]),
       ),
     )
     .map(entry => ({

@@ -4,7 +4,8 @@ import { useDraft } from '../../../shared/forms/useDraft';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { sortBy } from '../../../shared/utils/collections';
-import { joinDetails, toSearchKey } from '../../../shared/utils/text';
+import { joinDetails } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useListLabel } from '../../lists';
 import { useInspections } from './useInspections';
 import type { MachineValues } from './useMachineFormViewModel';
@@ -32,19 +33,17 @@ export function useOperatorPickerViewModel(draftName: string): OperatorPickerVie
       members.filter(member => !member.removedAt && member.name !== ''),
       member => `${member.licenseExpiry || operatorIds.has(member.userId) ? 0 : 1}${member.name}`,
     ).map(member => {
-      const { name, lowerJob, crew } = member;
+      const { lowerJob, crew } = member;
       const details = joinDetails(lowerJob && getJobLabel(lowerJob), crew && getCrewLabel(crew));
-      return {
-        member,
-        details,
-        searchKey: toSearchKey(joinDetails(name, details, lowerJob, crew)),
-      };
+      return { member, details };
     });
   }, [members, inspections, getJobLabel, getCrewLabel]);
-  const queryKey = toSearchKey(query);
+  const matchesSearch = useSearchMatcher(query);
 
   return {
-    candidates: candidates.filter(({ searchKey }) => searchKey.includes(queryKey)),
+    candidates: candidates.filter(({ member, details }) =>
+      matchesSearch([member.name, details, member.lowerJob, member.crew]),
+    ),
     query,
     setQuery,
     selectOperator(operatorUserId) {

@@ -1,5 +1,4 @@
 import type { RecordOf } from '../../../shared/api/types';
-import { formatPhone, toSearchKey } from '../../../shared/utils/text';
 
 export type Member = RecordOf<'member'>;
 
@@ -15,11 +14,3 @@ export const MEMBER_FILTERS = {
 };
 
 export type MemberFilter = keyof typeof MEMBER_FILTERS;
-
-/** `details` is the member's job and crew in the reader's language. */
-export function createMemberSearchKey(
-  { name, phone, lowerJob, crew }: Member,
-  details: string,
-): string {
-  return toSearchKey([name, phone && formatPhone(phone), lowerJob, crew, details].join('|'));
-}

@@ -2,19 +2,15 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedState, useRecords } from '../../../shared/sync/useRecords';
 import { sortBy } from '../../../shared/utils/collections';
-import { joinDetails, toSearchKey } from '../../../shared/utils/text';
+import { formatPhone, joinDetails, toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useMemberLabels } from '../../lists';
-import {
-  createMemberSearchKey,
-  MEMBER_FILTERS,
-  type Member,
-  type MemberFilter,
-} from '../services/memberFilters';
+import { MEMBER_FILTERS, type Member, type MemberFilter } from '../services/memberFilters';
 
 interface MemberItem {
   member: Member;
   details: string;
-  searchKey: string;
+  searchTexts: (string | null)[];
 }
 
 interface MembersViewModel {
@@ -39,15 +35,20 @@ export function useMembersViewModel(): MembersViewModel {
       sortBy(members, member => toSearchKey(member.name)).map(member => {
         const { job, crew } = getLabels(member);
         const details = joinDetails(job, crew);
-        return { member, details, searchKey: createMemberSearchKey(member, details) };
+        const phone = member.phone && formatPhone(member.phone);
+        return {
+          member,
+          details,
+          searchTexts: [member.name, phone, member.lowerJob, member.crew, details],
+        };
       }),
     [members, getLabels],
   );
-  const queryKey = toSearchKey(searchText);
+  const matchesSearch = useSearchMatcher(searchText);
 
   return {
     items: allItems.filter(
-      item => MEMBER_FILTERS[filter](item.member) && item.searchKey.includes(queryKey),
+      item => MEMBER_FILTERS[filter](item.member) && matchesSearch(item.searchTexts),
     ),
     filterOptions: (Object.keys(MEMBER_FILTERS) as MemberFilter[]).map(value => ({
       value,

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { groupBy, sortBy } from '../../../shared/utils/collections';
-import { toSearchKey } from '../../../shared/utils/text';
+import type { SearchMatcher } from '../../../shared/utils/search';
 import type { GetListLabel } from '../../lists';
 import type { Group, Person } from './roster';
 
@@ -15,22 +15,6 @@ export interface BoardQuery {
   retainedUserIds: ReadonlySet<string>;
 }
 
-/** A search covers every group, because the person in front of the administrator can be in any. */
-function isListed(
-  person: Person,
-  { filter, searchText, retainedUserIds }: BoardQuery,
-  getCrewLabel: GetListLabel,
-): boolean {
-  const searchKey = toSearchKey(searchText);
-  if (searchKey) {
-    const crew = person.crew ?? '';
-    return [person.name, crew, getCrewLabel(crew)].some(text =>
-      toSearchKey(text).includes(searchKey),
-    );
-  }
-  return person.group === filter || retainedUserIds.has(person.userId);
-}
-
 function createSection(key: string, title: string, people: Person[]): BoardItem[] {
   return [
     { key, heading: `${title} · ${people.length}` },
@@ -41,12 +25,18 @@ function createSection(key: string, title: string, people: Person[]): BoardItem[
 /** People who need help come first under every filter; the rest follow by crew. */
 export function buildBoardItems(
   roster: readonly Person[],
-  query: BoardQuery,
+  { filter, searchText, retainedUserIds }: BoardQuery,
+  matchesSearch: SearchMatcher,
   getCrewLabel: GetListLabel,
 ): BoardItem[] {
+  // A search covers every group, because the person in front of the administrator can be in any.
+  const isListed = ({ userId, name, crew, group }: Person): boolean =>
+    searchText.trim()
+      ? matchesSearch([name, crew, crew && getCrewLabel(crew)])
+      : group === filter || retainedUserIds.has(userId);
   const peopleNeedingHelp = roster.filter(person => person.group === 'needsHelp');
   const peopleByCrew = groupBy(
-    roster.filter(person => person.group !== 'needsHelp' && isListed(person, query, getCrewLabel)),
+    roster.filter(person => person.group !== 'needsHelp' && isListed(person)),
     person => person.crew,
   );
   const crews = sortBy([...peopleByCrew], ([crew]) =>

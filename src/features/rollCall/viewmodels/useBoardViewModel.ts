@@ -5,6 +5,7 @@ import { useApi } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
 import { getSiteDate } from '../../../shared/utils/siteTime';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useListLabel } from '../../lists';
 import {
   buildBoardItems,
@@ -54,9 +55,10 @@ export function useBoardViewModel(rollCall: RollCall): BoardViewModel {
   const [query, setQuery] = useState(() =>
     createQuery(rollCall.record?.result?.missingCount === 0 ? 'safe' : 'missing'),
   );
+  const matchesSearch = useSearchMatcher(query.searchText);
 
   return {
-    items: buildBoardItems(roster, query, getCrewLabel),
+    items: buildBoardItems(roster, query, matchesSearch, getCrewLabel),
     counts: countGroups(roster),
     loadState: useEntryLoadState(rollCall),
     query,

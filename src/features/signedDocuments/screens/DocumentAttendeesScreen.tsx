@@ -8,7 +8,7 @@ import { RowGroup } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useSignedDocument } from '../../signatures';
 import { SignerRow } from '../components/SignerRow';
 import { selectAttendees } from '../services/progress';
@@ -25,10 +25,9 @@ export function DocumentAttendeesScreen({
   useEffect(() => navigation.addListener('blur', () => setSearchText('')), [navigation]);
   const attendees = useMemo(() => selectAttendees(requests), [requests]);
   const pending = attendees.filter(request => request.status === 'pending');
-  const query = toSearchKey(searchText);
-  const listed = (isHandOver ? pending : attendees).filter(
-    ({ userName, crew }) =>
-      !query || toSearchKey(userName).includes(query) || toSearchKey(crew ?? '').includes(query),
+  const matchesSearch = useSearchMatcher(searchText);
+  const listed = (isHandOver ? pending : attendees).filter(({ userName, crew }) =>
+    matchesSearch([userName, crew]),
   );
   const attendeeCount = document?.attendeeCount ?? 0;
   const isHandOverFinished = isHandOver && pending.length === 0;

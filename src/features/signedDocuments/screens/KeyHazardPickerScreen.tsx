@@ -7,7 +7,7 @@ import { SearchField } from '../../../shared/components/SearchField';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useStackNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import type { LoadState } from '../../../shared/sync/useRecords';
-import { toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { rankRiskRows, type SignedDocument } from '../../signatures';
 import { RiskRowItem } from '../../webDocuments';
 import { DocumentLoader } from '../components/DocumentLoader';
@@ -25,7 +25,7 @@ function HazardList({
   const [{ keyRiskRowId }, updateValues] = useDraftValues(document);
 
   const [searchText, setSearchText] = useState('');
-  const query = toSearchKey(searchText);
+  const matchesSearch = useSearchMatcher(searchText);
 
   function chooseRow(rowId: string | null): void {
     updateValues({ keyRiskRowId: rowId });
@@ -39,9 +39,7 @@ function HazardList({
       toolbar={
         <SearchField label={t('searchHazards')} value={searchText} onChangeText={setSearchText} />
       }
-      items={rankRiskRows(document.copy.riskRows, null).filter(row =>
-        toSearchKey(row.hazard).includes(query),
-      )}
+      items={rankRiskRows(document.copy.riskRows, null).filter(row => matchesSearch([row.hazard]))}
       getKey={row => row.id}
       renderItem={row => (
         <Touchable

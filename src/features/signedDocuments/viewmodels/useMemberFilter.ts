@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../shared/sync/useRecords';
-import { toSearchKey } from '../../../shared/utils/text';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useOnSiteUserIds } from '../../attendance';
 import { useListLabel } from '../../lists';
 import { selectMembers, type Member } from '../services/members';
@@ -28,14 +28,8 @@ export function useMemberFilter(attendeeIds?: ReadonlySet<string>): MemberFilter
   const onSiteUserIds = useOnSiteUserIds();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<string | null>(null);
-  const entries = useMemo(
-    () =>
-      selectMembers(allMembers, attendeeIds).map(member => ({
-        member,
-        searchKey: toSearchKey(`${member.name}\0${member.crew ?? ''}`),
-      })),
-    [allMembers, attendeeIds],
-  );
+  const matchesSearch = useSearchMatcher(searchText);
+  const members = useMemo(() => selectMembers(allMembers, attendeeIds), [allMembers, attendeeIds]);
 
   function matchesFilter({ userId, crew }: Member): boolean {
     return filter === ON_SITE_FILTER
@@ -43,12 +37,13 @@ export function useMemberFilter(attendeeIds?: ReadonlySet<string>): MemberFilter
       : filter === null || filter === `${CREW_FILTER_PREFIX}${crew}`;
   }
 
-  const query = toSearchKey(searchText);
-  const crews = [...new Set(entries.flatMap(({ member }) => member.crew ?? []))].sort();
+  const crews = [...new Set(members.flatMap(member => member.crew ?? []))].sort();
   return {
-    members: entries
-      .filter(({ member, searchKey }) => searchKey.includes(query) && matchesFilter(member))
-      .map(({ member }) => member),
+    members: members.filter(
+      member =>
+        matchesFilter(member) &&
+        matchesSearch([member.name, member.crew, member.crew && getCrewLabel(member.crew)]),
+    ),
     onSiteUserIds,
     searchText,
     setSearchText,

@@ -3,13 +3,15 @@ import {
   createWorkPlanFields,
   TEST_DATE,
 } from '../../../../test/webDocuments';
+import { createSearchMatcher } from '../../../shared/utils/search';
 import { buildDocumentList } from './documentList';
 import { selectDocumentsOfDate } from './documents';
 
-function listTitles(documents, filter = {}) {
+function listTitles(documents, { searchText = '', ...filter } = {}) {
   return buildDocumentList(
     documents,
-    { searchText: '', kind: null, date: null, ...filter },
+    { searchText, kind: null, date: null, ...filter },
+    createSearchMatcher(searchText),
     TEST_DATE,
   ).map(item => item.document.title);
 }

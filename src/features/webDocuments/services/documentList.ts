@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../../../shared/utils/collections';
-import { toSearchKey } from '../../../shared/utils/text';
+import type { SearchMatcher } from '../../../shared/utils/search';
 import { isValidOn, sortDocuments, type DocumentKind, type WebDocument } from './documents';
 
 export interface DocumentFilter {
@@ -15,28 +15,18 @@ export interface DocumentListItem {
   headingDate?: string;
 }
 
-const searchKeys = new WeakMap<WebDocument, string>();
-
-function getSearchKey(document: WebDocument): string {
-  const searchKey =
-    searchKeys.get(document) ??
-    [document.title, ...document.riskRows.map(row => row.hazard)].map(toSearchKey).join('\n');
-  searchKeys.set(document, searchKey);
-  return searchKey;
-}
-
 /** Today's documents come first, whatever their first date; the others follow, newest first. */
 export function buildDocumentList(
   documents: readonly WebDocument[],
-  { searchText, kind, date }: DocumentFilter,
+  { kind, date }: DocumentFilter,
+  matchesSearch: SearchMatcher,
   today: string,
 ): DocumentListItem[] {
-  const words = searchText.split(/\s+/).filter(Boolean).map(toSearchKey);
   const matches = documents.filter(
     document =>
       (!kind || document.kind === kind) &&
       (!date || isValidOn(document, date)) &&
-      words.every(word => getSearchKey(document).includes(word)),
+      matchesSearch([document.title, ...document.riskRows.map(row => row.hazard)]),
   );
   const groups = groupBy(
     matches,

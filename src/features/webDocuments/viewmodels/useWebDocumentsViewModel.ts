@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useApi, useSite } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, useRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
+import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import {
   buildDocumentList,
   type DocumentFilter,
@@ -24,6 +25,7 @@ export function useWebDocumentsViewModel(): WebDocumentsViewModel {
   const documents = useRecords('webDocument');
   const [filter, setFilter] = useState<DocumentFilter>({ searchText: '', kind: null, date: null });
   const { date } = filter;
+  const matchesSearch = useSearchMatcher(filter.searchText);
 
   const fetchOlderDocuments = useMemo(
     () =>
@@ -35,7 +37,10 @@ export function useWebDocumentsViewModel(): WebDocumentsViewModel {
 
   return {
     today,
-    items: useMemo(() => buildDocumentList(documents, filter, today), [documents, filter, today]),
+    items: useMemo(
+      () => buildDocumentList(documents, filter, matchesSearch, today),
+      [documents, filter, matchesSearch, today],
+    ),
     hasDocuments: documents.length > 0,
     filter,
     updateFilter: changes => setFilter(current => ({ ...current, ...changes })),

@@ -64,7 +64,7 @@ export function ListContainer<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={7}
+        windowSize={5}
       />
     </ScreenFrame>
   );
