@@ -1,6 +1,5 @@
 import { addDays, getSiteDate } from '../utils/siteTime.js';
-
-const SNAPSHOT_DAY_COUNT = 7;
+import { SNAPSHOT_DAY_COUNT } from './recordType.js';
 
 /** Returns the earliest site date that a first sync at `now` covers. */
 export function getSnapshotFirstDate(now: Date): string {
