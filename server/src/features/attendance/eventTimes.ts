@@ -71,6 +71,14 @@ export function getCheckInColumns(times: EventTimes): CheckInColumns {
   };
 }
 
+/** The columns for a new check-in time of `row`. A later re-entry still starts the shift. */
+export function replaceCheckInTimes(row: AttendanceRow, times: EventTimes): CheckInColumns {
+  const { shiftStartedAt } = row;
+  const hasLaterReentry =
+    shiftStartedAt > row.checkInCorrectedAt && shiftStartedAt > times.correctedAt;
+  return { ...getCheckInColumns(times), ...(hasLaterReentry && { shiftStartedAt }) };
+}
+
 /** With null `times`, the columns of an open record. */
 export function getCheckOutColumns(times: EventTimes | null): CheckOutColumns {
   return {

@@ -153,6 +153,21 @@ describe('correction', () => {
     expect(body.isCheckInSyncedLate).toBe(true);
   });
 
+  it("keeps a re-entry's shift open when the first check-in time changes", async () => {
+    await site.checkIn();
+    await site.checkOut();
+    server.clock.setTime(createInstant('22:00'));
+    await site.checkIn();
+    const [reentry] = await site.listRefusedScans();
+    await site.admin.post(`/refused-scans/${reentry.id}/accept`).expect(200);
+    const [record] = await site.listAttendance();
+
+    await correctRecord(record, { checkInAt: createInstant('06:30') }).expect(200);
+    server.clock.setTime(createInstant('06:00', '2100-01-12'));
+
+    expect((await site.checkOut()).status).toBe(200);
+  });
+
   it('keeps the flag when the answer changes to normal', async () => {
     const { body: record } = await site.checkIn(ABNORMAL);
 

@@ -1,14 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getFirstRow } from '../../database/rows.js';
 import { duplicateId, ProblemError, staleVersion } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { announceToUsers } from '../../records/siteWrite.js';
 import { addMilliseconds, getSiteDate, MINUTE_MS } from '../../utils/siteTime.js';
-import { getMemberships } from '../members/index.js';
-import { memberships } from '../members/tables.js';
+import { findMembership, getMemberships } from '../members/index.js';
 import { getHealthAnswer, getInjuryAnswer, mergeInjuryAnswers } from './answers.js';
-import { getCheckInColumns, getCheckOutColumns, type EventTimes } from './eventTimes.js';
+import {
+  getCheckInColumns,
+  getCheckOutColumns,
+  replaceCheckInTimes,
+  type EventTimes,
+} from './eventTimes.js';
 import { flagAnswers } from './healthFlags.js';
 import { appendHistory } from './history.js';
 import {
@@ -43,12 +47,7 @@ function assertTimeOrder(checkInAt: Date, checkOutAt: Date | null): void {
 }
 
 async function assertHealthConsent(write: MemberWrite, userId: string): Promise<void> {
-  const hasConsent = and(
-    eq(memberships.userId, userId),
-    eq(memberships.siteId, write.siteId),
-    isNotNull(memberships.healthConsentAt),
-  );
-  if ((await write.transaction.$count(memberships, hasConsent)) === 0) {
+  if (!(await findMembership(write, userId))?.healthConsentAt) {
     throw new ProblemError(healthConsentRequired);
   }
 }
@@ -125,7 +124,7 @@ function applyCorrectedTimes(
 ): AttendanceRow {
   const corrected = { ...row };
   if (Date.parse(checkInAt) !== row.checkInAt.getTime()) {
-    Object.assign(corrected, getCheckInColumns(getEnteredTimes(write, checkInAt)));
+    Object.assign(corrected, replaceCheckInTimes(row, getEnteredTimes(write, checkInAt)));
   }
   if (checkOutAt === null) {
     Object.assign(corrected, getCheckOutColumns(null));

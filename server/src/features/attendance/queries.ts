@@ -1,5 +1,5 @@
 import { and, desc, eq, gte, isNull, lte, notExists, gt, sql } from 'drizzle-orm';
-import type { SQLWrapper } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { defineBatchedQuery } from '../../database/batchedQuery.js';
 import { buildBulkInsert } from '../../database/bulkInsert.js';
@@ -8,7 +8,7 @@ import { getFirstRow } from '../../database/rows.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
 import { addMilliseconds, getSiteDate, HOUR_MS, MINUTE_MS } from '../../utils/siteTime.js';
 import { attendanceType, type Attendance } from './recordTypes.js';
-import { attendance, refusedScans, type AttendanceRow } from './tables.js';
+import { attendance, refusedScans, type AttendanceRow, type RefusedScanRow } from './tables.js';
 
 const MAX_SHIFT_DURATION_MS = 20 * HOUR_MS;
 /** A corrected time includes its request's latency, so two close scans can swap their order. */
@@ -96,6 +96,46 @@ export async function findShiftAt(
   return row;
 }
 
+function isCheckInInReview(siteId: string, earliestStart: Date): SQL | undefined {
+  return and(
+    eq(refusedScans.siteId, siteId),
+    eq(refusedScans.status, 'open'),
+    eq(refusedScans.direction, 'checkIn'),
+    gte(refusedScans.correctedAt, earliestStart),
+  );
+}
+
+/**
+ * Returns the worker's unreviewed check-in that a check-out at `instant` belongs to. `shift` is the
+ * result of `findShiftAt`: an open one takes the check-out, and a closed one precedes the check-in.
+ */
+export async function findCheckInInReview(
+  { transaction, siteId }: SiteWrite,
+  userId: string,
+  instant: Date,
+  shift: AttendanceRow | undefined,
+): Promise<RefusedScanRow | undefined> {
+  const earliestStart = shift
+    ? shift.checkOutCorrectedAt
+    : addMilliseconds(instant, -MAX_SHIFT_DURATION_MS);
+  if (!earliestStart) {
+    return undefined;
+  }
+  const [row] = await transaction
+    .select()
+    .from(refusedScans)
+    .where(
+      and(
+        isCheckInInReview(siteId, earliestStart),
+        eq(refusedScans.userId, userId),
+        lte(refusedScans.correctedAt, addMilliseconds(instant, SCAN_ORDER_TOLERANCE_MS)),
+      ),
+    )
+    .orderBy(desc(refusedScans.correctedAt))
+    .limit(1);
+  return row;
+}
+
 /**
  * Returns who is presumed to be on site at `now`: workers whose latest record is open, and workers
  * with an unreviewed refused check-in, in both cases from the last 20 hours.
@@ -120,14 +160,7 @@ export async function listOnSiteUserIds(
   const refusedCheckIns = database
     .select({ userId: refusedScans.userId })
     .from(refusedScans)
-    .where(
-      and(
-        eq(refusedScans.siteId, siteId),
-        eq(refusedScans.status, 'open'),
-        eq(refusedScans.direction, 'checkIn'),
-        gte(refusedScans.correctedAt, earliestStart),
-      ),
-    );
+    .where(isCheckInInReview(siteId, earliestStart));
   const rows = await database
     .select({ userId: attendance.userId })
     .from(attendance)

@@ -7,6 +7,7 @@ import {
   INJURED,
   INVALID_CODE,
   normalizeInstant,
+  TODAY,
 } from '../../../test/attendance.js';
 import { useTestServer } from '../../../test/testServer.js';
 
@@ -173,5 +174,66 @@ describe('review', () => {
     await site.checkIn(INVALID_CODE);
 
     expect((await reviewFirstOpenScan(decision, site.worker)).status).toBe(403);
+  });
+});
+
+describe('check-out while a check-in awaits review', () => {
+  const TOMORROW = '2100-01-12';
+
+  async function scanAt(instant, direction, fields = {}) {
+    server.clock.setTime(instant);
+    return site[direction](fields);
+  }
+
+  async function acceptOpenScan(direction) {
+    const scans = await site.listRefusedScans();
+    const { id } = scans.find(scan => scan.status === 'open' && scan.direction === direction);
+    return site.admin.post(`/refused-scans/${id}/accept`);
+  }
+
+  async function scanReentryAndCheckOut() {
+    await site.checkIn();
+    await scanAt(createInstant('12:00'), 'checkOut');
+    await scanAt(createInstant('13:00'), 'checkIn');
+    await scanAt(createInstant('17:00'), 'checkOut');
+  }
+
+  it('closes the record once the re-entry is accepted', async () => {
+    await scanReentryAndCheckOut();
+
+    await acceptOpenScan('checkIn');
+    await acceptOpenScan('checkOut');
+
+    const [record] = await site.listAttendance();
+    expect(normalizeInstant(record.checkOutAt)).toBe(createInstant('17:00'));
+  });
+
+  it('cannot be accepted before the re-entry', async () => {
+    await scanReentryAndCheckOut();
+
+    expect((await acceptOpenScan('checkOut')).body.code).toBe('not_checked_in');
+  });
+
+  it("is kept when the previous date's closed shift began within 20 hours", async () => {
+    await scanAt(createInstant('18:00'), 'checkIn');
+    await scanAt(createInstant('22:00'), 'checkOut');
+    await scanAt(createInstant('07:00', TOMORROW), 'checkIn', INVALID_CODE);
+
+    await scanAt(createInstant('12:00', TOMORROW), 'checkOut');
+
+    expect(await site.listRefusedScans()).toContainEqual(
+      expect.objectContaining({ direction: 'checkOut', reason: 'noCheckIn', date: TOMORROW }),
+    );
+  });
+
+  it("stays open on a night shift's date after the next night's check-in", async () => {
+    await scanAt(createInstant('22:00'), 'checkIn', INVALID_CODE);
+    await scanAt(createInstant('06:00', TOMORROW), 'checkOut');
+
+    await scanAt(createInstant('22:00', TOMORROW), 'checkIn');
+
+    expect(await site.listRefusedScans()).toContainEqual(
+      expect.objectContaining({ direction: 'checkOut', status: 'open', date: TODAY }),
+    );
   });
 });

@@ -4,11 +4,12 @@ import type { MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { announceToUsers } from '../../records/siteWrite.js';
 import { getHealthAnswer, mergeInjuryAnswers } from './answers.js';
-import { getCheckInColumns, getCheckOutColumns } from './eventTimes.js';
+import { getCheckInColumns, getCheckOutColumns, replaceCheckInTimes } from './eventTimes.js';
 import { appendHistory } from './history.js';
 import { notCheckedIn, scanAlreadyReviewed } from './problems.js';
 import {
   findAttendanceOnDate,
+  findCheckInInReview,
   findShiftAt,
   insertAttendance,
   updateAttendance,
@@ -52,7 +53,7 @@ async function applyCheckIn(write: MemberWrite, scan: RefusedScanRow): Promise<v
   const isReentry = !!record.checkOutCorrectedAt && record.checkOutCorrectedAt <= correctedAt;
   await updateAttendance(write, record.id, {
     history,
-    ...(correctedAt < record.checkInCorrectedAt && getCheckInColumns(scan)),
+    ...(correctedAt < record.checkInCorrectedAt && replaceCheckInTimes(record, scan)),
     ...(scan.healthStatus === 'abnormal' && getHealthAnswer(scan)),
     ...(isReentry && { ...getCheckOutColumns(null), shiftStartedAt: correctedAt }),
   });
@@ -60,8 +61,9 @@ async function applyCheckIn(write: MemberWrite, scan: RefusedScanRow): Promise<v
 
 /** Closes the record. One that is closed already keeps its time and gets only an injury. */
 async function applyCheckOut(write: MemberWrite, scan: RefusedScanRow): Promise<void> {
-  const record = await findShiftAt(write, scan.userId, scan.correctedAt);
-  if (!record) {
+  const { userId, correctedAt } = scan;
+  const record = await findShiftAt(write, userId, correctedAt);
+  if (!record || (await findCheckInInReview(write, userId, correctedAt, record))) {
     throw new ProblemError(notCheckedIn);
   }
   const isOpen = !record.checkOutAt;

@@ -5,6 +5,7 @@ import { sites } from '../sites/tables.js';
 import type { QrKey } from './qrPayloads.js';
 import { refusedScans } from './tables.js';
 
+/** `Pick` makes it a type with an implicit index signature, which `execute` requires of a row. */
 export type ScanContext = Pick<QrKey, keyof QrKey> & { hasOpenRefusals: boolean };
 
 /** One query, so that an ordinary check-in needs only this and its insert. */

@@ -19,6 +19,7 @@ import {
 } from './problems.js';
 import {
   findAttendanceOnDate,
+  findCheckInInReview,
   findShiftAt,
   insertAttendance,
   updateAttendance,
@@ -119,13 +120,15 @@ export async function checkOut(
 ): Promise<Attendance | CommittedRefusal> {
   const context = await getScanContext(write.transaction, write.actor);
   const { isValid, times } = evaluateScan(write, context, input);
-  const shift = await findShiftAt(write, write.actor.userId, times.correctedAt);
-  const date = shift?.date ?? getSiteDate(times.correctedAt);
+  const { userId } = write.actor;
+  const shift = await findShiftAt(write, userId, times.correctedAt);
+  const checkInInReview = await findCheckInInReview(write, userId, times.correctedAt, shift);
+  const date = (checkInInReview ?? shift)?.date ?? getSiteDate(times.correctedAt);
   const scan: Scan = { direction: 'checkOut', date, times, answer: getInjuryAnswer(input) };
   if (!isValid) {
     return refuseScan(write, scan, 'invalidCode', invalidSiteCode);
   }
-  if (!shift) {
+  if (!shift || checkInInReview) {
     return refuseScan(write, scan, 'noCheckIn', notCheckedIn);
   }
   if (!write.actor.hasHealthConsent) {
