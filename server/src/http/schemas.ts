@@ -41,6 +41,11 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .meta({ minLength, maxLength });
 }
 
+/** Converts full-width characters, and removes spaces, dashes and invisible format characters. */
+export function normalizeTypedCode(text: string): string {
+  return text.normalize('NFKC').replaceAll(/[\s\p{Dash}\p{Format}]/gu, '');
+}
+
 export function createListSchema<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item> }> {

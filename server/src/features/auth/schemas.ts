@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
-import { instantSchema } from '../../http/schemas.js';
+import { instantSchema, normalizeTypedCode } from '../../http/schemas.js';
 import { ROLES } from '../../records/member.js';
 import { LANGUAGES } from '../../utils/languages.js';
 
@@ -8,7 +8,7 @@ import { LANGUAGES } from '../../utils/languages.js';
 export const phoneSchema = z
   .string()
   .max(40)
-  .overwrite(text => parsePhoneNumberFromString(text.normalize('NFKC'), 'KR')?.number ?? text)
+  .overwrite(text => parsePhoneNumberFromString(normalizeTypedCode(text), 'KR')?.number ?? text)
   .refine(
     phone => /^\+8210\d{8}$/.test(phone),
     'Expected a Korean mobile number: 010 and 8 digits',
@@ -24,7 +24,7 @@ export const verifyCodeInputSchema = sendCodeInputSchema
   .extend({
     code: z
       .string()
-      .overwrite(text => text.normalize('NFKC').replaceAll(/[\s-]/g, ''))
+      .overwrite(normalizeTypedCode)
       .regex(/^\d{6}$/, 'Expected 6 digits'),
   })
   .meta({ id: 'VerifyCodeInput' });

@@ -1,3 +1,4 @@
+import { like } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { generatePhone } from '../../../dev/factories.js';
 import { useTestServer } from '../../../test/testServer.js';
@@ -33,6 +34,7 @@ it.each([
   ['+82 010 1234 0005', '+821012340005'],
   ['０１０－１２３４－０００６', '+821012340006'],
   ['010.1234.0007', '+821012340007'],
+  ['\u202a+82\u202c 10 1234 0008', '+821012340008'],
 ])('sends the code for "%s" to %s', async (input, expectedPhone) => {
   await sendCode(input).expect(204);
 
@@ -136,11 +138,16 @@ it.each(LANGUAGES)('fits the %s text and the app hash in one SMS', async languag
   expect(text.length).toBeLessThanOrEqual(70);
 });
 
-it('admits one more request from an address that made 2,000 this hour', async () => {
+it.each([
+  [9999, 204],
+  [10_000, 429],
+])('answers an address that made %i requests this hour with %i', async (requestCount, status) => {
+  onTestFinished(() => server.database.delete(rateLimits));
   await sendCode(generatePhone()).expect(204);
-  await server.database.execute(
-    `update rate_limits set points = 2000 where key like 'signInAddress:%'`,
-  );
+  await server.database
+    .update(rateLimits)
+    .set({ points: requestCount })
+    .where(like(rateLimits.key, 'signInAddress:%'));
 
-  await sendCode(generatePhone()).expect(204);
+  await sendCode(generatePhone()).expect(status);
 });

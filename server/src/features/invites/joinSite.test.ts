@@ -31,6 +31,12 @@ it('ignores case, spaces and hyphens', async () => {
   await joinSite(user, ` ${code.slice(0, 3).toLowerCase()} - ${code.slice(3)} `).expect(201);
 });
 
+it('ignores the dashes and invisible characters of a pasted code', async () => {
+  const { user, code } = await createSiteWithInvite('worker');
+
+  await joinSite(user, `\u200e${code.slice(0, 3)}\u2013${code.slice(3)}\u200b`).expect(201);
+});
+
 it('requires a session', async () => {
   const { code } = await createSiteWithInvite('worker');
 

@@ -1,6 +1,6 @@
 import { gte } from 'drizzle-orm';
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/schemas.js';
+import { idSchema, instantSchema, normalizeTypedCode } from '../../http/schemas.js';
 import { ROLES } from '../../records/member.js';
 import { allowAdministrators, defineRecordType, recordSchema } from '../../records/recordType.js';
 import { getSiteInstant } from '../../utils/siteTime.js';
@@ -33,7 +33,7 @@ export const joinSiteInputSchema = z
   .object({
     inviteCode: z
       .string()
-      .overwrite(text => text.normalize('NFKC').replaceAll(/[\s-]/g, '').toUpperCase())
+      .overwrite(text => normalizeTypedCode(text).toUpperCase())
       .regex(
         new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
         `Expected ${INVITE_CODE_LENGTH} letters or digits`,
