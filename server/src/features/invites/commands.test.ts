@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { signInPhone } from '../../../test/accounts.js';
+import { createClient } from '../../../test/client.js';
 import { useTestServer } from '../../../test/testServer.js';
 import { computeSha256 } from '../../utils/secrets.js';
 import { sites } from '../sites/tables.js';
@@ -9,6 +10,7 @@ import {
   createAdministratorInviteCommand,
   createSiteCommand,
   listSitesCommand,
+  rotateIntegrationKeyCommand,
 } from './commands.js';
 
 const server = useTestServer();
@@ -51,6 +53,18 @@ it.each(['Site A', randomUUID()])('rejects the unknown site id %#', async siteId
   const result = createAdministratorInviteCommand.run(server.dependencies, siteId);
 
   await expect(result).rejects.toThrow('No site has the id');
+});
+
+it('replaces the integration key of one site', async () => {
+  const [site, otherSite] = [await server.createSite(), await server.createSite()];
+  const path = `/integration/web-documents/${randomUUID()}`;
+
+  const output = await rotateIntegrationKeyCommand.run(server.dependencies, site.siteId);
+
+  const [, integrationKey] = /Integration key: (\S+)/.exec(output);
+  await createClient(server.url, integrationKey).delete(path).expect(204);
+  await site.integration.delete(path).expect(401);
+  await otherSite.integration.delete(path).expect(204);
 });
 
 it('lists the id and name of a site', async () => {

@@ -3,13 +3,25 @@ import type { Command } from '../../command.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import { recordAudit, runSiteWrite, type WriteDependencies } from '../../records/siteWrite.js';
 import { StartupError } from '../../startupError.js';
-import { generateSecret } from '../../utils/secrets.js';
+import { computeSha256, generateSecret } from '../../utils/secrets.js';
 import { getSiteDate, getSiteTime } from '../../utils/siteTime.js';
 import { createSite } from '../sites/index.js';
 import { sites } from '../sites/tables.js';
 import { createInvite } from './service.js';
 
 const MAX_SITE_NAME_LENGTH = 100;
+
+async function parseSiteId({ database }: WriteDependencies, rawSiteId: string): Promise<string> {
+  const siteId = idSchema.safeParse(rawSiteId).data;
+  if (!siteId || (await database.$count(sites, eq(sites.id, siteId))) === 0) {
+    throw new StartupError(`No site has the id "${rawSiteId}". list-sites prints the ids.`);
+  }
+  return siteId;
+}
+
+function formatIntegrationKey(integrationKey: string): string {
+  return `Integration key: ${integrationKey} (printed only once)`;
+}
 
 /** Returns the line to print. */
 function issueAdministratorInvite(
@@ -44,7 +56,7 @@ export const createSiteCommand: Command = {
       `Site: ${name}`,
       `Site id: ${siteId}`,
       await issueAdministratorInvite(dependencies, siteId),
-      `Integration key: ${integrationKey} (printed only once)`,
+      formatIntegrationKey(integrationKey),
     ].join('\n');
   },
 };
@@ -53,11 +65,24 @@ export const createAdministratorInviteCommand: Command = {
   usage: 'create-admin-invite <siteId>',
   description: 'Prints a new single-use administrator invite for a site',
   async run(dependencies, rawSiteId) {
-    const siteId = idSchema.safeParse(rawSiteId).data;
-    if (!siteId || (await dependencies.database.$count(sites, eq(sites.id, siteId))) === 0) {
-      throw new StartupError(`No site has the id "${rawSiteId}". list-sites prints the ids.`);
-    }
-    return issueAdministratorInvite(dependencies, siteId);
+    return issueAdministratorInvite(dependencies, await parseSiteId(dependencies, rawSiteId));
+  },
+};
+
+export const rotateIntegrationKeyCommand: Command = {
+  usage: 'rotate-integration-key <siteId>',
+  description: 'Prints a new integration key for a site, and revokes the previous one',
+  async run(dependencies, rawSiteId) {
+    const siteId = await parseSiteId(dependencies, rawSiteId);
+    const integrationKey = generateSecret();
+    await runSiteWrite(dependencies, siteId, async write => {
+      await write.transaction
+        .update(sites)
+        .set({ integrationKeyHash: computeSha256(integrationKey) })
+        .where(eq(sites.id, siteId));
+      await recordAudit(write, { actorId: null, action: 'rotateIntegrationKey' });
+    });
+    return formatIntegrationKey(integrationKey);
   },
 };
 

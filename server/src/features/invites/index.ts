@@ -3,6 +3,7 @@ import {
   createAdministratorInviteCommand,
   createSiteCommand,
   listSitesCommand,
+  rotateIntegrationKeyCommand,
 } from './commands.js';
 import { inviteRoutes } from './routes.js';
 import { inviteType } from './schemas.js';
@@ -10,5 +11,10 @@ import { inviteType } from './schemas.js';
 export const invitesFeature: Feature = {
   routes: inviteRoutes,
   recordTypes: [inviteType],
-  commands: [createSiteCommand, createAdministratorInviteCommand, listSitesCommand],
+  commands: [
+    createSiteCommand,
+    createAdministratorInviteCommand,
+    rotateIntegrationKeyCommand,
+    listSitesCommand,
+  ],
 };
