@@ -4,7 +4,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
  * Omits the message: Drizzle puts query parameters in it, and those include phone numbers and
  * health notes. `code` is the SQLSTATE or the system error code.
  */
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }

@@ -78,21 +78,13 @@ export async function recordDeletion(
   recordId: string,
   userIds?: string[],
 ): Promise<void> {
-  const tombstone = {
-    siteId: write.siteId,
-    version: write.version,
-    recordType: type.name,
-    recordId,
-  };
-  if (!userIds) {
-    await write.transaction.insert(tombstones).values(tombstone);
-    announceToEveryMember(write);
-  } else if (userIds.length > 0) {
-    await write.transaction
-      .insert(tombstones)
-      .values([...new Set(userIds)].map(userId => ({ ...tombstone, userId })));
-    announceToUsers(write, userIds);
+  if (userIds) {
+    await recordDeletions(write, [{ type, recordId, userIds }]);
+    return;
   }
+  const { transaction, siteId, version } = write;
+  await transaction.insert(tombstones).values({ siteId, version, recordType: type.name, recordId });
+  announceToEveryMember(write);
 }
 
 /** Removes each record from the caches of its `userIds`, with one statement for any row count. */

@@ -39,6 +39,10 @@ export const auditLog = pgTable(
 /** In this collation, the primary key's index also serves a prefix search for one user's keys. */
 const createByteOrderedText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
+/**
+ * Rows never expire: a phone keeps a write whose response was lost for as long as it is offline or
+ * signed out, and without the row that replay would be applied twice or refused.
+ */
 export const idempotencyKeys = pgTable('idempotency_keys', {
   /** `userId:Idempotency-Key`, so that one user's key never replays another's result. */
   key: createByteOrderedText().primaryKey(),

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { eq, inArray } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { signInPhone } from '../../../test/accounts.js';
+import { createAttendanceSite } from '../../../test/attendance.js';
 import { readFeed } from '../../../test/client.js';
 import { useTestServer } from '../../../test/testServer.js';
 import { rateLimits } from '../../http/tables.js';
@@ -28,7 +31,7 @@ describe('deleteExpiredRows', () => {
     expect(rowCount).toBe(expectedRowCount);
   });
 
-  it('has the sockets of an expired session authenticated again', async () => {
+  it('pushes accessChanged to the user of an expired session', async () => {
     const { worker } = await server.createSite();
 
     await runJobAfter(180 * DAY_MS);
@@ -50,6 +53,18 @@ describe('deleteExpiredRows', () => {
 
     const condition = eq(verificationCodes.phone, worker.phone);
     expect(await server.database.$count(verificationCodes, condition)).toBe(expectedRowCount);
+  });
+
+  it('keeps the result of a queued write for a replay a year later', async () => {
+    const site = await createAttendanceSite(server);
+    const fields = { id: randomUUID(), ...(await site.createScan()), healthStatus: 'normal' };
+    const headers = { 'Idempotency-Key': randomUUID() };
+    const first = await site.worker.post('/attendance/check-in', fields).set(headers).expect(201);
+
+    await runJobAfter(365 * DAY_MS);
+
+    const worker = await signInPhone(server, site.worker.phone);
+    await worker.post('/attendance/check-in', fields).set(headers).expect(201, first.body);
   });
 
   it('deletes only the rate limits whose period has ended', async () => {
