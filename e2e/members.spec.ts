@@ -1,3 +1,4 @@
+import { createNewUser } from './support/accounts';
 import { createSite } from './support/api';
 import { expect, test } from './support/phone';
 
@@ -73,4 +74,22 @@ test("a worker's details lead to their check-in by an administrator", async ({ o
   await admin.pressButton('Attendance record');
 
   await expect(admin.getButton('Check in for the worker')).toBeVisible();
+});
+
+test('a worker who was added by name signs in with the number that an administrator adds', async ({
+  openPhone,
+}) => {
+  const site = await createSite([{ name: 'Oh Byungok', phone: null }]);
+  const admin = await openPhone(site.admin);
+  const { phone } = createNewUser();
+  await admin.pressButton('Members');
+  await admin.pressButton('Oh Byungok');
+
+  await admin.pressButton('Add phone number');
+  await admin.getField('Mobile number').fill(phone);
+  await admin.pressButton('Save');
+  await expect(admin.getText('Phone number added')).toBeVisible();
+
+  const worker = await openPhone({ phone });
+  await expect(worker.page.getByRole('heading', { name: 'Oh Byungok' })).toBeVisible();
 });

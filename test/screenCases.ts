@@ -47,6 +47,7 @@ export const screenCases = [
   ['MachineInspection', 'The pedal sinks', site => ({ inspectionId: site.inspection.id })],
   ['Machinery', '02가1234'],
   ['MemberDetail', '서울02-2020-0001', site => ({ userId: site.workerId })],
+  ['MemberPhone', 'cannot be changed later', site => ({ userId: site.workerId })],
   ['Members', 'Park Jiho'],
   ['OperatorPicker', 'Park Jiho', () => ({ draftName: 'machine' })],
   ['PhoneSignIn', 'Send code'],

@@ -81,6 +81,7 @@ export const ACCESS_TABLE = {
   // Administrators, by record id. An outsider does not learn that the record exists.
   saveMemberProfile: [401, 404, 403, 403, 404],
   saveMemberHealthConsent: [401, 404, 403, 403, 404],
+  linkMemberPhone: [401, 404, 403, 403, 404],
   changeMemberRole: [401, 404, 403, 403, 404],
   removeMember: [401, 404, 403, 403, 404],
   reinstateMember: [401, 404, 403, 403, 404],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { generatePhone } from '../../dev/factories.js';
 import { createInvite } from '../accounts.js';
 import { readRecords } from '../client.js';
 import { buildEventFields, runExample } from './requests.js';
@@ -30,6 +31,11 @@ export const memberExamples = {
   async saveMemberHealthConsent(site) {
     const { id } = await runExample(memberExamples, 'addMember', site);
     return { caller: 'admin', params: { id }, body: { healthConsentVersion: 1 } };
+  },
+
+  async linkMemberPhone(site) {
+    const { id } = await runExample(memberExamples, 'addMember', site);
+    return { caller: 'admin', params: { id }, body: { phone: generatePhone() } };
   },
 
   changeMemberRole: site => buildWorkerRequest(site, { role: 'admin' }),

@@ -4,6 +4,7 @@ import './routes';
 import { PhoneSignInScreen } from './screens/PhoneSignInScreen';
 
 export { LanguageDialog } from './components/LanguageDialog';
+export { parsePhone } from './services/signInInput';
 
 export const authFeature: Feature = {
   screens: [

@@ -5,6 +5,7 @@ import './routes';
 import { AddMemberScreen } from './screens/AddMemberScreen';
 import { EditMemberScreen } from './screens/EditMemberScreen';
 import { MemberDetailScreen } from './screens/MemberDetailScreen';
+import { MemberPhoneScreen } from './screens/MemberPhoneScreen';
 import { MembersScreen } from './screens/MembersScreen';
 
 export { MEMBER_FILTERS } from './services/memberFilters';
@@ -15,6 +16,7 @@ export const membersFeature: Feature = {
     { name: 'MemberDetail', component: MemberDetailScreen, access: 'admin' },
     { name: 'AddMember', component: AddMemberScreen, access: 'admin' },
     { name: 'EditMember', component: EditMemberScreen, access: 'admin' },
+    { name: 'MemberPhone', component: MemberPhoneScreen, access: 'admin' },
   ],
   slots: {
     settingsRows: [MembersRow],

@@ -84,3 +84,39 @@ it('saves the typed name on the newer version after a conflict', async () => {
     expect(api.getRequests(route)[1].body).toMatchObject({ name: '박지호', version }),
   );
 });
+
+describe('adding a phone number', () => {
+  async function submitPhone(phone) {
+    await pressButton(/Park Jiho/);
+    await pressButton('Add phone number');
+    fireEvent.changeText(screen.getByLabelText('Mobile number'), phone);
+    await pressButton('Save');
+  }
+
+  it('is not offered for a member who has one', async () => {
+    await renderMembers({});
+
+    await pressButton(/Park Jiho/);
+
+    expect(screen.queryByText('Add phone number')).toBeNull();
+  });
+
+  it('sends no incomplete number', async () => {
+    const { api, records } = await renderMembers({ phone: null });
+
+    await submitPhone('010-1234');
+
+    expect(screen.getByText(/Enter a Korean mobile number/)).toBeOnTheScreen();
+    expect(api.getRequests(`PUT /members/${records[0].id}/phone`)).toEqual([]);
+  });
+
+  it('explains a number that is in use', async () => {
+    const { api, records } = await renderMembers({ phone: null });
+    const route = `PUT /members/${records[0].id}/phone`;
+    api.setHandler(route, () => createProblemResponse(409, 'phone_in_use'));
+
+    await submitPhone('010-1234-5678');
+
+    expect(await screen.findByText(/has already joined a site/)).toBeOnTheScreen();
+  });
+});

@@ -6,5 +6,6 @@ declare module '../../shared/navigation/routes' {
     MemberDetail: { userId: string };
     AddMember: undefined;
     EditMember: { userId: string };
+    MemberPhone: { userId: string };
   }
 }

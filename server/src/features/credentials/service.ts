@@ -1,13 +1,16 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import type { z } from 'zod';
 import { getFirstRow } from '../../database/rows.js';
 import { forbidden, ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
-import { users } from '../auth/tables.js';
 import { claimFiles, eraseFiles, transferFiles } from '../files/index.js';
-import { getMemberships, memberType, type MembershipRow } from '../members/index.js';
-import { memberships } from '../members/tables.js';
+import {
+  getMemberships,
+  hasPhone,
+  memberType,
+  updateMembership,
+  type MemberRecord,
+  type MembershipRow,
+} from '../members/index.js';
 
 type Credentials = Pick<
   MembershipRow,
@@ -22,11 +25,9 @@ async function getHolder(
   { transaction, siteId, actor }: MemberWrite,
   userId: string,
 ): Promise<MembershipRow> {
-  if (userId !== actor.userId) {
-    const isPhoneless = and(eq(users.id, userId), isNull(users.phone));
-    if (actor.role !== 'admin' || (await transaction.$count(users, isPhoneless)) === 0) {
-      throw new ProblemError(forbidden);
-    }
+  const isOwn = userId === actor.userId;
+  if (!isOwn && (actor.role !== 'admin' || (await hasPhone(transaction, userId)))) {
+    throw new ProblemError(forbidden);
   }
   return getFirstRow(await getMemberships(transaction, siteId, [userId]));
 }
@@ -36,8 +37,8 @@ export async function updateCredentials(
   write: MemberWrite,
   changes: Partial<Credentials>,
   userId = write.actor.userId,
-): Promise<z.output<typeof memberType.schema>> {
-  const { transaction, actor, version } = write;
+): Promise<MemberRecord> {
+  const { transaction, actor } = write;
   const holder = await getHolder(write, userId);
   const previousFileIds = listFileIds(holder);
   const addedFileIds = listFileIds(changes).filter(fileId => !previousFileIds.includes(fileId));
@@ -46,10 +47,7 @@ export async function updateCredentials(
   } else {
     await transferFiles(write, addedFileIds, holder.userId);
   }
-  await transaction
-    .update(memberships)
-    .set({ ...changes, version })
-    .where(eq(memberships.id, holder.id));
+  await updateMembership(write, holder.id, changes);
   const keptFileIds = listFileIds({ ...holder, ...changes });
   await eraseFiles(
     write,

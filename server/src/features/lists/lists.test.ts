@@ -124,3 +124,48 @@ describe('PUT /site-lists/{id}', () => {
     expect(response.status).toBe(404);
   });
 });
+
+describe("members' crews", () => {
+  async function putCrews(admin, names) {
+    const entries = names.map(name => createEntry(name));
+    await putEntries(admin, await readList(admin, 'crews'), entries).expect(200);
+  }
+
+  async function createSiteWithCrews() {
+    const { siteId, admin } = await server.createSite();
+    await putCrews(admin, ['A', 'B']);
+    return { admin, worker: await server.addMember(siteId, { crew: 'A' }) };
+  }
+
+  it('delivers the new name of a renamed crew to its member', async () => {
+    const { admin, worker } = await createSiteWithCrews();
+    const { cursor } = await readFeed(worker);
+
+    await putCrews(admin, ['C', 'B']);
+
+    expect((await readFeed(worker, cursor)).records.member).toMatchObject([{ crew: 'C' }]);
+  });
+
+  it.each([
+    ['another crew is renamed', ['A', 'C']],
+    ['the crews are reordered', ['B', 'A']],
+    ['their crew is deleted', ['B']],
+    ['their crew is deleted and another is appended', ['B', 'C']],
+    ['a crew is prepended', ['C', 'A', 'B']],
+  ])("keeps a member's crew when %s", async (_description, names) => {
+    const { admin, worker } = await createSiteWithCrews();
+
+    await putCrews(admin, names);
+
+    expect(await readRecords(worker, 'member')).toMatchObject([{ crew: 'A' }]);
+  });
+
+  it("keeps the crew of another site's member", async () => {
+    const { admin } = await createSiteWithCrews();
+    const { worker } = await createSiteWithCrews();
+
+    await putCrews(admin, ['C', 'B']);
+
+    expect(await readRecords(worker, 'member')).toMatchObject([{ crew: 'A' }]);
+  });
+});

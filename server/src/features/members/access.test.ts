@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createInvite, readAuditLog } from '../../../test/accounts.js';
+import { ABNORMAL, createAttendanceSite } from '../../../test/attendance.js';
 import { readFeed, readRecords } from '../../../test/client.js';
 import { useTestServer } from '../../../test/testServer.js';
 
@@ -109,6 +110,17 @@ describe('role change', () => {
     await changeRole(admin, otherAdmin, 'worker').expect(200);
 
     await otherAdmin.post('/memberships', { inviteCode: code }).expect(400);
+  });
+
+  it("hides the alerts about a worker's health from a demoted administrator", async () => {
+    const site = await createAttendanceSite(server);
+    const otherAdmin = await server.addMember(site.siteId, { role: 'admin' });
+    await site.checkIn(ABNORMAL);
+
+    await changeRole(site.admin, otherAdmin, 'worker').expect(200);
+
+    expect(await readRecords(otherAdmin, 'alert')).toEqual([]);
+    expect(await readRecords(site.admin, 'alert')).toHaveLength(1);
   });
 
   it('is recorded in the audit log with both roles', async () => {

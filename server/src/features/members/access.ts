@@ -4,6 +4,7 @@ import { ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import type { Role } from '../../records/member.js';
 import { recordDeletion, type SiteWrite } from '../../records/siteWrite.js';
+import { alerts } from '../alerts/tables.js';
 import { sessions } from '../auth/tables.js';
 import { invites } from '../invites/tables.js';
 import { getCurrentMembership, updateMembership } from './membershipWrites.js';
@@ -47,6 +48,14 @@ async function revokeAdministratorInvites(write: SiteWrite): Promise<void> {
     );
 }
 
+/**
+ * An administrator's alerts name other workers' illnesses and injuries. No tombstone is needed,
+ * because the change of access makes the phone reload the site.
+ */
+async function deleteAlerts({ transaction, siteId }: SiteWrite, userId: string): Promise<void> {
+  await transaction.delete(alerts).where(and(eq(alerts.siteId, siteId), eq(alerts.userId, userId)));
+}
+
 /** The one path for a change of role or removal state. It invalidates the member's sync cursor. */
 export async function updateAccess(
   write: SiteWrite,
@@ -57,6 +66,7 @@ export async function updateAccess(
     await assertNotLastAdministrator(write.transaction, membership);
     await recordDeletion(write, administratorType, membership.id);
     await revokeAdministratorInvites(write);
+    await deleteAlerts(write, membership.userId);
   }
   await updateMembership(write, membership.id, {
     ...fields,
@@ -102,8 +112,12 @@ export async function reinstateMember(write: SiteWrite, id: string): Promise<voi
   await updateAccess(write, membership, { removedAt: null, removalReason: null });
 }
 
-export async function signOutMember(write: SiteWrite, id: string): Promise<void> {
-  const { userId } = await getCurrentMembership(write, id);
+export async function revokeSessions(write: SiteWrite, userId: string): Promise<void> {
   await write.transaction.delete(sessions).where(eq(sessions.userId, userId));
   pushAccessChanged(write, userId);
+}
+
+export async function signOutMember(write: SiteWrite, id: string): Promise<void> {
+  const { userId } = await getCurrentMembership(write, id);
+  await revokeSessions(write, userId);
 }

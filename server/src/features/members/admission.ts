@@ -44,7 +44,7 @@ export async function admitUser(write: SiteWrite, userId: string, role: Role): P
   announceMembership(write, getFirstRow(inserted));
 }
 
-/** The member's user has no phone number, so nobody can sign in as them. */
+/** The member's user has no phone number, so nobody can sign in as them until `linkPhone`. */
 export async function addMemberWithoutPhone(
   write: MemberWrite,
   { healthConsentVersion, ...fields }: AddMemberInput,

@@ -3,17 +3,20 @@ import { defineWriteRoute, type MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { changeRole, endMembership, reinstateMember, signOutMember } from './access.js';
 import { addMemberWithoutPhone } from './admission.js';
+import { linkPhone } from './phoneLink.js';
 import {
   lastAdministrator,
   memberHasNoPhone,
   memberHasPhone,
   memberNotReinstatable,
   memberRemoved,
+  phoneInUse,
 } from './problems.js';
 import { saveMemberHealthConsent, saveMemberProfile } from './profile.js';
 import {
   addMemberInputSchema,
   memberHealthConsentInputSchema,
+  memberPhoneInputSchema,
   memberProfileInputSchema,
   memberRoleInputSchema,
   memberType,
@@ -73,6 +76,19 @@ export const memberRoutes = [
     problems: [memberRemoved, memberHasPhone],
     async handle(write, { params, body }) {
       await saveMemberHealthConsent(write, params.id, body.healthConsentVersion);
+      return getMemberRecord(write, params.id);
+    },
+  }),
+  defineWriteRoute({
+    ...memberRoute,
+    name: 'linkMemberPhone',
+    summary: 'Gives a phone number to a member who has none, so that they can sign in',
+    method: 'put',
+    path: '/members/{id}/phone',
+    body: memberPhoneInputSchema,
+    problems: [memberRemoved, memberHasPhone, phoneInUse],
+    async handle(write, { params, body }) {
+      await linkPhone(write, params.id, body.phone);
       return getMemberRecord(write, params.id);
     },
   }),

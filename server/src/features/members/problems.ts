@@ -24,7 +24,12 @@ export const memberHasNoPhone = defineProblem(
 export const memberHasPhone = defineProblem(
   409,
   'member_has_phone',
-  'A member with a phone gives their own consent',
+  'The member has a phone number',
+);
+export const phoneInUse = defineProblem(
+  409,
+  'phone_in_use',
+  'The phone number belongs to a user who has joined a site',
 );
 export const joinRefused = defineProblem(
   409,

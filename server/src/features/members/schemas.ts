@@ -7,6 +7,7 @@ import {
   defineRecordType,
   recordSchema,
 } from '../../records/recordType.js';
+import { phoneSchema } from '../auth/index.js';
 import { users } from '../auth/tables.js';
 import { memberships, REMOVAL_REASONS } from './tables.js';
 
@@ -89,6 +90,10 @@ export const memberProfileInputSchema = profileSchema
 export const memberHealthConsentInputSchema = healthConsentSchema.meta({
   id: 'MemberHealthConsentInput',
 });
+
+export const memberPhoneInputSchema = z
+  .object({ phone: phoneSchema })
+  .meta({ id: 'MemberPhoneInput' });
 
 export const memberRoleInputSchema = z
   .object({ role: z.enum(ROLES) })

@@ -6,9 +6,11 @@ import { Row, RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { useToast } from '../../../shared/components/Toast';
 import { getDisplayName } from '../../../shared/i18n/displayName';
+import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite, useUserServices } from '../../../shared/session/SessionContext';
 import { HealthConsentTerms } from '../../profile';
 import {
+  isCurrentWithoutPhone,
   listMemberActions,
   MEMBER_ACTIONS,
   type MemberActionName,
@@ -17,6 +19,7 @@ import type { Member } from '../services/memberFilters';
 
 export function MemberActionRows({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation('members');
+  const navigation = useStackNavigation();
   const { api, cache } = useUserServices();
   const { userId } = useSite();
   const showToast = useToast();
@@ -32,6 +35,13 @@ export function MemberActionRows({ member }: { member: Member }): ReactNode {
   return (
     <Section title={t('manage')}>
       <RowGroup>
+        {isCurrentWithoutPhone(member) && (
+          <Row
+            leading={<IconBadge icon="smartphone" tone="info" />}
+            title={t('addPhone.title')}
+            onPress={() => navigation.navigate('MemberPhone', { userId: member.userId })}
+          />
+        )}
         {listMemberActions(member, member.userId === userId).map(name => (
           <Row
             key={name}

@@ -40,6 +40,13 @@ export const en = {
     submit: 'Add member',
     done: 'Added {{name}}',
   },
+  addPhone: {
+    title: 'Add phone number',
+    hint: 'The worker signs in with this number and keeps their records. No invite code is needed.',
+    warning:
+      'Check the number with the worker. Whoever has it can see this member’s records, and it cannot be changed later.',
+    done: 'Phone number added',
+  },
   actions: {
     promote: {
       label: 'Make administrator',
@@ -84,6 +91,8 @@ export const en = {
     member_removed: 'This person is no longer on the site.',
     member_not_reinstatable: 'This person left on their own. Send them an invite code.',
     member_has_no_phone: 'An administrator needs a phone to sign in.',
-    member_has_phone: 'This worker gives consent on their own phone.',
+    member_has_phone: 'This worker already has a phone number, and uses their own phone.',
+    phone_in_use:
+      'This number belongs to someone who has already joined a site. Check it, or send them an invite code.',
   },
 };

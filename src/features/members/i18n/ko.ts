@@ -43,6 +43,13 @@ export const ko: Translation<typeof en> = {
     submit: '구성원 추가',
     done: '{{name}} 님을 추가했습니다',
   },
+  addPhone: {
+    title: '휴대폰 번호 등록',
+    hint: '이 번호로 로그인하면 기존 기록이 그대로 이어집니다. 초대 코드는 필요 없습니다.',
+    warning:
+      '근로자에게 번호를 꼭 확인해 주세요. 이 번호를 쓰는 사람은 이 구성원의 기록을 볼 수 있고, 등록 후에는 바꿀 수 없습니다.',
+    done: '휴대폰 번호를 등록했습니다',
+  },
   actions: {
     promote: {
       label: '관리자로 변경',
@@ -87,6 +94,8 @@ export const ko: Translation<typeof en> = {
     member_removed: '이미 현장에서 제외된 사람입니다.',
     member_not_reinstatable: '스스로 나간 사람입니다. 초대 코드를 보내 주세요.',
     member_has_no_phone: '관리자는 로그인할 휴대폰이 있어야 합니다.',
-    member_has_phone: '이 근로자는 본인 휴대폰에서 직접 동의합니다.',
+    member_has_phone: '이 근로자는 이미 번호가 등록되어 있어 본인 휴대폰에서 직접 진행합니다.',
+    phone_in_use:
+      '이미 현장에 참여한 적이 있는 번호입니다. 번호를 확인하거나 초대 코드를 보내 주세요.',
   },
 };

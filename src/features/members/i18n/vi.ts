@@ -44,6 +44,13 @@ export const vi: Translation<typeof en> = {
     submit: 'Thêm thành viên',
     done: 'Đã thêm {{name}}',
   },
+  addPhone: {
+    title: 'Thêm số điện thoại',
+    hint: 'Công nhân đăng nhập bằng số này và giữ nguyên các bản ghi. Không cần mã mời.',
+    warning:
+      'Hãy kiểm tra lại số với công nhân. Người dùng số này sẽ xem được bản ghi của thành viên, và sau đó không thể đổi số.',
+    done: 'Đã thêm số điện thoại',
+  },
   actions: {
     promote: {
       label: 'Đặt làm quản lý',
@@ -89,6 +96,8 @@ export const vi: Translation<typeof en> = {
     member_removed: 'Người này không còn ở công trường.',
     member_not_reinstatable: 'Người này đã tự rời đi. Hãy gửi mã mời.',
     member_has_no_phone: 'Quản lý cần có điện thoại để đăng nhập.',
-    member_has_phone: 'Công nhân này tự đồng ý trên điện thoại của mình.',
+    member_has_phone: 'Công nhân này đã có số điện thoại và tự thao tác trên máy của mình.',
+    phone_in_use:
+      'Số này thuộc về người đã từng tham gia công trường. Hãy kiểm tra lại hoặc gửi mã mời cho họ.',
   },
 };

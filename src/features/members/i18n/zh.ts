@@ -43,6 +43,12 @@ export const zh: Translation<typeof en> = {
     submit: '添加成员',
     done: '已添加{{name}}',
   },
+  addPhone: {
+    title: '添加手机号码',
+    hint: '工人用此号码登录即可保留原有记录，无需邀请码。',
+    warning: '请与工人核对号码。持有该号码的人可以查看此成员的记录，且添加后无法更改。',
+    done: '已添加手机号码',
+  },
   actions: {
     promote: {
       label: '设为管理员',
@@ -85,6 +91,7 @@ export const zh: Translation<typeof en> = {
     member_removed: '此人已不在该工地。',
     member_not_reinstatable: '此人是自行退出的，请发送邀请码。',
     member_has_no_phone: '管理员需要有手机才能登录。',
-    member_has_phone: '该工人需在自己的手机上同意。',
+    member_has_phone: '该工人已有手机号码，请其在自己的手机上操作。',
+    phone_in_use: '该号码的用户已加入过工地。请核对号码，或向其发送邀请码。',
   },
 };

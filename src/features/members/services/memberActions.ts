@@ -15,7 +15,7 @@ function canSignIn(member: Member): boolean {
   return !member.removedAt && member.phone !== null;
 }
 
-function isCurrentWithoutPhone(member: Member): boolean {
+export function isCurrentWithoutPhone(member: Member): boolean {
   return !member.removedAt && member.phone === null;
 }
 
