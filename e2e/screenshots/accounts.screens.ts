@@ -44,6 +44,8 @@ captureScreens('sign-in, join and profile', async openPhone => {
   await phone.pressButton(t('save'), { exact: true });
   await expect(phone.getField(t('profile:name'))).toBeInViewport();
   await phone.saveScreenshot('profile-invalid');
+  await phone.pressButton(t('profile:consent.decline'));
+  await phone.saveScreenshot('profile-consent-declined');
 });
 
 captureScreens('worker settings', async openPhone => {
@@ -51,6 +53,15 @@ captureScreens('worker settings', async openPhone => {
   const { t } = phone;
   await phone.pressButton(t('home:settings'));
   await phone.saveScreenshot('settings-worker');
+  await phone.pressButton(t('settings:profile'));
+  await phone.saveScreenshot('profile');
+  await phone.pressButton(t('profile:consent.withdraw'));
+  await phone.saveScreenshot('profile-withdraw-consent');
+  await phone.pressButton(t('cancel'));
+  await phone.pressButton(t('back'));
+  await phone.pressButton(t('settings:signOut.label'), { exact: true });
+  await phone.saveScreenshot('settings-sign-out');
+  await phone.pressButton(t('cancel'));
   await phone.pressButton(t('settings:deletion.label'));
   await phone.saveScreenshot('settings-delete-account');
   await phone.pressButton(t('cancel'));
@@ -64,7 +75,6 @@ captureScreens('worker settings', async openPhone => {
   await phone.pressButton(t('cancel'));
   await phone.pressButton(t('back'));
   await phone.pressButton(t('settings:profile'));
-  await phone.saveScreenshot('profile');
   await phone.pressButton(t('save'), { exact: true });
   await expect(phone.getText(t('errors.offline'))).toBeVisible();
   await phone.saveScreenshot('profile-offline');
@@ -87,6 +97,9 @@ captureScreens('new site and invites', async openPhone => {
   await phone.pressButton(t('invites:roles.worker'));
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   await phone.saveScreenshot('invites');
+  await phone.pressButton(t('invites:revoke'));
+  await phone.saveScreenshot('invites-revoke');
+  await phone.pressButton(t('cancel'));
   await phone.updateSettings({ isAirplaneMode: true });
   await phone.pressButton(t('invites:create'));
   await phone.pressButton(t('invites:roles.worker'));
@@ -111,6 +124,7 @@ captureScreens('members', async openPhone => {
   await phone.saveScreenshot('members-no-match');
   await phone.getField(t('members:search')).fill('최유나');
   await phone.pressButton('최유나');
+  await expect(phone.page.locator('img:visible')).toHaveCount(2);
   await phone.saveScreenshot('member-detail');
   await phone.pressButton(t('edit'), { exact: true });
   await phone.saveScreenshot('member-edit');
@@ -157,4 +171,8 @@ captureScreens('members with long names', async openPhone => {
   await phone.saveScreenshot('members-long-names');
   await phone.pressButton(LONG_PROFILE.name);
   await phone.saveScreenshot('member-long-name');
+  await phone.pressButton(phone.t('members:actions.remove.label'));
+  await phone.pressButton(phone.t('members:actions.remove.label'));
+  await phone.getText(phone.t('members:removedNotice')).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('member-removed');
 });

@@ -34,6 +34,16 @@ captureScreens('own credentials', async openPhone => {
   await scrollToCredentials(phone);
   await expect(phone.page.locator('img:visible')).toHaveCount(1);
   await phone.saveScreenshot('credentials-filled');
+  await phone.pressButton(phone.t('credentials:edit', { name: phone.t('credentials:license') }));
+  await phone.pressButton(phone.t('files:replaceDocument'));
+  await phone.saveScreenshot('credentials-source');
+  await phone.updateSettings({ isCameraDenied: true });
+  await phone.pressButton(phone.t('files:sources.camera.title'));
+  await expect(phone.getText(phone.t('files:cameraDenied'))).toBeVisible();
+  await phone.saveScreenshot('credentials-source-denied');
+  await phone.pressButton(phone.t('cancel'));
+  await phone.pressButton(phone.t('delete'), { exact: true });
+  await phone.saveScreenshot('credentials-delete');
 });
 
 captureScreens("a member's credentials", async openPhone => {

@@ -1,7 +1,12 @@
 import { createSite, seededUsers } from '../support/api';
+import { chooseOldDate } from '../support/dates';
 import { captureOlderDate } from '../support/loadStates';
 import { captureScreens, expect } from '../support/phone';
 import { attachPhotos } from '../support/photos';
+
+const LONG_HAZARD =
+  '지하 2층 기계실 상부 장비 반입구의 덮개가 고정되지 않았고, 안전난간 중간대와 발끝막이판이 빠져 있어 자재 운반 중 추락과 낙하물 위험이 있음';
+const LONG_LOCATION = '102동과 103동 사이 지하 2층 기계실 북측 장비 반입구 주변 통로';
 
 async function waitForImages(phone, imageCount) {
   await expect(phone.page.locator('img:visible')).toHaveCount(imageCount);
@@ -12,6 +17,10 @@ captureScreens('findings', async openPhone => {
   await phone.pressButton(phone.t('findings:title'));
   await waitForImages(phone, 5);
   await phone.saveScreenshot('findings');
+  await phone.getField(phone.t('findings:search')).fill('없는 내용');
+  await expect(phone.getText(phone.t('noMatchesTitle'))).toBeVisible();
+  await phone.saveScreenshot('findings-no-match');
+  await phone.getField(phone.t('findings:search')).fill('');
   await phone.pressButton('바닥 개구부');
   await waitForImages(phone, 2);
   await phone.saveScreenshot('finding-resolved');
@@ -28,6 +37,8 @@ captureScreens('findings', async openPhone => {
   await phone.pressButton(phone.t('cancel'));
   await phone.pressButton(phone.t('findings:resolve'));
   await phone.saveScreenshot('finding-resolve');
+  await phone.pressButton(phone.t('findings:resolveSubmit'));
+  await phone.saveScreenshot('finding-resolve-invalid');
 });
 
 captureScreens('finding form', async openPhone => {
@@ -66,5 +77,26 @@ captureScreens('findings with no downloaded photos', async openPhone => {
 captureScreens('findings of an older date', async openPhone => {
   const phone = await openPhone(seededUsers.emptySiteAdmin);
   await phone.pressButton(phone.t('findings:title'));
+  await chooseOldDate(phone);
+  await expect(phone.getText(phone.t('findings:emptyDateMessage'))).toBeVisible();
+  await phone.saveScreenshot('findings-date-empty');
   await captureOlderDate(phone, '/findings', 'findings');
+});
+
+captureScreens('refused finding with long text', async openPhone => {
+  const phone = await openPhone((await createSite()).admin);
+  const { page, t } = phone;
+  const problem = { status: 400, code: 'invalid_input', title: 'Invalid input' };
+  await page.route('**/api/findings', route => route.fulfill({ status: 400, json: problem }));
+  await phone.pressButton(t('findings:title'));
+  await phone.pressButton(t('findings:newFinding'));
+  await phone.getField(t('findings:hazard')).fill(LONG_HAZARD);
+  await phone.getField(t('findings:location')).fill(LONG_LOCATION);
+  await attachPhotos(phone, 3);
+  await phone.pressButton(t('findings:save'));
+  await expect(phone.getText(t('notAccepted'))).toBeVisible();
+  await phone.saveScreenshot('findings-refused-long-text');
+  await phone.pressButton(LONG_HAZARD);
+  await waitForImages(phone, 3);
+  await phone.saveScreenshot('finding-refused-long-text');
 });

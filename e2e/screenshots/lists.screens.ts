@@ -1,3 +1,4 @@
+import { LONG_PROFILE } from '../support/accounts';
 import { createSite } from '../support/api';
 import { captureScreens, expect } from '../support/phone';
 
@@ -8,6 +9,15 @@ captureScreens('site lists', async openPhone => {
   await phone.saveScreenshot('lists');
   await phone.pressButton(phone.t('lists:kinds.crews.title'));
   await phone.saveScreenshot('lists-empty');
+  await phone.pressButton(phone.t('lists:kinds.crews.add'));
+  await phone.getField(phone.t('lists:name')).fill(LONG_PROFILE.crew);
+  await phone.pressButton(phone.t('save'), { exact: true });
+  await phone.pressButton(LONG_PROFILE.crew);
+  await phone.saveScreenshot('lists-crew-long-name');
+  await phone.pressButton(phone.t('delete'), { exact: true });
+  await phone.saveScreenshot('lists-delete');
+  await phone.pressButton(phone.t('cancel'));
+  await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('lists:kinds.jobs.title'));
   await phone.page.getByRole('button').filter({ hasText: ' / ' }).first().click();

@@ -32,19 +32,26 @@ captureScreens('roll call, from the start to the end', async openPhone => {
   await worker.saveScreenshot('roll-call-answer-offline');
   await worker.updateSettings({ isAirplaneMode: false });
   await expect(worker.getText(t('rollCall:answer.helpTitle'))).toBeVisible();
+  await worker.saveScreenshot('roll-call-answer-help');
   await worker.pressButton(t('back'));
   await worker.saveScreenshot('roll-call-worker-home');
 
   await admin.pressButton(t('rollCall:board.markSafe', { name: 'Park Jiho' }));
   await expect(admin.getText(`${t('rollCall:group.needsHelp')} · 1`)).toBeVisible();
   await admin.saveScreenshot('roll-call-board');
+  await admin.pressButton(t('rollCall:board.markSafe', { name: 'Kim Minsu' }));
+  await admin.saveScreenshot('roll-call-clear-help-dialog');
+  await admin.pressButton(t('cancel'));
   await admin.page.getByRole('radio', { name: t('rollCall:group.unknown') }).click();
   await admin.saveScreenshot('roll-call-board-unknown');
+  await admin.getField(t('rollCall:board.search')).fill('없는 이름');
+  await admin.saveScreenshot('roll-call-board-search');
   await admin.pressButton(t('rollCall:end.button'));
   await admin.saveScreenshot('roll-call-end-dialog');
   await admin.pressButton(t('cancel'));
   await admin.pressButton(t('back'));
   await admin.pressButton(t('back'));
+  await admin.getButton(t('home:settings')).scrollIntoViewIfNeeded();
   await admin.saveScreenshot('roll-call-admin-home');
 });
 

@@ -1,7 +1,6 @@
 import { LONG_PROFILE } from '../support/accounts';
 import { createSite, seededUsers } from '../support/api';
-import { chooseOldDate } from '../support/dates';
-import { holdRequests } from '../support/network';
+import { captureOlderDate } from '../support/loadStates';
 import { captureScreens, expect } from '../support/phone';
 import { fillStopWorkForm } from '../support/stopWork';
 
@@ -35,13 +34,17 @@ captureScreens('stop-work request, from the form to its resolution', async openP
   await expect(admin.getButton(LOCATION)).toBeVisible();
   await admin.saveScreenshot('stop-work-admin-home');
   await admin.pressButton(LOCATION);
+  await expect(admin.page.locator('img:visible')).toHaveCount(2);
   await admin.saveScreenshot('stop-work-admin-sent');
+  await worker.saveScreenshot('stop-work-sent');
   await admin.updateSettings({ isAirplaneMode: true });
   await admin.pressButton(t('stopWork:response.acknowledge'));
   await expect(admin.getText(t('errors.offline'))).toBeVisible();
   await admin.saveScreenshot('stop-work-admin-offline');
   await admin.updateSettings({ isAirplaneMode: false });
   await admin.pressButton(t('stopWork:response.acknowledge'));
+  await expect(worker.getText(t('stopWork:workerHelp.acknowledged'))).toBeVisible();
+  await worker.saveScreenshot('stop-work-acknowledged');
   await admin.pressButton(t('stopWork:response.resolve'), { exact: true });
   await expect(admin.getText(t('stopWork:response.required'))).toBeVisible();
   await admin.saveScreenshot('stop-work-admin-response-invalid');
@@ -53,6 +56,7 @@ captureScreens('stop-work request, from the form to its resolution', async openP
 
   await expect(worker.getText(t('stopWork:workerHelp.resolved'))).toBeVisible();
   await worker.saveScreenshot('stop-work-resolved');
+  await admin.saveScreenshot('stop-work-admin-resolved');
   await worker.pressButton(t('back'));
   await worker.pressButton(t('stopWork:ownTitle'));
   await worker.saveScreenshot('stop-work-own-list');
@@ -67,10 +71,13 @@ captureScreens('stop-work inbox', async openPhone => {
   await phone.pressButton(`${phone.t('stopWork:shortTitle')} 1`, { exact: true });
   await phone.saveScreenshot('stop-work-inbox');
 
-  const failRequests = await holdRequests(phone, '**/api/stop-work-requests?*');
-  await chooseOldDate(phone);
-  await phone.saveScreenshot('stop-work-inbox-loading');
-  await failRequests();
-  await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
-  await phone.saveScreenshot('stop-work-inbox-failed');
+  await captureOlderDate(phone, '/stop-work-requests', 'stop-work-inbox');
+});
+
+captureScreens('calling one of several administrators', async openPhone => {
+  const site = await createSite([{ name: 'Kim Minsu' }, { ...LONG_PROFILE, role: 'admin' }]);
+  const phone = await openPhone(site.worker);
+  await phone.pressButton(phone.t('stopWork:dangerButton'));
+  await phone.pressButton(phone.t('calls:callAdministrator'));
+  await phone.saveScreenshot('call-administrator');
 });

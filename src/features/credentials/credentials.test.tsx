@@ -35,7 +35,7 @@ it('names every missing field of an empty licence', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getAllByText(/^(Add a photo or PDF|Fill this in|Choose one)$/)).toHaveLength(3);
+  expect(screen.getAllByText(/^(Add a photo or PDF|Fill this in|Choose a date)$/)).toHaveLength(3);
 });
 
 it('keeps the chosen file when there is no connection', async () => {

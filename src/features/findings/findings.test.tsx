@@ -178,3 +178,13 @@ it('refuses a resolution when another administrator has resolved the finding', a
   expect(screen.getByText('This finding is already resolved.')).toBeOnTheScreen();
   expect(api.getRequests('POST /findings/finding-1/resolve')).toEqual([]);
 });
+
+it('shows the year of a chosen date in another year', async () => {
+  const { device } = await openFindings();
+  await pressButton('Choose a date');
+
+  await act(async () => device.DateTimePicker.mock.lastCall[0].onConfirm('2025-03-03'));
+
+  expect(await screen.findByText('No hazard was recorded on this date.')).toBeOnTheScreen();
+  expect(screen.getByText('3 Mar 2025')).toBeOnTheScreen();
+});

@@ -29,3 +29,16 @@ it('says on Worker home that a request for help is not delivered', async () => {
 
   expect(await screen.findByText('I need help · Not delivered yet')).toBeOnTheScreen();
 });
+
+it('says on Worker home that an answer is delivered', async () => {
+  const { api } = await renderDuringEvacuation();
+  api.setHandler('POST /roll-calls/mark', ({ body }) => ({
+    status: 200,
+    data: api.saveRecord('rollCallEntry', body),
+  }));
+
+  await pressButton('I am safe');
+  await pressButton('Back');
+
+  expect(await screen.findByText('You are marked safe')).toBeOnTheScreen();
+});

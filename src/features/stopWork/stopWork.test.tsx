@@ -154,3 +154,26 @@ describe('an administrator', () => {
     expect(screen.getByLabelText('Response')).toHaveDisplayValue('On my way');
   });
 });
+
+describe('a cached request that was resolved over 7 days ago', () => {
+  function saveOldRequest({ api }) {
+    const fields = { status: 'resolved', resolvedAt: '2026-12-02T00:00:00+00:00' };
+    api.saveRecord('stopWorkRequest', createRequestFields(fields));
+  }
+
+  it("is omitted from an administrator's recent list", async () => {
+    await renderApp({ role: 'admin', prepare: saveOldRequest });
+
+    await pressButton(/Open stop-work/);
+
+    expect(screen.getByText('No requests')).toBeOnTheScreen();
+  });
+
+  it("stays in its requester's list", async () => {
+    await renderApp({ prepare: saveOldRequest });
+
+    await pressButton('My stop-work requests');
+
+    expect(screen.getByText('Guardrail removed')).toBeOnTheScreen();
+  });
+});

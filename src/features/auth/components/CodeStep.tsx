@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { CodeField } from '../../../shared/forms/CodeField';
 import { useAndroidBackButton } from '../../../shared/navigation/useAndroidBackButton';
@@ -53,7 +53,7 @@ export function CodeStep({
         onChangeText={model.changeCode}
       />
       <CodeCountdowns sentCode={sentCode} isSending={model.isSending} onResend={model.resendCode} />
-      {model.requestError && <Notice tone="danger" icon="alert-circle" text={model.requestError} />}
+      <ErrorNotice message={model.requestError} />
       <Button
         label={t('common:continue')}
         icon="arrow-right"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { Notice } from '../../../shared/components/Notice';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { TextField } from '../../../shared/forms/TextField';
@@ -33,7 +34,7 @@ export function PhoneStep({ model }: { model: SignInViewModel }): ReactNode {
         onSubmitEditing={model.submitPhone}
         style={styles.input}
       />
-      {model.requestError && <Notice tone="danger" icon="alert-circle" text={model.requestError} />}
+      <ErrorNotice message={model.requestError} />
       <Button
         label={t(model.requestError ? 'common:retry' : 'sendCode')}
         icon={model.requestError ? 'refresh-cw' : 'message-square'}

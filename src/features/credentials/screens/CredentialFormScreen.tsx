@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { Notice } from '../../../shared/components/Notice';
 import { DateTimeField } from '../../../shared/forms/DateTimeField';
 import { TextField } from '../../../shared/forms/TextField';
@@ -60,7 +60,7 @@ export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): 
           <LicenseNotice member={values} today={today} />
         </Card>
       )}
-      <Notice tone="info" icon="lock" text={t('privacy')} />
+      {model.holderName === undefined && <Notice tone="info" icon="lock" text={t('privacy')} />}
       {savedFileId && (
         <Button
           label={t('common:delete')}
@@ -70,12 +70,9 @@ export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): 
         />
       )}
       {model.isDeleting && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('deleteTitle')}
           message={t('deleteMessage')}
-          confirmLabel={t('common:delete')}
           onConfirm={model.deleteCredential}
           onClose={() => model.setIsDeleting(false)}
         />

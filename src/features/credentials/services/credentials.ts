@@ -4,7 +4,7 @@ import { inputLimits } from '../../../shared/api/inputLimits.generated';
 import type { RecordOf } from '../../../shared/api/types';
 import type { LocalFile } from '../../../shared/device/files';
 import type { FormErrors } from '../../../shared/forms/useForm';
-import { validateChoice, validateText } from '../../../shared/forms/validation';
+import { validateText } from '../../../shared/forms/validation';
 
 export type CredentialKind = 'certificate' | 'license';
 
@@ -27,10 +27,12 @@ export function getSavedFileId(
 }
 
 function validateExpiry(date: string): string | undefined {
-  return (
-    validateChoice(date) ??
-    (date < MIN_EXPIRY || date > MAX_EXPIRY ? i18next.t('credentials:expiryOutOfRange') : undefined)
-  );
+  if (!date) {
+    return i18next.t('chooseDate');
+  }
+  return date < MIN_EXPIRY || date > MAX_EXPIRY
+    ? i18next.t('credentials:expiryOutOfRange')
+    : undefined;
 }
 
 export function validateCredential(

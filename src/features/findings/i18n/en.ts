@@ -2,7 +2,7 @@ export const en = {
   title: 'Findings',
   finding: 'Finding',
   newFinding: 'New finding',
-  recentAndOpen: 'Open, and the last 7 days',
+  recentAndOpen: 'Open and recent',
   showRecent: 'Show recent',
   search: 'Search hazard or location',
   statuses: {
@@ -36,6 +36,7 @@ export const en = {
   deleted: 'Finding deleted',
   emptyTitle: 'No findings',
   emptyMessage: 'When you see a hazard, record it with a photo.',
+  emptyDateMessage: 'No hazard was recorded on this date.',
   goneTitle: 'Finding no longer available',
   goneMessage: 'Its author may have deleted it.',
   errors: {

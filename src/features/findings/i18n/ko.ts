@@ -5,7 +5,7 @@ export const ko: Translation<typeof en> = {
   title: '위험요인',
   finding: '위험요인',
   newFinding: '위험요인 등록',
-  recentAndOpen: '미조치 건과 최근 7일',
+  recentAndOpen: '미조치·최근 등록',
   showRecent: '최근 보기',
   search: '위험요인, 위치 검색',
   statuses: {
@@ -39,6 +39,7 @@ export const ko: Translation<typeof en> = {
   deleted: '위험요인을 삭제했습니다',
   emptyTitle: '등록된 위험요인이 없습니다',
   emptyMessage: '위험요인을 발견하면 사진과 함께 기록하세요.',
+  emptyDateMessage: '이 날짜에는 등록된 위험요인이 없습니다.',
   goneTitle: '더 이상 볼 수 없는 위험요인입니다',
   goneMessage: '작성자가 삭제했을 수 있습니다.',
   errors: {

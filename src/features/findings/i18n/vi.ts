@@ -5,7 +5,7 @@ export const vi: Translation<typeof en> = {
   title: 'Mối nguy',
   finding: 'Mối nguy',
   newFinding: 'Ghi nhận mối nguy',
-  recentAndOpen: 'Chưa xử lý và 7 ngày qua',
+  recentAndOpen: 'Chưa xử lý và gần đây',
   showRecent: 'Xem gần đây',
   search: 'Tìm mối nguy hoặc vị trí',
   statuses: {
@@ -39,6 +39,7 @@ export const vi: Translation<typeof en> = {
   deleted: 'Đã xóa mối nguy',
   emptyTitle: 'Chưa có mối nguy nào',
   emptyMessage: 'Khi thấy mối nguy, hãy ghi lại kèm ảnh.',
+  emptyDateMessage: 'Không có mối nguy nào được ghi vào ngày này.',
   goneTitle: 'Mối nguy không còn nữa',
   goneMessage: 'Có thể người ghi đã xóa.',
   errors: {

@@ -5,7 +5,7 @@ export const zh: Translation<typeof en> = {
   title: '现场隐患',
   finding: '现场隐患',
   newFinding: '登记隐患',
-  recentAndOpen: '未整改及最近 7 天',
+  recentAndOpen: '未整改和最近',
   showRecent: '查看最近',
   search: '搜索隐患或位置',
   statuses: {
@@ -39,6 +39,7 @@ export const zh: Translation<typeof en> = {
   deleted: '隐患已删除',
   emptyTitle: '暂无隐患',
   emptyMessage: '发现隐患时，请拍照记录。',
+  emptyDateMessage: '这一天没有记录隐患。',
   goneTitle: '此隐患已不存在',
   goneMessage: '可能已被登记人删除。',
   errors: {

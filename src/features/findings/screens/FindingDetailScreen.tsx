@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
 import { MissingRecordScreen } from '../../../shared/components/containers/MissingRecordScreen';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { FindingDetails } from '../components/FindingDetails';
 import { StatusPill } from '../components/StatusPill';
@@ -54,12 +54,9 @@ export function FindingDetailScreen({
         )}
       </DetailContainer>
       {model.isDeleting && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('deleteTitle')}
           message={t('deleteMessage')}
-          confirmLabel={t('common:delete')}
           onConfirm={model.deleteFinding}
           onClose={() => model.setIsDeleting(false)}
         />

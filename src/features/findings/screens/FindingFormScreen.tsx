@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Chip, ChipGroup } from '../../../shared/components/Chip';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { TextField } from '../../../shared/forms/TextField';
@@ -86,9 +86,7 @@ export function FindingFormScreen({ route }: ScreenProps<'FindingForm'>): ReactN
         />
       </Card>
       {model.isDiscarding && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('discardTitle')}
           message={t('discardMessage')}
           confirmLabel={t('discard')}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
+import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { FilterChips } from '../../../shared/components/Chip';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
 import { DateButton } from '../../../shared/components/DateButton';
-import { Notice } from '../../../shared/components/Notice';
 import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { FindingCard } from '../components/FindingCard';
 import { useFindingsViewModel, type FindingFilter } from '../viewmodels/useFindingsViewModel';
 
@@ -31,10 +31,20 @@ export function FindingsScreen({ navigation }: ScreenProps<'Findings'>): ReactNo
     />
   );
 
+  const dateFooter = date && (
+    <ButtonRow
+      secondary={
+        <Button label={t('showRecent')} variant="secondary" onPress={() => model.setDate(null)} />
+      }
+    >
+      {addButton}
+    </ButtonRow>
+  );
+
   return (
     <ListContainer
       title={t('title')}
-      subtitle={date ? formatDate(date) : t('recentAndOpen')}
+      subtitle={date ? formatChosenDate(date, today) : t('recentAndOpen')}
       headerActions={
         <DateButton date={date ?? today} maximumDate={today} onChange={model.setDate} />
       }
@@ -50,16 +60,6 @@ export function FindingsScreen({ navigation }: ScreenProps<'Findings'>): ReactNo
           </>
         )
       }
-      listHeader={
-        date && (
-          <Notice
-            tone="info"
-            icon="calendar"
-            text={formatDate(date, 'withYear')}
-            action={{ label: t('showRecent'), onPress: () => model.setDate(null) }}
-          />
-        )
-      }
       items={model.items}
       getKey={finding => finding.id}
       renderItem={finding => <FindingCard finding={finding} today={today} />}
@@ -72,12 +72,16 @@ export function FindingsScreen({ navigation }: ScreenProps<'Findings'>): ReactNo
             message={t('common:noMatchesMessage')}
           />
         ) : (
-          <StateMessage icon="alert-triangle" title={t('emptyTitle')} message={t('emptyMessage')}>
-            {addButton}
+          <StateMessage
+            icon="alert-triangle"
+            title={t('emptyTitle')}
+            message={t(date ? 'emptyDateMessage' : 'emptyMessage')}
+          >
+            {!date && addButton}
           </StateMessage>
         )
       }
-      footer={(hasFindings || !model.loadState.isLoaded) && addButton}
+      footer={dateFooter ?? ((hasFindings || !model.loadState.isLoaded) && addButton)}
     />
   );
 }

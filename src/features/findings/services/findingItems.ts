@@ -1,6 +1,5 @@
 import type { RecordOf } from '../../../shared/api/types';
 import type { QueuedWrite, QueuedWriteOf } from '../../../shared/sync/queuedWrite';
-import { isBeforeSnapshot } from '../../../shared/sync/useServerTime';
 import { sortBy } from '../../../shared/utils/collections';
 import { getSiteDate } from '../../../shared/utils/siteTime';
 
@@ -77,9 +76,4 @@ export function mergeFindings(
     }
   }
   return sortBy([...itemsById.values()], item => Date.parse(item.createdAt), 'desc');
-}
-
-/** The rule of the server's snapshot. The cache can also hold older findings that were fetched. */
-export function isOpenOrRecent({ resolvedAt }: FindingItem, today: string): boolean {
-  return !resolvedAt || !isBeforeSnapshot(getSiteDate(resolvedAt), today);
 }

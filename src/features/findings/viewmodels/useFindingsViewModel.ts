@@ -1,10 +1,11 @@
 import { useCallback, useState } from 'react';
 import { useDraft } from '../../../shared/forms/useDraft';
 import { useApi, useSite } from '../../../shared/session/SessionContext';
+import { isOpenOrRecent } from '../../../shared/sync/isOpenOrRecent';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
 import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
-import { isOpenOrRecent, type FindingItem, type FindingStatus } from '../services/findingItems';
+import { type FindingItem, type FindingStatus } from '../services/findingItems';
 import { NEW_FINDING_DRAFT } from '../services/findingValues';
 import { useFindings } from './useFindings';
 
@@ -45,7 +46,7 @@ export function useFindingsViewModel(): FindingsViewModel {
   );
 
   const findings = useFindings().filter(item =>
-    date ? item.date === date : isOpenOrRecent(item, today),
+    date ? item.date === date : isOpenOrRecent(item.resolvedAt, today),
   );
   const openCount = findings.filter(item => item.status === 'open').length;
   return {

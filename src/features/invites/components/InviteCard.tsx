@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { Pill } from '../../../shared/components/Pill';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useToday } from '../../../shared/sync/useServerTime';
@@ -43,9 +43,7 @@ export function InviteCard({ invite, onShare, onRevoke }: Props): ReactNode {
           {t('validUntil', { time: formatDateTime(invite.expiresAt, today) })}
         </ThemedText>
       </View>
-      {sharing.errorMessage && (
-        <Notice tone="danger" icon="alert-circle" text={sharing.errorMessage} />
-      )}
+      <ErrorNotice message={sharing.errorMessage} />
       <View style={styles.actions}>
         <Button
           label={t('revoke')}

@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import type { Role } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { Dialog } from '../../../shared/components/Dialog';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { IconBadge } from '../../../shared/components/IconBadge';
-import { Notice } from '../../../shared/components/Notice';
 import { Row, RowGroup } from '../../../shared/components/Row';
 import { colors } from '../../../shared/theme';
 import { useAction } from '../../../shared/utils/useAction';
@@ -35,9 +35,7 @@ export function NewInviteDialog({ onCreate, onClose }: Props): ReactNode {
         />
       </RowGroup>
       {creation.isRunning && <ActivityIndicator color={colors.action} />}
-      {creation.errorMessage && (
-        <Notice tone="danger" icon="alert-circle" text={creation.errorMessage} />
-      )}
+      <ErrorNotice message={creation.errorMessage} />
       <Button label={t('common:cancel')} variant="secondary" onPress={onClose} />
     </Dialog>
   );

@@ -21,7 +21,7 @@ export const ko: Translation<typeof en> = {
   revokeMessage: '이 코드로는 더 이상 참여할 수 없습니다. 이미 참여한 사람은 그대로 남습니다.',
   emptyTitle: '사용 중인 코드가 없습니다',
   emptyMessage: '코드를 만들어 공유하세요. 로그인한 뒤 입력하면 현장에 참여합니다.',
-  noCrews: '협력업체를 먼저 추가하면 근로자가 가입할 때 선택할 수 있습니다.',
+  noCrews: '협력업체를 먼저 추가하면 근로자가 참여할 때 선택할 수 있습니다.',
   bannerTitle: '근로자를 초대하세요',
   bannerMessage: '코드 하나로 모두 참여할 수 있습니다.',
   join: {

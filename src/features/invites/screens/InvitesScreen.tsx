@@ -16,6 +16,7 @@ import { useInvitesViewModel } from '../viewmodels/useInvitesViewModel';
 export function InvitesScreen(): ReactNode {
   const { t } = useTranslation('invites');
   const model = useInvitesViewModel();
+  const loadState = useFeedState();
   const hasCrews = useSiteList('crews').length > 0;
   const [isCreating, setIsCreating] = useState(false);
   const [inviteToRevoke, setInviteToRevoke] = useState<Invite>();
@@ -24,8 +25,8 @@ export function InvitesScreen(): ReactNode {
       <ListContainer
         title={t('title')}
         subtitle={useSite().siteName}
-        loadState={useFeedState()}
-        listHeader={!hasCrews && <NoCrewsNotice />}
+        loadState={loadState}
+        listHeader={loadState.isLoaded && !hasCrews && <NoCrewsNotice />}
         items={model.invites}
         getKey={invite => invite.id}
         renderItem={invite => (

@@ -4,6 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
+import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Notice } from '../../../shared/components/Notice';
 import { Section } from '../../../shared/components/Section';
@@ -57,7 +58,11 @@ export function EntryForm({ list, entryName }: { list: SiteList; entryName?: str
         />
       </Card>
       {entry && (kind === 'crews' || kind === 'jobs') && (
-        <Notice tone="info" icon="info" text={t('membersUnchanged')} />
+        <Notice
+          tone="info"
+          icon="info"
+          text={t(kind === 'crews' ? 'crewMembersRenamed' : 'membersUnchanged')}
+        />
       )}
       {kind !== 'crews' && (
         <Section title={t(`kinds.${kind}.children`)}>
@@ -82,12 +87,9 @@ export function EntryForm({ list, entryName }: { list: SiteList; entryName?: str
         <Button label={t('discardChanges')} variant="link" onPress={() => setDialog('discard')} />
       )}
       {dialog === 'delete' && (
-        <ConfirmDialog
-          icon="trash-2"
-          tone="danger"
+        <DeleteDialog
           title={t('deleteTitle', { name: title })}
           message={t('recordsUnchanged')}
-          confirmLabel={t('common:delete')}
           onConfirm={model.deleteEntry}
           onClose={() => setDialog(undefined)}
         />

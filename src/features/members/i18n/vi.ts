@@ -12,7 +12,7 @@ export const vi: Translation<typeof en> = {
     all: 'Tất cả',
     admins: 'Quản lý',
     noCertificate: 'Thiếu chứng chỉ',
-    noPhone: 'Không có máy',
+    noPhone: 'Không có điện thoại',
     former: 'Đã rời',
   },
   status: {

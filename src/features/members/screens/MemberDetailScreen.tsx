@@ -7,40 +7,32 @@ import { Slot } from '../../../shared/feature/Slot';
 import { getDisplayName } from '../../../shared/i18n/displayName';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useFeedState } from '../../../shared/sync/useRecords';
-import { usePhoneCall } from '../../calls';
 import { MemberActionRows } from '../components/MemberActionRows';
 import { MemberProfileCard } from '../components/MemberProfileCard';
 import { MissingMember } from '../components/MissingMember';
 import { useMember } from '../viewmodels/useMember';
 
 export function MemberDetailScreen({ navigation, route }: ScreenProps<'MemberDetail'>): ReactNode {
-  const { t } = useTranslation(['members', 'calls', 'common']);
+  const { t } = useTranslation(['members', 'common']);
   const { userId } = route.params;
-  const callPhone = usePhoneCall();
   const feedState = useFeedState();
   const member = useMember(userId);
   if (!member) {
     return <MissingMember />;
   }
-  const { phone } = member;
   return (
     <DetailContainer
       title={getDisplayName(member.name)}
       subtitle={t(`roles.${member.role}`)}
       loadState={feedState}
       headerActions={
-        <>
-          {phone && (
-            <HeaderButton icon="phone" label={t('calls:call')} onPress={() => callPhone(phone)} />
-          )}
-          {!member.removedAt && (
-            <HeaderButton
-              icon="edit-2"
-              label={t('common:edit')}
-              onPress={() => navigation.navigate('EditMember', { userId })}
-            />
-          )}
-        </>
+        !member.removedAt && (
+          <HeaderButton
+            icon="edit-2"
+            label={t('common:edit')}
+            onPress={() => navigation.navigate('EditMember', { userId })}
+          />
+        )
       }
     >
       {member.removedAt && (

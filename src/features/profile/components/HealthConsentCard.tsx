@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { IconBadge } from '../../../shared/components/IconBadge';
-import { Notice } from '../../../shared/components/Notice';
 import { RowContent } from '../../../shared/components/Row';
 import { useAction } from '../../../shared/utils/useAction';
 import { useSaveHealthConsent } from '../viewmodels/useHealthConsent';
@@ -31,9 +31,7 @@ export function HealthConsentCard({ onAccepted, onDeclined }: Props): ReactNode 
         subtitle={t('consent.audience')}
       />
       <HealthConsentTerms />
-      {acceptance.errorMessage && (
-        <Notice tone="danger" icon="alert-circle" text={acceptance.errorMessage} />
-      )}
+      <ErrorNotice message={acceptance.errorMessage} />
       <Button
         label={t('consent.accept')}
         icon="check"

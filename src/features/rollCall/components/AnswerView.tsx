@@ -1,15 +1,12 @@
 import i18next from 'i18next';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
-import { Notice } from '../../../shared/components/Notice';
-import { StateMessage } from '../../../shared/components/StateMessage';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useFeedState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
-import { spacing, targetSize } from '../../../shared/theme';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { useAction } from '../../../shared/utils/useAction';
 import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
@@ -18,11 +15,9 @@ import { KIND_TONES, type RollCall } from '../services/rollCalls';
 import { GROUP_STYLES, type EntryStatus, type Person } from '../services/roster';
 import { useRollCallActions } from '../viewmodels/useRollCallActions';
 import { useOwnAnswer } from '../viewmodels/useRollCalls';
+import { AnswerPanel, type AnswerPanelProps } from './AnswerPanel';
 
-function describeState(
-  { kind, endedAt }: RollCall,
-  person: Person | undefined,
-): ComponentProps<typeof StateMessage> {
+function describeState({ kind, endedAt }: RollCall, person: Person | undefined): AnswerPanelProps {
   const t = i18next.getFixedT(null, 'rollCall');
   const group = person?.group;
   if (person?.isMarkQueued && (group === 'safe' || group === 'needsHelp')) {
@@ -37,7 +32,12 @@ function describeState(
     };
   }
   if (endedAt) {
-    return { icon: 'check', title: t('answer.endedTitle'), message: t('answer.endedMessage') };
+    return {
+      icon: 'flag',
+      tone: 'info',
+      title: t('answer.endedTitle'),
+      message: t('answer.endedMessage'),
+    };
   }
   if (group === 'safe') {
     return {
@@ -46,8 +46,13 @@ function describeState(
       message: t('answer.safeMessage'),
     };
   }
-  const title = t(`answer.heading.${kind}`);
-  return { icon: 'log-out', tone: KIND_TONES[kind], title, message: t('answer.instruction') };
+  return {
+    icon: 'log-out',
+    tone: KIND_TONES[kind],
+    title: t(`answer.heading.${kind}`),
+    message: t('answer.instruction'),
+    isSolid: kind === 'real',
+  };
 }
 
 export function AnswerView({ rollCall }: { rollCall: RollCall }): ReactNode {
@@ -60,16 +65,12 @@ export function AnswerView({ rollCall }: { rollCall: RollCall }): ReactNode {
   const canAnswer = !rollCall.endedAt && !needsHelp;
   const state = describeState(rollCall, person);
   useAnnouncement(state.title);
-  return (
-    <DetailContainer
-      title={t(`kind.${rollCall.kind}`)}
-      subtitle={formatDateTime(rollCall.startedAt, useToday())}
-      loadState={useFeedState()}
-      footer={<EmergencyCallButtons isPrimary={needsHelp} />}
-    >
-      <StateMessage {...state} />
-      {answer.errorMessage && (
-        <Notice tone="danger" icon="alert-circle" text={answer.errorMessage} />
+  const footer = (
+    <>
+      <ErrorNotice message={answer.errorMessage} />
+      {/* First, so that no button moves under the thumb when a tap removes this one. */}
+      {canAnswer && person?.group !== 'safe' && (
+        <Button label={t('answer.safe')} icon="check" onPress={() => answer.run('safe')} />
       )}
       {canAnswer && (
         <Button
@@ -77,17 +78,19 @@ export function AnswerView({ rollCall }: { rollCall: RollCall }): ReactNode {
           icon="alert-octagon"
           variant="danger"
           onPress={() => answer.run('needsHelp')}
-          // "I am safe" disappears after a tap; the margin keeps this button from taking its position.
-          style={person?.group === 'safe' && styles.aboveAnswer}
         />
       )}
-      {canAnswer && person?.group !== 'safe' && (
-        <Button label={t('answer.safe')} icon="check" onPress={() => answer.run('safe')} />
-      )}
+      <EmergencyCallButtons isPrimary={needsHelp} />
+    </>
+  );
+  return (
+    <DetailContainer
+      title={t(`kind.${rollCall.kind}`)}
+      subtitle={formatDateTime(rollCall.startedAt, useToday())}
+      loadState={useFeedState()}
+      footer={footer}
+    >
+      <AnswerPanel {...state} />
     </DetailContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveAnswer: { marginBottom: targetSize.primary + spacing.md },
-});

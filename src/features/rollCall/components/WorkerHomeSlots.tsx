@@ -14,6 +14,8 @@ import { useOwnAnswer, useRollCalls } from '../viewmodels/useRollCalls';
 /** An older roll call in the cache has probably ended while the phone was offline. */
 const MAX_PROMPT_AGE_MS = 2 * HOUR_MS;
 
+const DELIVERED_ANSWER_KEYS = { safe: 'safeTitle', needsHelp: 'helpTitle' } as const;
+
 function getAnswer(person: Person | undefined): 'safe' | 'needsHelp' | undefined {
   return person?.group === 'safe' || person?.group === 'needsHelp' ? person.group : undefined;
 }
@@ -22,15 +24,17 @@ function OpenRollCallBanner({ rollCall }: { rollCall: RollCall }): ReactNode {
   const { t } = useTranslation('rollCall');
   const navigation = useStackNavigation();
   const person = useOwnAnswer(rollCall);
+  const answer = getAnswer(person);
   return (
     <Banner
       tone={KIND_TONES[rollCall.kind]}
       icon="log-out"
       title={t(`kind.${rollCall.kind}`)}
-      message={joinDetails(
-        t(`answer.${getAnswer(person) ?? 'instruction'}`),
-        person?.isMarkQueued && t('answer.undeliveredTitle'),
-      )}
+      message={
+        answer && person?.isMarkQueued
+          ? joinDetails(t(`answer.${answer}`), t('answer.undeliveredTitle'))
+          : t(`answer.${answer ? DELIVERED_ANSWER_KEYS[answer] : 'instruction'}`)
+      }
       onPress={() => navigation.navigate('RollCallAnswer', { rollCallId: rollCall.id })}
     />
   );

@@ -5,6 +5,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useSite } from '../../../shared/session/SessionContext';
 import { joinDetails } from '../../../shared/utils/text';
 import { translateDescription } from '../services/phrases';
 import { STATUS_STYLES, type RequestStatus, type StopWorkRequest } from '../services/requests';
@@ -22,6 +23,7 @@ export function RequestCard({
   age: string;
 }): ReactNode {
   const navigation = useStackNavigation();
+  const isAdmin = useSite().role === 'admin';
   return (
     <Card
       stripTone={STATUS_STYLES[request.status].tone}
@@ -29,7 +31,7 @@ export function RequestCard({
     >
       <RowContent
         title={request.location}
-        subtitle={joinDetails(request.record?.requesterName, age)}
+        subtitle={joinDetails(isAdmin && request.record?.requesterName, age)}
         trailing={<StatusPill status={request.status} />}
       />
       <ThemedText numberOfLines={2}>{translateDescription(request.description)}</ThemedText>

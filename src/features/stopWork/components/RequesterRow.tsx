@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../shared/components/Avatar';
-import { Button } from '../../../shared/components/Button';
 import { RowContent } from '../../../shared/components/Row';
 import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useRecords } from '../../../shared/sync/useRecords';
 import { joinDetails } from '../../../shared/utils/text';
-import { usePhoneCall } from '../../calls';
+import { CallButton } from '../../calls';
 import { useMemberLabels } from '../../lists';
 
 export function RequesterRow({ userId, name }: { userId: string; name: string }): ReactNode {
-  const { t } = useTranslation('calls');
-  const callPhone = usePhoneCall();
   const getLabels = useMemberLabels();
   const member = useRecords('member').find(candidate => candidate.userId === userId);
   const labels = member && getLabels(member);
@@ -22,18 +18,7 @@ export function RequesterRow({ userId, name }: { userId: string; name: string })
       title={title}
       subtitle={joinDetails(labels?.job, labels?.crew)}
       leading={<Avatar name={name} />}
-      trailing={
-        phone && (
-          <Button
-            label={t('call')}
-            accessibilityLabel={t('callPerson', { name: title })}
-            icon="phone"
-            variant="secondary"
-            size="compact"
-            onPress={() => callPhone(phone)}
-          />
-        )
-      }
+      trailing={phone && <CallButton name={title} phone={phone} />}
     />
   );
 }

@@ -26,7 +26,7 @@ export const en = {
     description: 'What is dangerous?',
     descriptionPlaceholder: 'Tap a phrase or write briefly',
     location: 'Where?',
-    locationPlaceholder: 'Tower 102, 5F',
+    locationPlaceholder: 'e.g. Tower 102, 5F',
     send: 'Send request',
     noPhotoTitle: 'Send without a photo?',
     noPhotoMessage:
@@ -43,6 +43,9 @@ export const en = {
   timeline: {
     saved: 'Saved on this phone',
     reported: 'Reported',
+    delivery: 'Sent',
+    acknowledgement: 'Acknowledged',
+    resolution: 'Resolved',
     notYet: 'Not yet',
     awaitingSignal: 'Sends as soon as there is signal',
   },

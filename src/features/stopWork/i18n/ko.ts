@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ko: Translation<typeof en> = {
   title: '작업중지 요청',
-  inboxTitle: '작업중지 요청함',
+  inboxTitle: '작업중지 요청 목록',
   ownTitle: '내 작업중지 요청',
   shortTitle: '작업중지',
   tileLabel: '처리할 작업중지',
@@ -29,7 +29,7 @@ export const ko: Translation<typeof en> = {
     description: '무엇이 위험한가요?',
     descriptionPlaceholder: '위 문구를 누르거나 짧게 적으세요',
     location: '어디인가요?',
-    locationPlaceholder: '102동 5층',
+    locationPlaceholder: '예: 102동 5층',
     send: '요청 보내기',
     noPhotoTitle: '사진 없이 보낼까요?',
     noPhotoMessage: '사진이 있으면 조치에 도움이 됩니다. 안전하게 찍을 수 없다면 지금 보내세요.',
@@ -45,6 +45,9 @@ export const ko: Translation<typeof en> = {
   timeline: {
     saved: '휴대폰에 저장됨',
     reported: '요청 작성',
+    delivery: '전송',
+    acknowledgement: '관리자 확인',
+    resolution: '조치',
     notYet: '대기 중',
     awaitingSignal: '신호가 잡히면 바로 전송됩니다',
   },

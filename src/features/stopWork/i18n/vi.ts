@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const vi: Translation<typeof en> = {
   title: 'Yêu cầu dừng việc',
-  inboxTitle: 'Các yêu cầu dừng việc',
+  inboxTitle: 'Yêu cầu dừng việc',
   ownTitle: 'Yêu cầu dừng việc của tôi',
   shortTitle: 'Dừng việc',
   tileLabel: 'Dừng việc đang mở',
@@ -29,7 +29,7 @@ export const vi: Translation<typeof en> = {
     description: 'Điều gì nguy hiểm?',
     descriptionPlaceholder: 'Chọn một cụm từ hoặc viết ngắn gọn',
     location: 'Ở đâu?',
-    locationPlaceholder: 'Tòa 102, tầng 5',
+    locationPlaceholder: 'VD: Tòa 102, tầng 5',
     send: 'Gửi yêu cầu',
     noPhotoTitle: 'Gửi mà không có ảnh?',
     noPhotoMessage: 'Ảnh giúp quản lý xử lý. Nếu không thể chụp an toàn, hãy gửi ngay.',
@@ -44,7 +44,10 @@ export const vi: Translation<typeof en> = {
   },
   timeline: {
     saved: 'Đã lưu trên máy',
-    reported: 'Đã lập yêu cầu',
+    reported: 'Lập yêu cầu',
+    delivery: 'Gửi đi',
+    acknowledgement: 'Quản lý xác nhận',
+    resolution: 'Xử lý',
     notYet: 'Đang chờ',
     awaitingSignal: 'Sẽ gửi ngay khi có sóng',
   },

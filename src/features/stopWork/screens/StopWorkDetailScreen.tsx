@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
-import { Banner, Notice } from '../../../shared/components/Notice';
+import { ErrorNotice } from '../../../shared/components/ErrorNotice';
+import { Banner } from '../../../shared/components/Notice';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useToday } from '../../../shared/sync/useServerTime';
@@ -61,9 +62,7 @@ export function StopWorkDetailScreen({ route }: ScreenProps<'StopWorkDetail'>): 
   }
   const footer = status === 'sent' && (
     <>
-      {acknowledgement.errorMessage && (
-        <Notice tone="danger" icon="alert-circle" text={acknowledgement.errorMessage} />
-      )}
+      <ErrorNotice message={acknowledgement.errorMessage} />
       <Button
         label={t('response.acknowledge')}
         icon="eye"

@@ -18,17 +18,17 @@ export function buildTimeline({ record, createdAt, isRefused }: StopWorkRequest)
       actorName: record?.requesterName,
     },
     {
-      title: t('stopWork:status.sent'),
+      title: t('stopWork:timeline.delivery'),
       instant: record?.receivedAt,
       pendingDetail: t(isRefused ? 'notAccepted' : 'stopWork:timeline.awaitingSignal'),
     },
     {
-      title: t('stopWork:status.acknowledged'),
+      title: t('stopWork:timeline.acknowledgement'),
       instant: record?.acknowledgedAt,
       actorName: record?.acknowledgedByName,
     },
     {
-      title: t('stopWork:status.resolved'),
+      title: t('stopWork:timeline.resolution'),
       instant: record?.resolvedAt,
       actorName: record?.resolvedByName,
     },
