@@ -28,6 +28,8 @@ function createControls(phone) {
 captureScreens('check-in and check-out', async openPhone => {
   const { worker, siteId } = await createSite([{ name: '김민수' }]);
   const phone = await openPhone(worker);
+  // A form then reaches its invalid field before the capture.
+  await phone.page.emulateMedia({ reducedMotion: 'reduce' });
   const { press, choose, capture, goBack } = createControls(phone);
   await press('actions.checkIn');
   await capture('check-in', 'health.question');
@@ -67,14 +69,16 @@ captureScreens('check-in and check-out', async openPhone => {
   await phone.pressButton(phone.t('done'));
   await capture('home-left-pending', 'actions.checkInAgain');
   await press('report.title');
+  await press('report.submit');
+  await capture('report-invalid', 'report.question');
   await choose('report.illness');
-  await capture('report', 'report.question');
   await choose('phrases.chestPain');
+  await capture('report', 'report.question');
   await press('report.submit');
   await capture('report-pending', 'report.saved');
   await phone.pressButton(phone.t('done'));
   await press('home.myRecord');
-  await capture('own-day', 'day.recordTitle');
+  await capture('own-day-pending', 'day.recordTitle');
 });
 
 captureScreens('check-in without consent', async openPhone => {
@@ -106,6 +110,8 @@ captureScreens('board, site code and review', async openPhone => {
   await capture('day-injured', 'day.recordTitle');
   await press('followUp.title');
   await capture('follow-up', 'followUp.label');
+  await press('followUp.submit');
+  await capture('follow-up-invalid', 'followUp.label');
   await goBack();
   await phone.pressButton(t('entry.correct'), { exact: true });
   await capture('correction', 'entry.checkInTime');
@@ -134,6 +140,8 @@ captureScreens('board and site code of a new site', async openPhone => {
   await enterInviteCode(phone, await createInviteCode(await createSite([]), 'admin'));
 
   await openBoard(phone);
+  // The toast that welcomes a new member names the site, and would cover the empty state.
+  await expect(phone.page.getByText(/Hangang Block 2/).filter({ visible: true })).toHaveCount(0);
   await capture('board-empty', 'board.emptyTitle');
   await press('siteCode.title');
   await capture('site-code-loading', 'siteCode.instruction');
@@ -170,4 +178,19 @@ captureScreens('repeated scans of a worker with a long name', async openPhone =>
   await phone.updateSettings({ isAirplaneMode: true });
   await phone.pressButton(LONG_PROFILE.name);
   await capture('day-offline', 'day.recordTitle');
+});
+
+captureScreens('own attendance on an old date', async openPhone => {
+  const phone = await openPhone((await createSite()).worker);
+  const { press, capture } = createControls(phone);
+  await press('home.myRecord');
+  await capture('own-day-empty', 'day.noRecordTitle');
+
+  const failRequests = await holdRequests(phone, '**/api/attendance?*');
+  await chooseOldDate(phone);
+  await expect(phone.page.getByRole('progressbar', { name: phone.t('loading') })).toBeVisible();
+  await phone.saveScreenshot('attendance-own-day-loading');
+  await failRequests();
+  await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
+  await phone.saveScreenshot('attendance-own-day-failed');
 });

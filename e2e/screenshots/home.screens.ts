@@ -1,4 +1,5 @@
-import { seededUsers } from '../support/api';
+import { LONG_PROFILE } from '../support/accounts';
+import { createSite, seededUsers } from '../support/api';
 import { captureScreens, expect } from '../support/phone';
 
 captureScreens('admin home and alerts', async openPhone => {
@@ -27,4 +28,9 @@ captureScreens('empty site', async openPhone => {
   await phone.pressButton(phone.t('alerts:title'));
   await expect(phone.getText(phone.t('alerts:denied'))).toBeVisible();
   await phone.saveScreenshot('alerts-empty-denied');
+});
+
+captureScreens('worker home with a long name', async openPhone => {
+  const phone = await openPhone((await createSite([LONG_PROFILE])).worker);
+  await phone.saveScreenshot('home-worker-long-name');
 });

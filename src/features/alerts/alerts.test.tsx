@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 it('shows the empty state when there are no alerts', async () => {
   await renderApp();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Alerts' }));
+  await pressButton('Alerts');
 
   expect(await screen.findByText('No alerts')).toBeOnTheScreen();
 });
@@ -18,7 +19,7 @@ it('marks unread alerts as read when the list opens', async () => {
   });
   await pushInvalidation();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Alerts, 1 unread' }));
+  await pressButton('Alerts, 1 unread');
 
   await waitFor(() =>
     expect(api.getRequests('POST /alerts/read')).toMatchObject([
@@ -32,7 +33,7 @@ it('says that notifications are off when they are denied', async () => {
     prepare: ({ device }) => device.notifier.requestPermission.mockResolvedValue(false),
   });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Alerts' }));
+  await pressButton('Alerts');
 
   expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
+import { pressRadio } from '../../../test/pressRadio';
 import { renderApp } from '../../../test/renderApp';
 import * as avatarModule from '../../shared/components/Avatar';
 import { createId } from '../../shared/utils/ids';
@@ -51,7 +52,7 @@ it('renders one row again for one check-in', async () => {
 it('filters the board by crew', async () => {
   await openBoard();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Seoil' }));
+  await pressRadio('Seoil');
 
   expect(screen.getByText('Li Wei')).toBeOnTheScreen();
   expect(screen.queryByText('Nguyễn Văn An')).toBeNull();
@@ -157,7 +158,7 @@ it('finds a worker by the translated name of their crew', async () => {
 it('keeps the selected crew filter visible after its last member changes crew', async () => {
   const id = createId();
   const { api, pushInvalidation } = await openBoard(undefined, { id });
-  await userEvent.press(screen.getByRole('radio', { name: 'Daehan' }));
+  await pressRadio('Daehan');
 
   api.saveRecord('member', { ...worker, id, crew: 'Seoil' });
   await pushInvalidation();

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   createAttendanceFields,
@@ -8,11 +8,10 @@ import {
 } from '../../../test/attendanceFactories';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
+import { pressRadio } from '../../../test/pressRadio';
 import { renderApp } from '../../../test/renderApp';
 
 const CHECK_IN_ROUTE = 'POST /attendance/check-in';
-
-const pressRadio = async name => userEvent.press(await screen.findByRole('radio', { name }));
 
 function renderWorkerApp({ record, ...options } = {}) {
   return renderApp({

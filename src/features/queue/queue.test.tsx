@@ -2,12 +2,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { createId } from '../../shared/utils/ids';
 
 const CREATE_ROUTE = 'POST /stop-work-requests';
 
 async function queueStopWorkRequest() {
   await pressButton('Danger · Stop work');
-  await userEvent.press(screen.getByRole('radio', { name: 'Fall risk' }));
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Fall risk' }));
   await userEvent.paste(screen.getByLabelText('Where?'), 'Tower 102');
   await pressButton('Send request');
   await pressButton('Send without a photo');
@@ -51,7 +52,7 @@ it('says why "Send now" sends nothing with no connection', async () => {
 
   await pressButton('Send now');
 
-  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No connection to the server/)).toBeOnTheScreen();
 });
 
 it('says why a write was refused', async () => {
@@ -68,4 +69,19 @@ it('deletes a refused write after a confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it('names the site of a write that belongs to another site', async () => {
+  const otherSite = { siteId: createId(), siteName: 'Pangyo Depot', role: 'worker' };
+  const { api } = await renderApp({ prepare: app => app.api.account.memberships.push(otherSite) });
+  api.setHandler(CREATE_ROUTE, () => createProblemResponse(403, 'forbidden'));
+  await queueStopWorkRequest();
+  await pressButton('Back');
+  await pressButton('Settings');
+  await pressButton(/My sites/);
+  await pressButton(/Pangyo Depot/);
+
+  await pressButton(/Not accepted · 1/);
+
+  expect(await screen.findByText(/· Hangang Block 2/)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ function createRequestFields(fields = {}) {
 
 async function fillForm() {
   await pressButton('Danger · Stop work');
-  await userEvent.press(screen.getByRole('radio', { name: 'Fall risk' }));
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Fall risk' }));
   await userEvent.paste(screen.getByLabelText('Where?'), 'Tower 102');
 }
 

@@ -16,6 +16,11 @@ const VARIANTS = {
   },
   /** For navy backgrounds. */
   light: { textColor: tones.info.text, style: { backgroundColor: colors.card } },
+  /** A secondary action on a navy background. */
+  translucent: {
+    textColor: colors.onDark,
+    style: { backgroundColor: colors.onDarkFill, borderWidth: 1, borderColor: colors.onDarkBorder },
+  },
   link: { textColor: colors.action, style: {} },
   dangerLink: { textColor: tones.danger.text, style: {} },
 };

@@ -27,6 +27,6 @@ export function ButtonRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The ratio lets the secondary action grow only when it has a line to itself.
-  secondary: { flexGrow: 1, maxWidth: '100%' },
+  secondary: { flexGrow: 1, minWidth: 88, maxWidth: '100%' },
   main: { flexGrow: 1000 },
 });

@@ -6,14 +6,16 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** `checkbox` where several chips can be selected. Default: `radio`. */
+  role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, role = 'radio', isSelected, onPress }: ChipProps): ReactNode {
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.controlBorder,

@@ -83,6 +83,7 @@ export function Banner({ tone, icon, title, message, onPress }: BannerProps): Re
 const styles = StyleSheet.create({
   notice: {
     flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -4,14 +4,18 @@ import { Chip, ChipGroup } from '../../../shared/components/Chip';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { DeclarationDetails } from './DeclarationDetails';
 
+interface Props extends ComponentProps<typeof DeclarationDetails> {
+  isRequired: boolean;
+}
+
 /** A worker's answer as an administrator enters it. */
-export function EntryAnswerField(props: ComponentProps<typeof DeclarationDetails>): ReactNode {
+export function EntryAnswerField({ isRequired, ...props }: Props): ReactNode {
   const { t } = useTranslation('attendance');
   const { kind, declaration, errors, onChange } = props;
   const group = kind === 'injury' ? 'injury' : 'health';
   return (
     <>
-      <FieldFrame label={t(`${group}.label`)} error={errors[kind]}>
+      <FieldFrame label={t(`${group}.label`)} isRequired={isRequired} error={errors[kind]}>
         <ChipGroup>
           {[false, true].map(isPositive => (
             <Chip

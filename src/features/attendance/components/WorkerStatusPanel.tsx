@@ -5,7 +5,6 @@ import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
 import { ThemedText } from '../../../shared/components/ThemedText';
-import { Touchable } from '../../../shared/components/Touchable';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { colors, spacing } from '../../../shared/theme';
@@ -58,7 +57,7 @@ export function WorkerStatusPanel(): ReactNode {
     <Button
       label={t('actions.checkOut')}
       icon="log-out"
-      variant="light"
+      variant={status === 'onSite' ? 'light' : 'translucent'}
       onPress={() => navigation.navigate('CheckOut')}
     />
   );
@@ -84,16 +83,12 @@ export function WorkerStatusPanel(): ReactNode {
       )}
       {status !== 'onSite' && checkOutButton}
       {checkInOffer === 'again' && (
-        <Touchable onPress={openCheckIn} style={styles.link}>
-          <ThemedText
-            variant="rowTitle"
-            color={colors.onDark}
-            align="center"
-            style={styles.linkText}
-          >
-            {t('actions.checkInAgain')}
-          </ThemedText>
-        </Touchable>
+        <Button
+          label={t('actions.checkInAgain')}
+          variant="translucent"
+          size="compact"
+          onPress={openCheckIn}
+        />
       )}
     </>
   );
@@ -108,6 +103,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  link: { justifyContent: 'center' },
-  linkText: { textDecorationLine: 'underline' },
 });

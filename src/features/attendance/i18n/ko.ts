@@ -236,7 +236,7 @@ export const ko: Translation<typeof en> = {
     emptyTitle: '확인할 스캔이 없습니다',
     emptyHelp: '처리되지 않은 스캔이 생기면 여기에 표시됩니다.',
     reasons: {
-      invalidCode: '유효하지 않은 현장 코드',
+      invalidCode: '유효하지 않은 현장 QR',
       noConsent: '건강정보 미동의',
       noCheckIn: '출근 기록 없이 퇴근',
       afterCheckOut: '퇴근 후 다시 출근',
@@ -254,7 +254,7 @@ export const ko: Translation<typeof en> = {
     body: '{{workerName}} 님을 지금 확인해 주세요.',
   },
   errors: {
-    invalid_site_code: '유효하지 않은 현장 코드입니다',
+    invalid_site_code: '유효하지 않은 현장 QR입니다',
     already_checked_in: '이미 출근했습니다',
     already_checked_out: '이미 퇴근했습니다',
     not_checked_in: '출근 기록이 없습니다',

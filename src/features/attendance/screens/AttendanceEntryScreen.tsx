@@ -22,9 +22,8 @@ export function AttendanceEntryScreen({ route }: ScreenProps<'AttendanceEntry'>)
   const { t } = useTranslation('attendance');
   const today = useToday();
   const { mode, date } = route.params;
-  const { workerName, hasConsent, fields, form, updateFields, updateReason } = useEntryViewModel(
-    route.params,
-  );
+  const { workerName, hasConsent, isAnswerRequired, fields, form, updateFields, updateReason } =
+    useEntryViewModel(route.params);
   const { errors } = form;
   const reasons = (mode === 'correction' ? CORRECTION_REASON_KEYS : ENTRY_REASON_KEYS).map(key =>
     t(`entry.reasons.${key}`),
@@ -58,6 +57,7 @@ export function AttendanceEntryScreen({ route }: ScreenProps<'AttendanceEntry'>)
           {hasConsent && (
             <EntryAnswerField
               kind="abnormalHealth"
+              isRequired={isAnswerRequired}
               declaration={fields.health}
               errors={errors}
               onChange={health => updateFields({ health })}
@@ -86,6 +86,7 @@ export function AttendanceEntryScreen({ route }: ScreenProps<'AttendanceEntry'>)
           {hasCheckOut && hasConsent && (
             <EntryAnswerField
               kind="injury"
+              isRequired={isAnswerRequired}
               declaration={fields.injury}
               errors={errors}
               onChange={injury => updateFields({ injury })}

@@ -40,6 +40,10 @@ function isCurrentEntry({ mode, date, record }: EntryTarget, now: Date): boolean
     : mode === 'checkOut' && !!record && isShiftOpen(record, now);
 }
 
+export function isAnswerRequired(target: EntryTarget, now: Date): boolean {
+  return target.hasConsent && isCurrentEntry(target, now);
+}
+
 /** The stored values. A time that nobody recorded starts empty, unless it is now. */
 export function getInitialFields(target: EntryTarget, now: Date): EntryFields {
   const { mode, date, record } = target;
@@ -73,13 +77,13 @@ function validateTime(date: string, time: string, now: Date): string | undefined
 }
 
 export function validateEntry(target: EntryTarget, fields: EntryFields, now: Date): FormErrors {
-  const { mode, date, hasConsent } = target;
+  const { mode, date } = target;
   const { checkInTime, checkOutDate, checkOutTime, health, injury } = fields;
   const errors: FormErrors = {};
-  const isAnswerRequired = hasConsent && isCurrentEntry(target, now);
+  const isRequired = isAnswerRequired(target, now);
   if (mode !== 'checkOut') {
     errors.checkInTime = validateTime(date, checkInTime, now);
-    errors.abnormalHealth = isAnswerRequired ? validateChoice(health.isPositive) : undefined;
+    errors.abnormalHealth = isRequired ? validateChoice(health.isPositive) : undefined;
     Object.assign(errors, validateDeclaration('abnormalHealth', health));
   }
   if (mode === 'checkOut' || checkOutTime) {
@@ -88,7 +92,7 @@ export function validateEntry(target: EntryTarget, fields: EntryFields, now: Dat
     errors.checkOutTime = isBeforeCheckIn
       ? i18next.t('attendance:errors.check_out_before_check_in')
       : validateTime(checkOutDate, checkOutTime, now);
-    errors.injury = isAnswerRequired ? validateChoice(injury.isPositive) : undefined;
+    errors.injury = isRequired ? validateChoice(injury.isPositive) : undefined;
     Object.assign(errors, validateDeclaration('injury', injury));
   }
   return errors;

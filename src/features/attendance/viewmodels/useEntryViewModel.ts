@@ -11,6 +11,7 @@ import { useRecords } from '../../../shared/sync/useRecords';
 import { useServerClock } from '../../../shared/sync/useServerTime';
 import {
   getInitialFields,
+  isAnswerRequired,
   submitEntry,
   validateEntry,
   type EntryFields,
@@ -30,6 +31,7 @@ interface EntryValues {
 interface EntryViewModel {
   workerName: string;
   hasConsent: boolean;
+  isAnswerRequired: boolean;
   fields: EntryFields;
   form: Form<EntryValues>;
   updateFields(changes: Partial<EntryFields>): void;
@@ -102,6 +104,7 @@ export function useEntryViewModel({
   return {
     workerName: member?.name || record?.workerName || '',
     hasConsent,
+    isAnswerRequired: isAnswerRequired(target, getNow()),
     fields: getFields(form.values),
     form,
     updateFields: changes => updateValues(({ edits }) => ({ edits: { ...edits, ...changes } })),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { RowGroup } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
@@ -38,12 +39,7 @@ export function AttentionCategoryScreen({
       loadState={useFeedState()}
       emptyState={
         totalCount > 0 ? (
-          <StateMessage
-            icon="search"
-            tone="neutral"
-            title={t('common:noMatchesTitle')}
-            message={t('common:noMatchesMessage')}
-          />
+          <NoMatchesMessage />
         ) : (
           <StateMessage
             icon="check-circle"

@@ -3,6 +3,7 @@ export const en = {
   unknownWrite: 'Record',
   waiting: 'Waiting to send',
   uploadProgress: 'files {{uploadedCount}}/{{fileCount}}',
+  disconnected: 'No connection to the server. These are sent when it returns.',
   sendNow: 'Send now',
   correct: 'Correct and resend',
   correctHelp: 'What you entered is kept. Correct it, or delete it.',

@@ -6,6 +6,7 @@ export const ko: Translation<typeof en> = {
   unknownWrite: '기록',
   waiting: '전송 대기 중',
   uploadProgress: '파일 {{uploadedCount}}/{{fileCount}}',
+  disconnected: '서버에 연결할 수 없습니다. 연결되면 자동으로 전송됩니다.',
   sendNow: '지금 전송',
   correct: '고쳐서 다시 전송',
   correctHelp: '입력한 내용은 남아 있습니다. 고쳐서 보내거나 삭제하세요.',

@@ -6,6 +6,7 @@ export const vi: Translation<typeof en> = {
   unknownWrite: 'Bản ghi',
   waiting: 'Đang chờ gửi',
   uploadProgress: 'tệp {{uploadedCount}}/{{fileCount}}',
+  disconnected: 'Chưa kết nối được máy chủ. Sẽ tự gửi khi có kết nối.',
   sendNow: 'Gửi ngay',
   correct: 'Sửa và gửi lại',
   correctHelp: 'Nội dung vẫn được giữ. Hãy sửa hoặc xóa.',

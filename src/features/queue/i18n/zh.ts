@@ -6,6 +6,7 @@ export const zh: Translation<typeof en> = {
   unknownWrite: '记录',
   waiting: '等待发送',
   uploadProgress: '文件 {{uploadedCount}}/{{fileCount}}',
+  disconnected: '无法连接服务器，恢复后会自动发送。',
   sendNow: '立即发送',
   correct: '修改后重发',
   correctHelp: '您输入的内容已保留，可修改或删除。',

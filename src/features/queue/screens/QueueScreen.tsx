@@ -42,8 +42,8 @@ export function QueueScreen(): ReactNode {
         footer={
           model.hasPendingWrites && (
             <>
-              {model.connectionError && (
-                <Notice tone="neutral" icon="wifi-off" text={model.connectionError} />
+              {model.isDisconnected && (
+                <Notice tone="neutral" icon="wifi-off" text={t('disconnected')} />
               )}
               <Button
                 label={t('sendNow')}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { IconName } from '../../../shared/components/Icon';
 import type { Feature, QueuedWritePresenter } from '../../../shared/feature/feature';
 import { useFeatures } from '../../../shared/feature/Slot';
-import { translateErrorCode } from '../../../shared/i18n/errorMessages';
 import { openDestination } from '../../../shared/navigation/openDestination';
 import { useStackNavigation, type Destination } from '../../../shared/navigation/routes';
 import { useAccount, useSite, useUserServices } from '../../../shared/session/SessionContext';
@@ -26,8 +25,8 @@ interface QueueViewModel {
   /** Refused writes first. */
   items: QueueItem[];
   hasPendingWrites: boolean;
-  /** Why the server could not be reached at the last attempt. */
-  connectionError?: string;
+  /** The last attempt to reach the server failed. */
+  isDisconnected: boolean;
   /** The write whose dismissal awaits confirmation. */
   dismissedId?: string;
   setDismissedId(id: string | undefined): void;
@@ -67,7 +66,7 @@ export function useQueueViewModel(): QueueViewModel {
       ...toQueueItem(features, siteId, write),
       siteName: otherSites.find(site => site.siteId === write.siteId)?.siteName,
     })),
-    connectionError: errorCode && translateErrorCode(errorCode),
+    isDisconnected: errorCode !== undefined,
     hasPendingWrites: writes.some(write => !write.refusalCode),
     dismissedId,
     setDismissedId,

@@ -52,6 +52,7 @@ export function StopWorkFormScreen({ route }: ScreenProps<'StopWorkForm'>): Reac
               <Chip
                 key={phrase}
                 label={phrase}
+                role="checkbox"
                 isSelected={hasPhrase(description, phrase)}
                 onPress={() =>
                   form.updateValues({ description: togglePhrase(description, phrase) })

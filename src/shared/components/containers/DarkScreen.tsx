@@ -32,5 +32,5 @@ export function DarkScreen({ header, footer, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl, padding: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl, paddingVertical: spacing.sm },
 });
