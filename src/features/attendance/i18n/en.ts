@@ -88,7 +88,7 @@ export const en = {
   scanner: {
     step: 'Step 2 of 2 · Site code',
     instruction: 'Point the camera at the site code',
-    wrongCodeHelp: 'Scan the code on this site’s administrator’s phone.',
+    wrongCodeHelp: 'Scan the code that an administrator of this site shows.',
     torchOn: 'Turn on the light',
     torchOff: 'Turn off the light',
     sending: 'Checking the code…',
@@ -140,11 +140,11 @@ export const en = {
     all: 'All',
     flagged: 'Flagged',
     allCrews: 'All crews',
-    inAt: 'in {{time}}',
+    inAt: 'in\u00a0{{time}}',
     emptyTitle: 'No workers yet',
     emptyHelp: 'Workers appear here once they join with an invite code.',
     clearFilters: 'Show everyone',
-    outAt: 'out {{time}}',
+    outAt: 'out\u00a0{{time}}',
   },
   flags: {
     abnormalHealth: 'Abnormal health',

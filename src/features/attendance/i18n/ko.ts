@@ -142,11 +142,11 @@ export const ko: Translation<typeof en> = {
     all: '전체',
     flagged: '이상·부상',
     allCrews: '전체 소속',
-    inAt: '출근 {{time}}',
+    inAt: '출근\u00a0{{time}}',
     emptyTitle: '아직 근로자가 없습니다',
     emptyHelp: '초대 코드로 참여한 근로자가 여기에 표시됩니다.',
     clearFilters: '전체 보기',
-    outAt: '퇴근 {{time}}',
+    outAt: '퇴근\u00a0{{time}}',
   },
   flags: {
     abnormalHealth: '건강 이상',

@@ -142,11 +142,11 @@ export const vi: Translation<typeof en> = {
     all: 'Tất cả',
     flagged: 'Cần chú ý',
     allCrews: 'Mọi tổ đội',
-    inAt: 'vào {{time}}',
+    inAt: 'vào\u00a0{{time}}',
     emptyTitle: 'Chưa có công nhân',
     emptyHelp: 'Công nhân sẽ hiện ở đây sau khi tham gia bằng mã mời.',
     clearFilters: 'Xem tất cả',
-    outAt: 'ra {{time}}',
+    outAt: 'ra\u00a0{{time}}',
   },
   flags: {
     abnormalHealth: 'Sức khỏe bất thường',

@@ -140,11 +140,11 @@ export const zh: Translation<typeof en> = {
     all: '全部',
     flagged: '异常',
     allCrews: '全部班组',
-    inAt: '签到 {{time}}',
+    inAt: '签到\u00a0{{time}}',
     emptyTitle: '还没有工人',
     emptyHelp: '工人用邀请码加入后会显示在这里。',
     clearFilters: '显示全部',
-    outAt: '签退 {{time}}',
+    outAt: '签退\u00a0{{time}}',
   },
   flags: {
     abnormalHealth: '健康异常',

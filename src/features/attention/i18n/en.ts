@@ -1,7 +1,7 @@
 export const en = {
   title: 'Needs attention',
   itemCount: '{{total}} to check · most urgent first',
-  categoryCount: '{{category}}: {{total}}',
+  categoryCount: '{{category}}:\u00a0{{total}}',
   showAll: 'Show all {{total}}',
   search: 'Search this list',
   emptyTitle: 'Nothing needs attention',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ko: Translation<typeof en> = {
   title: '확인 필요',
   itemCount: '{{total}}건 · 급한 순서',
-  categoryCount: '{{category}} {{total}}건',
+  categoryCount: '{{category}}\u00a0{{total}}건',
   showAll: '{{total}}건 모두 보기',
   search: '목록에서 검색',
   emptyTitle: '확인할 일이 없습니다',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const vi: Translation<typeof en> = {
   title: 'Cần xử lý',
   itemCount: '{{total}} việc · việc gấp xếp trước',
-  categoryCount: '{{category}}: {{total}}',
+  categoryCount: '{{category}}:\u00a0{{total}}',
   showAll: 'Xem tất cả {{total}}',
   search: 'Tìm trong danh sách',
   emptyTitle: 'Không có việc cần xử lý',
