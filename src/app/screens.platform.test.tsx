@@ -47,11 +47,6 @@ function findNativeFaults(node, parentType?, isInsideAccessibleView = false) {
   ];
 }
 
-/** Omits React's `act` warning, which depends on when a timer fires and exists only in tests. */
-function getConsoleErrors() {
-  return console.error.mock.calls.filter(([message]) => !/not wrapped in act/.test(message));
-}
-
 beforeEach(() => jest.spyOn(console, 'error'));
 afterEach(() => console.error.mockRestore());
 
@@ -73,6 +68,6 @@ it.each(cases)(
 
     expect(await screen.findAllByText(expectedText, { exact: false })).not.toEqual([]);
     expect(findNativeFaults(screen.toJSON())).toEqual([]);
-    expect(getConsoleErrors()).toEqual([]);
+    expect(console.error.mock.calls).toEqual([]);
   },
 );

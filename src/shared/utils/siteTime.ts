@@ -44,15 +44,20 @@ export function formatDate(
   return format(parseISO(date), i18next.t(`datePatterns.${style}`), { locale: getDateLocale() });
 }
 
-/** A date that the user chose: "Mon 11 Jan" in the year of `today`, otherwise "31 Dec 2026". */
-export function formatChosenDate(date: string, today: string): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear');
+function isSameYear(date: string, otherDate: string): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
 }
 
-/** "Today 07:10" on `today`, otherwise "10 Jan 07:10". */
+/** A date that the user chose: "Mon 11 Jan" in the year of `today`, otherwise "31 Dec 2026". */
+export function formatChosenDate(date: string, today: string): string {
+  return formatDate(date, isSameYear(date, today) ? 'medium' : 'withYear');
+}
+
+/** "Today 07:10" on `today`, "31 Dec 2026 07:10" in another year, otherwise "10 Jan 07:10". */
 export function formatDateTime(instant: Instant, today?: string): string {
   const date = getSiteDate(instant);
-  return `${date === today ? i18next.t('today') : formatDate(date, 'short')} ${formatTime(instant)}`;
+  const style = today && !isSameYear(date, today) ? 'withYear' : 'short';
+  return `${date === today ? i18next.t('today') : formatDate(date, style)} ${formatTime(instant)}`;
 }
 
 /** Returns `m:ss`. */
