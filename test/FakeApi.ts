@@ -59,6 +59,7 @@ export class FakeApi {
       query: config.params,
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       headers: config.headers,
+      timeoutMs: config.timeout,
     };
     this.requests.push(request);
     const respondByDefault = () => this.respondByDefault(request);

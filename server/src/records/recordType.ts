@@ -5,9 +5,6 @@ import type { Viewer } from './member.js';
 
 export type RecordTable = PgTable & { id: PgColumn; siteId: PgColumn; version: PgColumn };
 
-/** The dates of a first sync, which end on the site's current date. */
-export const SNAPSHOT_DAY_COUNT = 7;
-
 /** Extend this for the schema of every record type. */
 export const recordSchema = z.object({ id: z.uuid(), siteId: z.uuid(), version: z.int() });
 

@@ -1,5 +1,6 @@
 import { addDays, getSiteDate } from '../utils/siteTime.js';
-import { SNAPSHOT_DAY_COUNT } from './recordType.js';
+
+export const SNAPSHOT_DAY_COUNT = 7;
 
 /** Returns the earliest site date that a first sync at `now` covers. */
 export function getSnapshotFirstDate(now: Date): string {

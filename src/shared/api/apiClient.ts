@@ -36,7 +36,7 @@ type ResponseOf<M extends Method, P extends keyof paths> = [
 
 type TypedCall<M extends Method> = <P extends PathOf<M>>(
   path: P,
-  ...input: unknown extends RequestInput<M, P> ? [] : [RequestInput<M, P>]
+  ...input: unknown extends RequestInput<M, P> ? [] : [RequestInput<M, P> & { timeoutMs?: number }]
 ) => Promise<ResponseOf<M, P>>;
 
 export interface UntypedRequest {

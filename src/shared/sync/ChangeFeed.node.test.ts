@@ -23,6 +23,23 @@ it('serves cached records after a restart with no connection', async () => {
   expect(phone.getRecords('member')).toEqual([member]);
 });
 
+it('doubles the timeout after each timeout, up to a limit, until a pull succeeds', async () => {
+  phone.api.setHandler('GET /sync', ({ timeoutMs }) => {
+    phone.device.clock.time = new Date(phone.device.clock.now().getTime() + timeoutMs);
+    throw new Error(`Timeout of ${timeoutMs} ms exceeded`);
+  });
+  for (let index = 0; index < 3; index++) {
+    await phone.pullFeed();
+  }
+  phone.api.setHandler('GET /sync');
+
+  await phone.pullFeed();
+  await phone.pullFeed();
+
+  const timeoutsMs = phone.api.getRequests('GET /sync').map(request => request.timeoutMs);
+  expect(timeoutsMs.slice(-5)).toEqual([20_000, 40_000, 80_000, 80_000, 20_000]);
+});
+
 it('replaces a changed record', async () => {
   phone.api.saveRecord('member', { id: member.id, name: 'Park Jiwon' });
 

@@ -1,4 +1,4 @@
-import type { ApiClient } from '../api/apiClient';
+import { REQUEST_TIMEOUT_MS, type ApiClient } from '../api/apiClient';
 import { ApiError, getErrorCode, type ErrorCode } from '../api/ApiError';
 import type { Schemas, SyncedRecord } from '../api/types';
 import type { JsonTable } from '../database/JsonTable';
@@ -10,6 +10,8 @@ import { toCacheEntry, type CacheEntry, type RecordCache } from './RecordCache';
 
 /** A new snapshot drops the records that have aged out of it, which bounds the cache. */
 const SNAPSHOT_LIFETIME_MS = 7 * DAY_MS;
+
+const MAX_PAGE_TIMEOUT_MS = 4 * REQUEST_TIMEOUT_MS;
 
 export interface FeedPosition {
   cursor: string;
@@ -52,6 +54,8 @@ export class ChangeFeed {
   private readonly lastPulls = new Map<string, Promise<void>>();
   private readonly waitingSiteIds = new Set<string>();
   private isStopped = false;
+  /** Grows after each slow failure, so that a full page eventually arrives on a weak signal. */
+  private pageTimeoutMs = REQUEST_TIMEOUT_MS;
 
   constructor(private readonly options: ChangeFeedOptions) {}
 
@@ -89,9 +93,16 @@ export class ChangeFeed {
   }
 
   private async runPull(siteId: string): Promise<void> {
+    const { clock } = this.options;
+    const startTime = clock.now().getTime();
     try {
       await this.pullWithRecovery(siteId);
+      this.pageTimeoutMs = REQUEST_TIMEOUT_MS;
     } catch (error) {
+      // Android reports a timeout as a network error, so only the duration identifies one.
+      if (clock.now().getTime() - startTime >= this.pageTimeoutMs) {
+        this.pageTimeoutMs = Math.min(2 * this.pageTimeoutMs, MAX_PAGE_TIMEOUT_MS);
+      }
       const state = this.observeState(siteId);
       state.setValue({ ...state.getValue(), errorCode: getErrorCode(error) });
     }
@@ -150,7 +161,10 @@ export class ChangeFeed {
   }
 
   private async fetchPage(siteId: string, cursor?: string): Promise<Schemas['SyncPage']> {
-    const page = await this.options.api.get('/sync', { query: { siteId, cursor } });
+    const page = await this.options.api.get('/sync', {
+      query: { siteId, cursor },
+      timeoutMs: this.pageTimeoutMs,
+    });
     if (this.isStopped || typeof page.cursor !== 'string') {
       throw new ApiError('offline');
     }

@@ -2,7 +2,7 @@ import { and, eq, gt, gte, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { isInSubquery } from '../../database/conditions.js';
 import type { Viewer } from '../../records/member.js';
-import { SNAPSHOT_DAY_COUNT } from '../../records/recordType.js';
+import { SNAPSHOT_DAY_COUNT } from '../../records/snapshot.js';
 import { addDays } from '../../utils/siteTime.js';
 import { attendance } from '../attendance/tables.js';
 import { signatureRequests, signedDocuments } from './tables.js';

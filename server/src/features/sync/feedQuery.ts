@@ -11,8 +11,13 @@ import type { Cursor } from './cursor.js';
 
 export const PAGE_SIZE = 2000;
 const PAGE_LIMIT = sql.raw(String(PAGE_SIZE));
+/** A page ends with the record that reaches this size, so that it arrives on a weak signal. */
+export const PAGE_BYTE_COUNT = 2_000_000;
+const PAGE_BYTE_LIMIT = sql.raw(String(PAGE_BYTE_COUNT));
 /** Leaves pool connections free, so that a write or an administrator never queues behind 1,000 workers. */
 const MAX_CONCURRENT_WORKER_QUERIES = 3;
+/** A separate limit, so that a worker's alert never queues behind other workers' first syncs. */
+const MAX_CONCURRENT_WORKER_SNAPSHOTS = 2;
 
 export interface Change {
   version: number;
@@ -20,6 +25,8 @@ export interface Change {
   id: string;
   /** Null for a deletion. */
   record: object | null;
+  /** True for the change that reaches the page's row or byte limit; more may follow it. */
+  isPageFull: boolean;
 }
 
 type Position = Pick<Cursor, 'lastRow' | 'snapshot'> & { version: number | SQL };
@@ -104,8 +111,19 @@ function selectFeed(database: Queryable, types: RecordType[], filter: FeedFilter
   ];
   const changes = sql<Change[]>`(
     select coalesce(json_agg(page), '[]') from (
-      select * from (${sql.join(branches, sql` union all `)}) change (version, type, id, record)
-      order by version, type collate "C", id limit ${PAGE_LIMIT}
+      select version, type, id, record,
+        row_count = ${PAGE_LIMIT} or total_byte_count >= ${PAGE_BYTE_LIMIT} as "isPageFull"
+      from (
+        select *, row_number() over feed_order as row_count,
+          sum(byte_count) over feed_order as total_byte_count
+        from (
+          select *, coalesce(octet_length(record::text), 0) as byte_count
+          from (${sql.join(branches, sql` union all `)}) change (version, type, id, record)
+          order by version, type collate "C", id limit ${PAGE_LIMIT}
+        ) candidate
+        window feed_order as (order by version, type collate "C", id rows unbounded preceding)
+      ) measured
+      where total_byte_count - byte_count < ${PAGE_BYTE_LIMIT} order by version, type collate "C", id
     ) page)`;
   return database
     .select({ epoch: siteCounters.epoch, siteVersion: siteCounters.version, changes })
@@ -136,6 +154,7 @@ export function createFeedQuery(types: RecordType[]): QueryFeed {
     worker: defineIncrementalFeed(types, 'worker'),
   };
   const runWorkerQuery = createConcurrencyLimit(MAX_CONCURRENT_WORKER_QUERIES);
+  const runWorkerSnapshot = createConcurrencyLimit(MAX_CONCURRENT_WORKER_SNAPSHOTS);
 
   const executeQuery: QueryFeed = async (database, request) => {
     const { member, cursor, firstDate } = request;
@@ -145,8 +164,11 @@ export function createFeedQuery(types: RecordType[]): QueryFeed {
         : selectFeed(database, types, request);
     return getFirstRow(await rows);
   };
-  return (database, request) =>
-    request.member.role === 'admin'
-      ? executeQuery(database, request)
-      : runWorkerQuery(() => executeQuery(database, request));
+  return (database, request) => {
+    if (request.member.role === 'admin') {
+      return executeQuery(database, request);
+    }
+    const runQuery = request.firstDate ? runWorkerSnapshot : runWorkerQuery;
+    return runQuery(() => executeQuery(database, request));
+  };
 }

@@ -1,10 +1,9 @@
 import type { Dependencies } from '../../dependencies.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Member } from '../../records/member.js';
-import { SNAPSHOT_DAY_COUNT } from '../../records/recordType.js';
-import { addDays, getSiteDate } from '../../utils/siteTime.js';
+import { getSnapshotFirstDate } from '../../records/snapshot.js';
 import { cursorExpired, decodeCursor, encodeCursor, type Cursor } from './cursor.js';
-import { PAGE_SIZE, type QueryFeed } from './feedQuery.js';
+import type { QueryFeed } from './feedQuery.js';
 
 export interface SyncPage {
   records: Record<string, object[]>;
@@ -21,9 +20,7 @@ export async function readSyncPage(
   cursorText?: string,
 ): Promise<SyncPage> {
   const cursor = cursorText ? decodeCursor(cursorText) : undefined;
-  const firstDate = cursor
-    ? cursor.snapshot?.firstDate
-    : addDays(getSiteDate(clock.now()), 1 - SNAPSHOT_DAY_COUNT);
+  const firstDate = cursor ? cursor.snapshot?.firstDate : getSnapshotFirstDate(clock.now());
   const { epoch, siteVersion, changes } = await queryFeed(database, {
     member,
     cursor,
@@ -39,7 +36,7 @@ export async function readSyncPage(
     throw new ProblemError(cursorExpired);
   }
 
-  const lastChange = changes[PAGE_SIZE - 1];
+  const lastChange = changes.find(change => change.isPageFull);
   const nextCursor: Cursor = lastChange
     ? {
         epoch,
@@ -57,11 +54,11 @@ export async function readSyncPage(
     hasMore: lastChange !== undefined,
     serverTime: clock.now().toISOString(),
   };
-  for (const { record, ...change } of changes) {
+  for (const { type, id, version, record } of changes) {
     if (record) {
-      (page.records[change.type] ??= []).push(record);
+      (page.records[type] ??= []).push(record);
     } else {
-      page.deletions.push(change);
+      page.deletions.push({ type, id, version });
     }
   }
   return page;

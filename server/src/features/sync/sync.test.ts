@@ -9,16 +9,17 @@ import { DAY_MS } from '../../utils/siteTime.js';
 import { alertUsers } from '../alerts/index.js';
 import { alertType } from '../alerts/schemas.js';
 import { alerts } from '../alerts/tables.js';
-import { PAGE_SIZE } from './feedQuery.js';
+import { PAGE_BYTE_COUNT, PAGE_SIZE } from './feedQuery.js';
 
 const server = useTestServer();
 
 /** Inserts `rowCount` alerts for `member` under one version. */
-function insertAlerts(member, rowCount = 1) {
+function insertAlerts(member, rowCount = 1, parameters = {}) {
   return runSiteWrite(server.dependencies, member.siteId, write =>
     alertUsers(write, Array(rowCount).fill(member.userId), {
       kind: 'example',
       recordId: randomUUID(),
+      parameters,
     }),
   );
 }
@@ -46,6 +47,25 @@ it('returns only the rows that changed after the cursor', async () => {
   await insertAlerts(worker);
 
   expect(Object.keys((await readFeed(worker, cursor)).records)).toEqual(['alert']);
+});
+
+it('ends a page with the record that reaches the byte limit', async () => {
+  const { siteId, worker } = await server.createSite();
+  const { cursor } = await readFeed(worker);
+  await insertAlerts(worker, 3, { text: 'x'.repeat(PAGE_BYTE_COUNT / 2) });
+
+  const { body } = await worker.get('/sync', { siteId, cursor }).expect(200);
+
+  expect([body.records.alert.length, body.hasMore]).toEqual([2, true]);
+});
+
+it('delivers each record once when it alone exceeds the byte limit', async () => {
+  const { worker } = await server.createSite();
+  await insertAlerts(worker, 3, { text: 'x'.repeat(PAGE_BYTE_COUNT) });
+
+  const records = await readRecords(worker, 'alert');
+
+  expect([records.length, countDistinctIds(records)]).toEqual([3, 3]);
 });
 
 it('delivers each row once when one version spans pages', async () => {
