@@ -1,7 +1,9 @@
-import { DAY_MS, getSiteDate } from '../utils/siteTime.js';
+import { DAY_MS, getSiteDate, MINUTE_MS } from '../utils/siteTime.js';
 import { correctDeviceTime, type MemberWrite } from './writeRoute.js';
 
-const MAX_PLAUSIBLE_AGE_MS = 365 * DAY_MS;
+export const MAX_PLAUSIBLE_AGE_MS = 365 * DAY_MS;
+/** A corrected time includes its request's latency, so two close actions can swap their order. */
+export const ACTION_ORDER_TOLERANCE_MS = MINUTE_MS;
 
 /** Returns the time of a queued action on the server's clock, never in the future. */
 export function getActionTime(write: MemberWrite, deviceInstant: string): Date {

@@ -1,5 +1,6 @@
+import { MAX_PLAUSIBLE_AGE_MS } from '../../http/actionTime.js';
 import { correctDeviceTime, type MemberWrite } from '../../http/writeRoute.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../utils/siteTime.js';
+import { MINUTE_MS, SECOND_MS } from '../../utils/siteTime.js';
 import { findValidWindow, getQrWindow, QR_WINDOW_MS, type QrKey } from './qrPayloads.js';
 import type { AttendanceRow } from './tables.js';
 
@@ -7,7 +8,6 @@ const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_SYNC_DELAY_MS = 10 * MINUTE_MS;
 /** Covers the ordinary clock error of a client that sends no `X-Device-Time`. */
 const FUTURE_TOLERANCE_MS = 5 * SECOND_MS;
-const MAX_EVENT_AGE_MS = 365 * DAY_MS;
 
 export interface EventTimes {
   /** On the phone's clock. */
@@ -21,7 +21,7 @@ export interface EventTimes {
 
 function isPlausibleTime(instant: Date, now: Date): boolean {
   const ageMs = now.getTime() - instant.getTime();
-  return ageMs >= -FUTURE_TOLERANCE_MS && ageMs <= MAX_EVENT_AGE_MS;
+  return ageMs >= -FUTURE_TOLERANCE_MS && ageMs <= MAX_PLAUSIBLE_AGE_MS;
 }
 
 function isReceivedLate(window: number, now: Date): boolean {

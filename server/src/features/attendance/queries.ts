@@ -5,14 +5,13 @@ import { defineBatchedQuery } from '../../database/batchedQuery.js';
 import { buildBulkInsert } from '../../database/bulkInsert.js';
 import type { Queryable } from '../../database/connection.js';
 import { getFirstRow } from '../../database/rows.js';
+import { ACTION_ORDER_TOLERANCE_MS } from '../../http/actionTime.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
-import { addMilliseconds, getSiteDate, HOUR_MS, MINUTE_MS } from '../../utils/siteTime.js';
+import { addMilliseconds, getSiteDate, HOUR_MS } from '../../utils/siteTime.js';
 import { attendanceType, type Attendance } from './recordTypes.js';
 import { attendance, refusedScans, type AttendanceRow, type RefusedScanRow } from './tables.js';
 
 const MAX_SHIFT_DURATION_MS = 20 * HOUR_MS;
-/** A corrected time includes its request's latency, so two close scans can swap their order. */
-const SCAN_ORDER_TOLERANCE_MS = MINUTE_MS;
 
 type NewAttendance = Omit<typeof attendance.$inferInsert, 'siteId' | 'version'>;
 
@@ -88,7 +87,7 @@ export async function findShiftAt(
         eq(attendance.siteId, siteId),
         gte(attendance.date, getSiteDate(earliestStart)),
         gte(attendance.shiftStartedAt, earliestStart),
-        lte(attendance.shiftStartedAt, addMilliseconds(instant, SCAN_ORDER_TOLERANCE_MS)),
+        lte(attendance.shiftStartedAt, addMilliseconds(instant, ACTION_ORDER_TOLERANCE_MS)),
       ),
     )
     .orderBy(desc(attendance.date))
@@ -128,7 +127,7 @@ export async function findCheckInInReview(
       and(
         isCheckInInReview(siteId, earliestStart),
         eq(refusedScans.userId, userId),
-        lte(refusedScans.correctedAt, addMilliseconds(instant, SCAN_ORDER_TOLERANCE_MS)),
+        lte(refusedScans.correctedAt, addMilliseconds(instant, ACTION_ORDER_TOLERANCE_MS)),
       ),
     )
     .orderBy(desc(refusedScans.correctedAt))

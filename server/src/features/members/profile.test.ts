@@ -94,6 +94,24 @@ it('withdraws a consent', async () => {
   expect(body).toMatchObject({ healthConsentVersion: null, healthConsentAt: null });
 });
 
+it('keeps a withdrawal when an older consent arrives from another phone', async () => {
+  const { worker } = await server.createSite();
+  await saveConsent(worker, null).expect(200);
+
+  const { body } = await saveConsent(worker, 1, addMilliseconds(server.clock.now(), -HOUR_MS));
+
+  expect(body).toMatchObject({ healthConsentVersion: null, healthConsentAt: null });
+});
+
+it('applies a withdrawal and a later consent that sync together', async () => {
+  const { worker } = await server.createSite();
+  await saveConsent(worker, null, addMilliseconds(server.clock.now(), -2 * HOUR_MS)).expect(200);
+
+  const { body } = await saveConsent(worker, 1, addMilliseconds(server.clock.now(), -HOUR_MS));
+
+  expect(body.healthConsentVersion).toBe(1);
+});
+
 it('keeps each consent decision in the audit log', async () => {
   const { siteId, worker } = await server.createSite();
 

@@ -1,6 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { ACTION_ORDER_TOLERANCE_MS, getActionTime } from '../../http/actionTime.js';
 import { ProblemError, staleVersion } from '../../http/problem.js';
-import { correctDeviceTime, type MemberWrite } from '../../http/writeRoute.js';
+import type { MemberWrite } from '../../http/writeRoute.js';
+import { auditLog } from '../../records/tables.js';
+import { addMilliseconds } from '../../utils/siteTime.js';
 import { users } from '../auth/tables.js';
 import { getCurrentMembership, updateMembership } from './membershipWrites.js';
 import { memberHasPhone } from './problems.js';
@@ -38,15 +41,31 @@ export async function saveHealthConsent(
   await updateMembership(write, id, { healthConsentVersion, healthConsentAt });
 }
 
-/** `occurredAt` is on the phone's clock. The stored time is corrected, and never in the future. */
-export function saveOwnHealthConsent(
+/** The membership keeps no time for a withdrawal, so this reads the audit log. */
+async function hasWithdrawalAfter(write: MemberWrite, instant: Date): Promise<boolean> {
+  const earliestTime = addMilliseconds(instant, ACTION_ORDER_TOLERANCE_MS);
+  const isLaterWithdrawal = and(
+    eq(auditLog.siteId, write.siteId),
+    gt(auditLog.createdAt, earliestTime),
+    eq(auditLog.recordId, write.actor.membershipId),
+    sql`${auditLog.details} -> 'healthConsentVersion' = 'null'`,
+    sql`(${auditLog.details} ->> 'decidedAt')::timestamptz > ${earliestTime}`,
+  );
+  return (await write.transaction.$count(auditLog, isLaterWithdrawal)) > 0;
+}
+
+/** A consent that was queued on another phone does not undo a withdrawal made after it. */
+export async function saveOwnHealthConsent(
   write: MemberWrite,
   healthConsentVersion: number | null,
   occurredAt: string,
 ): Promise<void> {
-  const correctedTime = correctDeviceTime(write, occurredAt).getTime();
-  const decidedAt = new Date(Math.max(0, Math.min(correctedTime, write.now.getTime())));
-  return saveHealthConsent(write, write.actor.membershipId, healthConsentVersion, decidedAt);
+  const decidedAt = new Date(Math.max(0, getActionTime(write, occurredAt).getTime()));
+  if (healthConsentVersion !== null && (await hasWithdrawalAfter(write, decidedAt))) {
+    write.auditDetails = { healthConsentVersion, decidedAt, isSuperseded: true };
+    return;
+  }
+  await saveHealthConsent(write, write.actor.membershipId, healthConsentVersion, decidedAt);
 }
 
 export async function saveMemberHealthConsent(
