@@ -76,7 +76,7 @@ test('one tap repeats the previous work day, however long ago', async ({ openPho
   await registerWork(site, plan, { date: '2020-01-06' });
   const phone = await openPhone(site.admin);
 
-  await phone.pressButton('Repeat work of 6 Jan');
+  await phone.pressButton(/^Repeat the .+ of 6 Jan 2020/);
 
   await expect(phone.getText('Rebar work')).toBeVisible();
 });

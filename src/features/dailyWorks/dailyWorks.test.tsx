@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { chooseDate } from '../../../test/chooseDate';
 import { SITE_ID } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
 import { pressButton } from '../../../test/pressButton';
@@ -41,10 +42,10 @@ it('repeats the previous work day in one tap and reports the skipped works', asy
     data: { items, skippedCount: 2 },
   }));
 
-  await pressButton('Repeat work of 8 Jan (1)');
+  await pressButton('Repeat the work of Fri 8 Jan');
 
   expect(await screen.findByText('Rebar work')).toBeOnTheScreen();
-  expect(await screen.findByText(/no valid plan: 2/)).toBeOnTheScreen();
+  expect(await screen.findByText(/2 left out/)).toBeOnTheScreen();
 });
 
 it('says that a plan deleted on the web is no longer available', async () => {
@@ -108,4 +109,14 @@ it('says that the work in the editor was deleted once its deletion syncs', async
   await pushInvalidation();
 
   expect(await screen.findByText('Work deleted')).toBeOnTheScreen();
+});
+
+it('shows the year of a chosen date in another year', async () => {
+  const { api, device } = await renderWithWorks();
+  api.setHandler('GET /daily-works', () => ({ status: 200, data: { items: [] } }));
+  await pressButton('Manage');
+
+  await chooseDate(device, '2025-03-03');
+
+  expect(await screen.findByText('3 Mar 2025')).toBeOnTheScreen();
 });

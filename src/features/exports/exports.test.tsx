@@ -1,4 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { chooseDate } from '../../../test/chooseDate';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const EXPORT = {
@@ -14,10 +16,6 @@ const EXPORT = {
   progressPercentage: 0,
   byteCount: null,
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openExports(fields?) {
   const app = await renderApp({
@@ -72,8 +70,7 @@ it.each([
   const { device, requests } = await openExports();
   await pressButton('New export');
   await userEvent.press(screen.getByText('Choose dates'));
-  await pressButton(label);
-  await act(async () => device.DateTimePicker.mock.lastCall[0].onConfirm(date));
+  await chooseDate(device, date, label);
 
   await pressButton('Create file');
 

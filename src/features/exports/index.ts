@@ -1,10 +1,11 @@
 import i18next from 'i18next';
 import type { AlertPresenter, Feature } from '../../shared/feature/feature';
-import { ExportsTile } from './components/ExportsTile';
+import { formatDateRange } from '../../shared/utils/dateRanges';
+import { joinDetails } from '../../shared/utils/text';
+import { ExportsRow } from './components/ExportsRow';
 import './routes';
 import { ExportFormScreen } from './screens/ExportFormScreen';
 import { ExportsScreen } from './screens/ExportsScreen';
-import { formatRange } from './services/dateRanges';
 
 function createAlertPresenter(status: 'ready' | 'failed'): AlertPresenter {
   return {
@@ -12,10 +13,10 @@ function createAlertPresenter(status: 'ready' | 'failed'): AlertPresenter {
     tone: status === 'ready' ? 'success' : 'danger',
     describeAlert: ({ parameters: { format, firstDate = '', lastDate = '' } }) => ({
       title: i18next.t(`exports:alerts.${status}`),
-      body: [
+      body: joinDetails(
         i18next.t(`exports:formats.${format === 'pdf' ? 'pdf' : 'xlsx'}.title`),
-        formatRange({ firstDate, lastDate }),
-      ].join(' · '),
+        formatDateRange(firstDate, lastDate),
+      ),
     }),
     getDestination: () => ({ name: 'Exports' }),
   };
@@ -26,7 +27,7 @@ export const exportsFeature: Feature = {
     { name: 'Exports', component: ExportsScreen, access: 'admin' },
     { name: 'ExportForm', component: ExportFormScreen, access: 'admin' },
   ],
-  slots: { adminSecondaryTiles: [ExportsTile] },
+  slots: { adminLinks: [ExportsRow] },
   alerts: {
     exportReady: createAlertPresenter('ready'),
     exportFailed: createAlertPresenter('failed'),

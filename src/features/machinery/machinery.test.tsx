@@ -1,6 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { chooseDate } from '../../../test/chooseDate';
 import { createMemberFields } from '../../../test/factories';
 import { createProblemResponse } from '../../../test/FakeApi';
+import { createPickedPhoto } from '../../../test/pickedFiles';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
@@ -16,8 +18,7 @@ async function openMachinery({ inspection = {}, operator = {} } = {}) {
   const app = await renderApp({
     role: 'admin',
     prepare({ api, device }) {
-      const photo = { uri: 'file:///tmp/photo.jpg', mime: 'image/jpeg', size: 1000 };
-      device.photoPicker.pickPhotos.mockResolvedValue([photo]);
+      device.photoPicker.pickPhotos.mockResolvedValue([createPickedPhoto()]);
       api.saveRecord('member', member);
       const type = { name: '굴착기', translations: { en: 'Excavator' }, children: [BRAKES] };
       api.saveRecord('siteList', { kind: 'machineTypes', entries: [type] });
@@ -81,7 +82,7 @@ it("reuses a machine's last checklist when its type is no longer listed", async 
 it('names the last work day when it was not yesterday', async () => {
   await openMachinery({ inspection: { date: '2027-01-08' } });
 
-  expect(screen.getByRole('button', { name: 'Add the machine of 8 Jan' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add the machine of Fri 8 Jan' })).toBeOnTheScreen();
 });
 
 it('shows "Do not use" on a later day', async () => {
@@ -168,8 +169,7 @@ it('reads a date before the cached week from the server', async () => {
   const oldRecord = { ...record, id: 'old', date: '2026-12-01', regNo: '004다 7781' };
   api.setHandler('GET /machine-inspections', () => ({ status: 200, data: { items: [oldRecord] } }));
 
-  await pressButton('Choose a date');
-  await act(async () => device.DateTimePicker.mock.lastCall[0].onConfirm('2026-12-01'));
+  await chooseDate(device, '2026-12-01');
 
   expect(await screen.findByText(/004다 7781/)).toBeOnTheScreen();
 });
@@ -247,4 +247,13 @@ describe('a finding from a failed item', () => {
 
     expect(await screen.findByText('1/5')).toBeOnTheScreen();
   });
+});
+
+it('shows the year of a chosen date in another year', async () => {
+  const { api, device } = await openMachinery();
+  api.setHandler('GET /machine-inspections', () => ({ status: 200, data: { items: [] } }));
+
+  await chooseDate(device, '2025-03-03');
+
+  expect(await screen.findByText('3 Mar 2025')).toBeOnTheScreen();
 });

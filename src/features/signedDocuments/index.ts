@@ -1,5 +1,5 @@
 import type { Feature } from '../../shared/feature/feature';
-import { SignedDocumentsTile, ToSignCount } from './components/HomeCounts';
+import { SignedDocumentsTile, UnsignedCount } from './components/HomeCounts';
 import { RequestSignaturesButton } from './components/RequestSignaturesButton';
 import { WorkTbmStatus } from './components/StatusPill';
 import './routes';
@@ -24,7 +24,7 @@ export const signedDocumentsFeature: Feature = {
     { name: 'AppendNote', component: AppendNoteScreen, access: 'admin' },
   ],
   slots: {
-    adminCounts: [ToSignCount],
+    adminCounts: [UnsignedCount],
     adminTiles: [SignedDocumentsTile],
     dailyWorkStatus: [WorkTbmStatus],
     webDocumentActions: [RequestSignaturesButton],

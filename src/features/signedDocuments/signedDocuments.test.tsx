@@ -44,7 +44,7 @@ it('counts the attendees who have yet to sign on Admin home', async () => {
     },
   });
 
-  expect(screen.getByRole('button', { name: 'To sign 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unsigned 1' })).toBeOnTheScreen();
 });
 
 it('refuses to request signatures with no attendee', async () => {

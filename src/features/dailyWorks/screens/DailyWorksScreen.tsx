@@ -8,7 +8,7 @@ import { RowGroup } from '../../../shared/components/Row';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { colors } from '../../../shared/theme';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { WebDocumentLink } from '../../webDocuments';
 import { RepeatButton } from '../components/RepeatButton';
 import { WorkRow } from '../components/WorkRow';
@@ -46,7 +46,7 @@ export function DailyWorksScreen({ navigation }: ScreenProps<'DailyWorks'>): Rea
   return (
     <ListContainer
       title={isToday ? t('todayTitle') : t('title')}
-      subtitle={formatDate(date)}
+      subtitle={formatChosenDate(date, today)}
       headerActions={<DateButton date={date} maximumDate={today} onChange={selectDate} />}
       items={works}
       getKey={work => work.id}

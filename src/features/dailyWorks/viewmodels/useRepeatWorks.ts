@@ -22,7 +22,7 @@ export function useRepeatWorks(): { offer?: RepeatOffer; repeat: Action<[]> } {
         body: { siteId, date: today },
       });
       await cache.saveRecords('dailyWork', items);
-      const counts = { addedCount: items.length, skippedCount };
+      const counts = { count: items.length, skippedCount };
       showToast(skippedCount > 0 ? t('repeatedWithSkipped', counts) : t('repeated', counts));
     } catch (error) {
       showToast(translateError(error), 'error');

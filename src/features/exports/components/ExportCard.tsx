@@ -12,8 +12,9 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { RowContent } from '../../../shared/components/Row';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { colors, spacing } from '../../../shared/theme';
+import { formatDateRange } from '../../../shared/utils/dateRanges';
 import { formatDate, formatDateTime, getSiteDate } from '../../../shared/utils/siteTime';
-import { formatRange } from '../services/dateRanges';
+import { joinDetails } from '../../../shared/utils/text';
 import { formatFileSize, type RecordExport } from '../services/exportRequests';
 import { useExportCardViewModel } from '../viewmodels/useExportCardViewModel';
 import { FORMAT_ICONS } from './FormatOption';
@@ -36,18 +37,17 @@ export const ExportCard = memo(function ExportCardContent({
   const { download, retry, ...model } = useExportCardViewModel(record);
   const { format, status, progressPercentage, byteCount } = record;
   const statusLabel = t(`statuses.${status}`);
-  const details = [
-    record.requesterName,
-    formatDateTime(record.createdAt, today),
+  const origin = joinDetails(record.requesterName, formatDateTime(record.createdAt, today));
+  const fileDetails = joinDetails(
     byteCount !== null && formatFileSize(byteCount),
     status === 'ready' &&
       t('keptUntil', { date: formatDate(getSiteDate(record.expiresAt), 'short') }),
-  ];
+  );
   return (
     <Card stripTone={STATUS_APPEARANCE[status].tone}>
       <RowContent
         leading={<IconBadge icon={FORMAT_ICONS[format]} />}
-        title={formatRange(record)}
+        title={formatDateRange(record.firstDate, record.lastDate)}
         subtitle={t(`formats.${format}.title`)}
       />
       <View style={styles.pills}>
@@ -66,7 +66,9 @@ export const ExportCard = memo(function ExportCardContent({
           isOnLight
         />
       )}
-      <ThemedText variant="secondary">{details.filter(Boolean).join(' · ')}</ThemedText>
+      <ThemedText variant="secondary">
+        {[origin, fileDetails].filter(Boolean).join('\n')}
+      </ThemedText>
       {status === 'failed' && <ErrorNotice message={retry.errorMessage ?? t('failedHelp')} />}
       <ButtonRow
         secondary={

@@ -1,5 +1,6 @@
 export const en = {
   title: 'Export records',
+  summary: 'PDF or Excel, for an inspector',
   retention: 'Files are kept for 7 days',
   newExport: 'New export',
   emptyTitle: 'No exports yet',

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const ko: Translation<typeof en> = {
   title: '기록 내보내기',
+  summary: '점검 제출용 PDF · 엑셀',
   retention: '파일은 7일간 보관됩니다',
   newExport: '새로 내보내기',
   emptyTitle: '내보낸 기록이 없습니다',

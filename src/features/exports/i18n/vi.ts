@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const vi: Translation<typeof en> = {
   title: 'Xuất hồ sơ',
+  summary: 'PDF hoặc Excel cho thanh tra',
   retention: 'Tệp được lưu trong 7 ngày',
   newExport: 'Tạo bản xuất',
   emptyTitle: 'Chưa có bản xuất nào',

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const zh: Translation<typeof en> = {
   title: '导出记录',
+  summary: '供检查使用的 PDF 或 Excel',
   retention: '文件保留7天',
   newExport: '新建导出',
   emptyTitle: '暂无导出文件',

@@ -7,8 +7,9 @@ import { FormContainer } from '../../../shared/components/containers/FormContain
 import { Notice } from '../../../shared/components/Notice';
 import { DateTimeField } from '../../../shared/forms/DateTimeField';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
+import { formatDateRange } from '../../../shared/utils/dateRanges';
 import { FormatOption } from '../components/FormatOption';
-import { formatRange, MAX_DAY_COUNT, RANGE_PRESETS } from '../services/dateRanges';
+import { MAX_DAY_COUNT, RANGE_PRESETS } from '../services/dateRanges';
 import { useExportFormViewModel } from '../viewmodels/useExportFormViewModel';
 
 const FORMATS = ['pdf', 'xlsx'] as const;
@@ -23,7 +24,7 @@ export function ExportFormScreen(): ReactNode {
     <FormContainer
       form={form}
       title={t('newExport')}
-      subtitle={formatRange(range)}
+      subtitle={formatDateRange(range.firstDate, range.lastDate)}
       footer={<Button label={t('create')} onPress={form.submitForm} isBusy={form.isSubmitting} />}
     >
       <Card>

@@ -9,13 +9,14 @@ import { useFeedState, useRecords } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { sortBy } from '../../../shared/utils/collections';
 import { ExportCard } from '../components/ExportCard';
+import { isUnfinished } from '../services/exportRequests';
 
 export function ExportsScreen({ navigation }: ScreenProps<'Exports'>): ReactNode {
   const { t } = useTranslation('exports');
   const today = useToday();
   const loadState = useFeedState();
   const records = sortBy(useRecords('recordExport'), record => -Date.parse(record.createdAt));
-  const isRunning = records.some(({ status }) => status === 'queued' || status === 'running');
+  const isRunning = records.some(isUnfinished);
   const addButton = (
     <Button label={t('newExport')} icon="plus" onPress={() => navigation.navigate('ExportForm')} />
   );

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import type { FormErrors } from '../../../shared/forms/useForm';
-import { addDays, formatDate } from '../../../shared/utils/siteTime';
+import { addDays } from '../../../shared/utils/siteTime';
 
 export const MAX_DAY_COUNT = 31;
 export const RANGE_PRESETS = ['today', 'yesterday', 'last7Days', 'thisMonth', 'lastMonth'] as const;
@@ -41,9 +41,4 @@ export function validateRange({ firstDate, lastDate }: DateRange, today: string)
     return { firstDate: i18next.t('exports:rangeErrors.tooLong', { dayCount: MAX_DAY_COUNT }) };
   }
   return {};
-}
-
-export function formatRange({ firstDate, lastDate }: DateRange): string {
-  const dates = firstDate === lastDate ? [firstDate] : [firstDate, lastDate];
-  return dates.map(date => formatDate(date, 'withYear')).join(' – ');
 }

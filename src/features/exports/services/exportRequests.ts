@@ -8,6 +8,10 @@ export type ExportOptions = Pick<
   'siteId' | 'format' | 'firstDate' | 'lastDate' | 'includesHealthNotes'
 >;
 
+export function isUnfinished({ status }: RecordExport): boolean {
+  return status === 'queued' || status === 'running';
+}
+
 export async function createExport(
   { api, cache }: UserServices,
   { siteId, format, firstDate, lastDate, includesHealthNotes }: ExportOptions,

@@ -8,7 +8,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { InvalidFieldAnchor } from '../../../shared/forms/InvalidFieldAnchor';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useToday } from '../../../shared/sync/useServerTime';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { LicenseNotice } from '../../credentials';
 import { PhotoField } from '../../files';
@@ -56,7 +56,7 @@ export function ChecklistForm({ draft }: { draft: InspectionDraft }): ReactNode 
         <Notice
           tone="warning"
           icon="clock"
-          text={t('startedOn', { date: formatDate(draft.startDate, 'short') })}
+          text={t('startedOn', { date: formatChosenDate(draft.startDate, today) })}
         />
       )}
       {draft.items.map((item, index) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { usePhoneCall } from '../../calls';
 import type { Inspection } from '../services/inspections';
 import { useStartReinspection } from '../viewmodels/useStartReinspection';
@@ -21,6 +22,10 @@ export function CallInspectorButton({ name, phone }: { name: string; phone: stri
   const { t } = useTranslation('machinery');
   const callPhone = usePhoneCall();
   return (
-    <Button label={t('callInspector', { name })} icon="phone" onPress={() => callPhone(phone)} />
+    <Button
+      label={t('callInspector', { name: getDisplayName(name) })}
+      icon="phone"
+      onPress={() => callPhone(phone)}
+    />
   );
 }

@@ -12,7 +12,7 @@ import { MachineSummary } from './MachineSummary';
 
 interface Props {
   inspection: Inspection;
-  /** The date of the list; an inspection of another date shows its own. */
+  /** The date of the list. Only today's list has inspections of other dates, which show their own. */
   listDate: string;
 }
 
@@ -21,7 +21,7 @@ export function InspectionCard({ inspection, listDate }: Props): ReactNode {
   const navigation = useStackNavigation();
   const { id, date, operatorName, occurredAt, items, queuedWrite } = inspection;
   const status = getInspectionStatus(inspection);
-  const time = date === listDate ? formatTime(occurredAt) : formatDateTime(occurredAt);
+  const time = date === listDate ? formatTime(occurredAt) : formatDateTime(occurredAt, listDate);
   const details = joinDetails(operatorName, time, inspection.reinspectionOfId && t('reinspection'));
   const failedLabels = items.filter(item => item.result === 'fail').map(getChecklistLabel);
   return (

@@ -6,7 +6,7 @@ import { DateButton } from '../../../shared/components/DateButton';
 import { Section } from '../../../shared/components/Section';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { DraftCard } from '../components/DraftCard';
 import { InspectionCard } from '../components/InspectionCard';
 import { useMachineryViewModel } from '../viewmodels/useMachineryViewModel';
@@ -50,7 +50,7 @@ export function MachineryScreen({ navigation }: ScreenProps<'Machinery'>): React
   return (
     <ListContainer
       title={t('title')}
-      subtitle={formatDate(date)}
+      subtitle={formatChosenDate(date, today)}
       headerActions={<DateButton date={date} maximumDate={today} onChange={selectDate} />}
       loadState={loadState}
       items={rows}

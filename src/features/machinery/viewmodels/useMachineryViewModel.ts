@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi, useSite } from '../../../shared/session/SessionContext';
 import { useFetchedRecords, type LoadState } from '../../../shared/sync/useRecords';
 import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
-import { addDays, formatDate } from '../../../shared/utils/siteTime';
+import { addDays, formatChosenDate } from '../../../shared/utils/siteTime';
 import type { InspectionDraft } from '../services/drafts';
 import {
   getInspectionStatus,
@@ -68,7 +68,7 @@ export function useMachineryViewModel(): MachineryViewModel {
       ? {
           label: t(previousDate === addDays(today, -1) ? 'addYesterday' : 'addFromDate', {
             count: machines.length,
-            date: formatDate(previousDate, 'short'),
+            date: formatChosenDate(previousDate, today),
           }),
           addMachines: () => machines.forEach(machine => addDraft(machine)),
         }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../shared/components/ThemedText';
+import { useToday } from '../../../shared/sync/useServerTime';
 import { colors, spacing } from '../../../shared/theme';
 import { joinDetails } from '../../../shared/utils/text';
 import { formatDocumentTime, type SignedDocument } from '../services/documents';
@@ -12,6 +13,7 @@ import { TopHazards } from './TopHazards';
 export function DocumentSummary({ document }: { document: SignedDocument }): ReactNode {
   const { t } = useTranslation('signatures');
   const getTitle = useDocumentTitle();
+  const today = useToday();
   const { kind, title, location, attendeeCount, description, notes, copy } = document;
   const hasHazards = copy.riskRows.length > 0;
   const text = hasHazards ? notes : copy.trainingContent || description;
@@ -24,7 +26,7 @@ export function DocumentSummary({ document }: { document: SignedDocument }): Rea
         <ThemedText variant="secondary">
           {joinDetails(
             location,
-            !hasHazards && formatDocumentTime(document),
+            !hasHazards && formatDocumentTime(document, today),
             t('attendeeCount', { attendeeCount }),
           )}
         </ThemedText>

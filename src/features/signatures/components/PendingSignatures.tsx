@@ -16,11 +16,11 @@ export function PendingSignatures(): ReactNode {
   if (requests.length === 0) {
     return null;
   }
-  const viewAll = { label: t('viewAll'), onPress: () => navigation.navigate('SignatureHistory') };
+  const seeAll = { label: t('seeAll'), onPress: () => navigation.navigate('SignatureHistory') };
   return (
     <Section
       title={t('toSign', { requestCount: requests.length })}
-      action={requests.length > MAX_ROW_COUNT ? viewAll : undefined}
+      action={requests.length > MAX_ROW_COUNT ? seeAll : undefined}
     >
       <RowGroup>
         {requests.slice(0, MAX_ROW_COUNT).map(request => (

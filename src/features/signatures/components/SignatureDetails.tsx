@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailItem } from '../../../shared/components/DetailItem';
 import { Notice } from '../../../shared/components/Notice';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useSite } from '../../../shared/session/SessionContext';
+import { useToday } from '../../../shared/sync/useServerTime';
 import { colors, radius } from '../../../shared/theme';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { FileImage } from '../../files';
@@ -13,6 +15,7 @@ import { getSignedAt, type SignatureRequest } from '../services/signatureRequest
 export function SignatureDetails({ request }: { request: SignatureRequest }): ReactNode {
   const { t } = useTranslation('signatures');
   const { role } = useSite();
+  const today = useToday();
   const { signature, queued } = request;
   const signedAt = getSignedAt(request);
   const witnessName = signature?.witnessName ?? null;
@@ -22,17 +25,21 @@ export function SignatureDetails({ request }: { request: SignatureRequest }): Re
   return (
     <>
       {fileId && isImageReadable && (
-        <View accessible role="img" aria-label={t('signatureOf', { name: request.userName })}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('signatureOf', { name: getDisplayName(request.userName) })}
+        >
           <FileImage fileId={fileId} size="full" resizeMode="contain" style={styles.image} />
         </View>
       )}
       {!isImageReadable && <Notice tone="success" icon="check" text={t('witnessedImage')} />}
-      {signedAt && <DetailItem label={t('signedAt')} value={formatDateTime(signedAt)} />}
+      {signedAt && <DetailItem label={t('signedAt')} value={formatDateTime(signedAt, today)} />}
       {signature && (
-        <DetailItem label={t('receivedAt')} value={formatDateTime(signature.receivedAt)} />
+        <DetailItem label={t('receivedAt')} value={formatDateTime(signature.receivedAt, today)} />
       )}
       {witnessName !== null && (
-        <DetailItem label={t('witness')} value={witnessName || t('unnamed')} />
+        <DetailItem label={t('witness')} value={getDisplayName(witnessName)} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Banner, Notice } from '../../../shared/components/Notice';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { translateErrorCode } from '../../../shared/i18n/errorMessages';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useOwnMember } from '../../../shared/sync/useRecords';
@@ -27,7 +28,8 @@ interface Props {
 export function SignatureForm({ document, request, isWitnessed, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const navigation = useStackNavigation();
-  const witnessName = useOwnMember()?.name ?? '';
+  const witnessName = getDisplayName(useOwnMember()?.name);
+  const signerName = getDisplayName(request.userName);
   const time = formatRequestTime(request, useToday());
   const padRef = useRef<SignaturePadHandle>(null);
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
@@ -42,16 +44,14 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
   });
   const errorMessage =
     confirmation.errorMessage ?? (request.refusal && translateErrorCode(request.refusal.code));
-  const ownPadTitle = t(request.signerRole === 'leader' ? 'leaderSignature' : 'yourSignature');
+  const requestLine = request.requestedByName
+    ? t('requestedBy', { time, name: request.requestedByName })
+    : t('requested', { time });
 
   return (
     <FormContainer
       title={t(`signTitles.${document.kind}`)}
-      subtitle={
-        request.requestedByName
-          ? t('requestedBy', { time, name: request.requestedByName })
-          : t('requested', { time })
-      }
+      subtitle={isWitnessed ? signerName : requestLine}
       headerActions={
         <HeaderButton
           icon="file-text"
@@ -64,7 +64,7 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
         <>
           <SignaturePad
             ref={padRef}
-            title={isWitnessed ? t('signatureOf', { name: request.userName }) : ownPadTitle}
+            title={t(request.signerRole === 'leader' ? 'leaderSignature' : 'yourSignature')}
             isValidated={invalidSubmitCount > 0}
           />
           <Button
@@ -80,7 +80,7 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
         <Banner
           tone="info"
           icon="eye"
-          title={t('handOverTo', { name: request.userName })}
+          title={t('handOverTo', { name: signerName })}
           message={t('witnessedBy', { name: witnessName })}
         />
       )}

@@ -34,9 +34,7 @@ export function TopHazards({ document, keyRiskRowId, rowCount, children }: Props
         title={t(document.kind === 'tbm' ? 'readWholeLog' : 'readWholeDocument')}
         titleColor={colors.action}
         subtitle={
-          rows.length > rowCount
-            ? t('moreHazards', { hazardCount: rows.length - rowCount })
-            : undefined
+          rows.length > rowCount ? t('moreHazards', { count: rows.length - rowCount }) : undefined
         }
         onPress={() => navigation.navigate('DocumentReader', { documentId: document.id })}
       />

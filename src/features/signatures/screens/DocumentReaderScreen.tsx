@@ -4,6 +4,7 @@ import { ListContainer } from '../../../shared/components/containers/ListContain
 import { Section } from '../../../shared/components/Section';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useToday } from '../../../shared/sync/useServerTime';
 import { RiskRowItem } from '../../webDocuments';
 import { AppendedNotes } from '../components/AppendedNotes';
 import { DocumentText } from '../components/DocumentText';
@@ -15,6 +16,7 @@ import { useSignedDocument } from '../viewmodels/useSignedDocument';
 export function DocumentReaderScreen({ route }: ScreenProps<'DocumentReader'>): ReactNode {
   const { t } = useTranslation('signatures');
   const getTitle = useDocumentTitle();
+  const today = useToday();
   const { document, loadState } = useSignedDocument(route.params.documentId);
   const rows = useMemo(
     () => (document ? rankRiskRows(document.copy.riskRows, document.keyRiskRowId) : []),
@@ -23,7 +25,7 @@ export function DocumentReaderScreen({ route }: ScreenProps<'DocumentReader'>): 
   return (
     <ListContainer
       title={t(document ? `kinds.${document.kind}` : 'document')}
-      subtitle={document && formatDocumentTime(document)}
+      subtitle={document && formatDocumentTime(document, today)}
       items={rows}
       getKey={row => row.id}
       renderItem={row => (

@@ -4,7 +4,9 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ConfirmationView } from '../../../shared/components/ConfirmationView';
 import { DetailContainer } from '../../../shared/components/containers/DetailContainer';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useToday } from '../../../shared/sync/useServerTime';
 import { formatTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { DocumentSummary } from '../components/DocumentSummary';
@@ -20,6 +22,7 @@ import { useSignDocumentViewModel } from '../viewmodels/useSignDocumentViewModel
 export function SignDocumentScreen({ navigation, route }: ScreenProps<'SignDocument'>): ReactNode {
   const { t } = useTranslation('signatures');
   const getTitle = useDocumentTitle();
+  const today = useToday();
   const { document, request, nextRequest, loadState, isWitnessed, step, submitSignature } =
     useSignDocumentViewModel(route.params);
   // A stroke to the right must not start the swipe back of iOS.
@@ -48,7 +51,9 @@ export function SignDocumentScreen({ navigation, route }: ScreenProps<'SignDocum
   if (step === 'confirmation') {
     return (
       <ConfirmationView
-        title={isWitnessed ? t('signedBy', { name: request.userName }) : t('signed')}
+        title={
+          isWitnessed ? t('signedBy', { name: getDisplayName(request.userName) }) : t('signed')
+        }
         time={formatTime(signedAt)}
         message={joinDetails(t(`kinds.${document.kind}`), getTitle(document.kind, document.title))}
         isPending={request.queued !== undefined}
@@ -73,7 +78,7 @@ export function SignDocumentScreen({ navigation, route }: ScreenProps<'SignDocum
   return (
     <DetailContainer
       title={t(`kinds.${document.kind}`)}
-      subtitle={formatDocumentTime(document)}
+      subtitle={formatDocumentTime(document, today)}
       headerActions={<RequestStatusPill request={request} />}
       loadState={loadState}
     >

@@ -1,7 +1,7 @@
 import type { RecordOf, Schemas } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/components/Icon';
 import { sortBy } from '../../../shared/utils/collections';
-import { formatDate, formatTime } from '../../../shared/utils/siteTime';
+import { formatChosenDate, formatTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 
 export type SignedDocument = RecordOf<'signedDocument'>;
@@ -24,7 +24,10 @@ export function rankRiskRows(
 }
 
 /** Returns, for example, "Mon 11 Jan · 07:00–07:10". */
-export function formatDocumentTime({ date, startsAt, endsAt }: SignedDocument): string {
+export function formatDocumentTime(
+  { date, startsAt, endsAt }: SignedDocument,
+  today: string,
+): string {
   const times = [startsAt, endsAt].flatMap(instant => (instant ? [formatTime(instant)] : []));
-  return joinDetails(formatDate(date), times.join('–'));
+  return joinDetails(formatChosenDate(date, today), times.join('–'));
 }

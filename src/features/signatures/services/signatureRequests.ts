@@ -47,7 +47,9 @@ export function getSignedAt(request: SignatureRequest): string | undefined {
 
 /** Returns the time of the request, with its date unless that is `today`. */
 export function formatRequestTime({ requestedAt }: SignatureRequest, today: string): string {
-  return getSiteDate(requestedAt) === today ? formatTime(requestedAt) : formatDateTime(requestedAt);
+  return getSiteDate(requestedAt) === today
+    ? formatTime(requestedAt)
+    : formatDateTime(requestedAt, today);
 }
 
 /** On a large site, a snapshot omits the signed attendees' requests of older locked documents. */

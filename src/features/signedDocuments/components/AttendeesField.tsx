@@ -5,6 +5,7 @@ import { Card } from '../../../shared/components/Card';
 import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { PickerBox } from '../../../shared/forms/PickerBox';
 import type { Form } from '../../../shared/forms/useForm';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useOnSiteUserIds } from '../../attendance';
 import type { DraftValues } from '../services/draftValues';
@@ -26,7 +27,7 @@ export function AttendeesField({ documentId, form, attendees }: Props): ReactNod
   const error = form.errors.attendeeIds;
   const names = attendees
     .slice(0, NAMED_ATTENDEE_COUNT)
-    .map(member => member.name)
+    .map(member => getDisplayName(member.name))
     .join(', ');
   const otherCount = attendees.length - NAMED_ATTENDEE_COUNT;
   return (

@@ -4,7 +4,7 @@ import { Card } from '../../../shared/components/Card';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { RowContent } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { KIND_ICONS, useDocumentTitle, type SignedDocument } from '../../signatures';
 import { SigningProgressBar } from './SigningProgressBar';
@@ -27,7 +27,7 @@ export function DocumentCard({ document, signedCount, listDate }: Props): ReactN
       <RowContent
         title={getTitle(kind, title)}
         subtitle={joinDetails(
-          date !== listDate && formatDate(date, 'short'),
+          date !== listDate && formatChosenDate(date, listDate),
           title && t(`kinds.${kind}`),
           location,
         )}

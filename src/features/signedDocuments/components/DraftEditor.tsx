@@ -6,7 +6,8 @@ import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
 import { DeleteDialog } from '../../../shared/components/DeleteDialog';
 import { Banner } from '../../../shared/components/Notice';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { useIsKeyboardVisible } from '../../../shared/utils/useIsKeyboardVisible';
 import type { SignedDocument } from '../../signatures';
 import { isMeetingKind } from '../services/draftValues';
@@ -21,6 +22,7 @@ import { StatusPill } from './StatusPill';
 
 export function DraftEditor({ document }: { document: SignedDocument }): ReactNode {
   const { t } = useTranslation(['signedDocuments', 'signatures', 'common']);
+  const today = useToday();
   const model = useDraftEditorViewModel(document);
   const isKeyboardVisible = useIsKeyboardVisible();
   const { form, attendees, leader, dialog, runningIntent } = model;
@@ -31,7 +33,7 @@ export function DraftEditor({ document }: { document: SignedDocument }): ReactNo
   return (
     <FormContainer
       title={t(`signatures:kinds.${document.kind}`)}
-      subtitle={formatDate(form.values.date)}
+      subtitle={formatChosenDate(form.values.date, today)}
       headerActions={<StatusPill status="draft" />}
       headerSummary={
         !isMeeting &&

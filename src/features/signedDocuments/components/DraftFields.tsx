@@ -6,6 +6,7 @@ import { FieldFrame } from '../../../shared/forms/FieldFrame';
 import { PickerBox } from '../../../shared/forms/PickerBox';
 import { TextField } from '../../../shared/forms/TextField';
 import type { Form } from '../../../shared/forms/useForm';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
 import { MINUTE_MS } from '../../../shared/utils/siteTime';
@@ -53,7 +54,7 @@ export function LeaderField({ document, form, leader }: DraftFieldProps): ReactN
     <FieldFrame label={t('fields.leader')} error={form.errors.leaderId}>
       <PickerBox
         label={t('fields.leader')}
-        text={leader && (leader.name || t('unnamed'))}
+        text={leader && getDisplayName(leader.name)}
         icon="chevron-right"
         isInvalid={!!form.errors.leaderId}
         onPress={() => navigation.navigate('LeaderPicker', { documentId: document.id })}

@@ -8,14 +8,14 @@ import { useToday } from '../../../shared/sync/useServerTime';
 import { useSignatureRequests } from '../../signatures';
 import { countAwaitedSignatures } from '../services/progress';
 
-export function ToSignCount(): ReactNode {
+export function UnsignedCount(): ReactNode {
   const { t } = useTranslation('signedDocuments');
   const navigation = useStackNavigation();
   const count = countAwaitedSignatures(useSignatureRequests(), useToday());
   return (
     <SummaryCount
       count={count}
-      label={t('toSign')}
+      label={t('unsigned')}
       tone="warning"
       onPress={() => navigation.navigate('SignedDocuments')}
     />

@@ -11,6 +11,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { RowContent } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Touchable } from '../../../shared/components/Touchable';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useFeedState } from '../../../shared/sync/useRecords';
 import { colors, radius, spacing } from '../../../shared/theme';
 import { joinDetails } from '../../../shared/utils/text';
@@ -31,7 +32,7 @@ const OptionContent = memo(function OptionContent({
   isOnSite,
   hasSigned,
 }: OptionContentProps): ReactNode {
-  const { t } = useTranslation(['signedDocuments', 'signatures']);
+  const { t } = useTranslation('signedDocuments');
   const getJobLabel = useListLabel('jobs');
   const getCrewLabel = useListLabel('crews');
   const mark = (
@@ -43,7 +44,7 @@ const OptionContent = memo(function OptionContent({
   );
   return (
     <RowContent
-      title={member.name || t('signatures:unnamed')}
+      title={getDisplayName(member.name)}
       subtitle={joinDetails(
         member.role === 'admin'
           ? t('administrator')

@@ -26,7 +26,7 @@ export function RequestDialog({ document, onConfirm, onClose }: Props): ReactNod
     <ConfirmDialog
       icon="send"
       title={t('requestTitle')}
-      message={t('requestMessage', { attendeeCount })}
+      message={t('requestMessage', { count: attendeeCount })}
       confirmLabel={t('sendRequest')}
       onConfirm={() => onConfirm(minutes)}
       onClose={onClose}

@@ -4,6 +4,7 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { Button } from '../../../shared/components/Button';
 import { Dialog } from '../../../shared/components/Dialog';
 import { Row } from '../../../shared/components/Row';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { joinDetails } from '../../../shared/utils/text';
 import { useListLabel } from '../../lists';
@@ -20,7 +21,8 @@ export const SignerRow = memo(function SignerRow({
   const getCrewLabel = useListLabel('crews');
   const [isSignatureOpen, setIsSignatureOpen] = useState(false);
   const { docId, userId, userName, crew, signerRole, status, signature } = request;
-  const name = userName || t('unnamed');
+  const name = getDisplayName(userName);
+  const witnessName = signature?.witnessName ?? null;
   const isPending = status === 'pending';
   return (
     <>
@@ -28,7 +30,7 @@ export const SignerRow = memo(function SignerRow({
         title={name}
         subtitle={joinDetails(
           crew && getCrewLabel(crew),
-          signature?.witnessName && t('witnessedBy', { name: signature.witnessName }),
+          witnessName !== null && t('witnessedBy', { name: getDisplayName(witnessName) }),
         )}
         leading={<Avatar name={userName} tone={isPending ? 'warning' : 'info'} />}
         trailing={<RequestStatusPill request={request} />}

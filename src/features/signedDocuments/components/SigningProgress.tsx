@@ -10,6 +10,7 @@ import { Section } from '../../../shared/components/Section';
 import { Slot } from '../../../shared/feature/Slot';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import type { LoadState } from '../../../shared/sync/useRecords';
+import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
 import { PhotoStrip } from '../../files';
@@ -41,6 +42,7 @@ interface Props {
 export function SigningProgress({ document, requests, loadState }: Props): ReactNode {
   const { t } = useTranslation(['signedDocuments', 'signatures']);
   const navigation = useStackNavigation();
+  const today = useToday();
   const { attendees, leaderRequest, pendingCount, lockDocument, remindAttendees } =
     useSigningProgressViewModel(document, requests);
   const [dialog, setDialog] = useState<'lock' | 'remind'>();
@@ -50,7 +52,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
   return (
     <DetailContainer
       title={t(`signatures:kinds.${kind}`)}
-      subtitle={formatDocumentTime(document)}
+      subtitle={formatDocumentTime(document, today)}
       headerActions={<StatusPill status={status} />}
       headerSummary={
         <DocumentPanel document={document} leaderName={document.leaderName}>
@@ -76,7 +78,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
           tone="success"
           icon="lock"
           text={joinDetails(
-            t('lockedAt', { time: formatDateTime(lockedAt) }),
+            t('lockedAt', { time: formatDateTime(lockedAt, today) }),
             lockedByName ?? t('everyoneSigned'),
           )}
         />

@@ -1,6 +1,6 @@
 export const en = {
   title: 'TBM and records',
-  toSign: 'To sign',
+  unsigned: 'Unsigned',
   statuses: {
     draft: 'Draft',
     signing: 'Signing',
@@ -68,7 +68,8 @@ export const en = {
   workDeletedMessage: 'Signatures cannot be requested. Start a log for a registered work.',
   requestSignatures: 'Request signatures',
   requestTitle: 'Request signatures?',
-  requestMessage: 'Attendees to alert: {{attendeeCount}}. The content cannot be edited afterwards.',
+  requestMessage_one: '1 attendee is alerted. The content cannot be edited afterwards.',
+  requestMessage_other: '{{count}} attendees are alerted. The content cannot be edited afterwards.',
   sendRequest: 'Send request',
   signaturesRequested: 'Signatures requested',
   deleteDraft: 'Delete draft',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ko: Translation<typeof en> = {
   title: 'TBM·서명 문서',
-  toSign: '서명 대기',
+  unsigned: '서명 대기',
   statuses: {
     draft: '작성 중',
     signing: '서명 중',
@@ -72,8 +72,10 @@ export const ko: Translation<typeof en> = {
   workDeletedMessage: '서명을 요청할 수 없습니다. 등록된 작업으로 새로 작성하세요.',
   requestSignatures: '서명 요청',
   requestTitle: '서명을 요청할까요?',
-  requestMessage:
-    '참석자 {{attendeeCount}}명에게 알림이 갑니다. 요청한 뒤에는 내용을 수정할 수 없습니다.',
+  requestMessage_one:
+    '참석자 {{count}}명에게 알림이 갑니다. 요청한 뒤에는 내용을 수정할 수 없습니다.',
+  requestMessage_other:
+    '참석자 {{count}}명에게 알림이 갑니다. 요청한 뒤에는 내용을 수정할 수 없습니다.',
   sendRequest: '요청 보내기',
   signaturesRequested: '서명을 요청했습니다',
   deleteDraft: '작성 중인 문서 삭제',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const vi: Translation<typeof en> = {
   title: 'TBM và hồ sơ',
-  toSign: 'Chờ ký',
+  unsigned: 'Chưa ký',
   statuses: {
     draft: 'Bản nháp',
     signing: 'Đang ký',
@@ -31,7 +31,7 @@ export const vi: Translation<typeof en> = {
   selectedCount: 'Đã chọn {{selectedCount}}',
   listedCount: '{{listedCount}} người',
   namesAndOthers: '{{names}} và {{otherCount}} người khác',
-  everyoneOnSite: 'Mọi người tại công trường ({{onSiteCount}})',
+  everyoneOnSite: 'Tất cả có mặt ({{onSiteCount}})',
   onSite: 'Có mặt',
   administrator: 'Quản lý',
   hasSigned: 'Đã ký',
@@ -72,7 +72,8 @@ export const vi: Translation<typeof en> = {
   workDeletedMessage: 'Không thể yêu cầu ký. Hãy tạo biên bản cho công việc đã đăng ký.',
   requestSignatures: 'Yêu cầu ký',
   requestTitle: 'Yêu cầu ký?',
-  requestMessage: '{{attendeeCount}} người sẽ nhận thông báo. Sau đó không thể sửa nội dung.',
+  requestMessage_one: '{{count}} người sẽ nhận thông báo. Sau đó không thể sửa nội dung.',
+  requestMessage_other: '{{count}} người sẽ nhận thông báo. Sau đó không thể sửa nội dung.',
   sendRequest: 'Gửi yêu cầu',
   signaturesRequested: 'Đã yêu cầu ký',
   deleteDraft: 'Xóa bản nháp',

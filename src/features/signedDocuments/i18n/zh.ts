@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const zh: Translation<typeof en> = {
   title: '班前会与记录',
-  toSign: '待签名',
+  unsigned: '未签名',
   statuses: {
     draft: '草稿',
     signing: '签名中',
@@ -71,7 +71,8 @@ export const zh: Translation<typeof en> = {
   workDeletedMessage: '无法发起签名，请为已登记的作业新建记录。',
   requestSignatures: '发起签名',
   requestTitle: '发起签名？',
-  requestMessage: '将通知 {{attendeeCount}} 名参加人员，之后内容不可修改。',
+  requestMessage_one: '将通知 {{count}} 名参加人员，之后内容不可修改。',
+  requestMessage_other: '将通知 {{count}} 名参加人员，之后内容不可修改。',
   sendRequest: '发送请求',
   signaturesRequested: '已发起签名',
   deleteDraft: '删除草稿',

@@ -9,6 +9,7 @@ import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
+import { useListLabel } from '../../lists';
 import { useSignedDocument } from '../../signatures';
 import { SignerRow } from '../components/SignerRow';
 import { selectAttendees } from '../services/progress';
@@ -20,6 +21,7 @@ export function DocumentAttendeesScreen({
   const { t } = useTranslation(['signedDocuments', 'common']);
   const { documentId, isHandOver } = route.params;
   const { document, requests, loadState } = useSignedDocument(documentId);
+  const getCrewLabel = useListLabel('crews');
   const [searchText, setSearchText] = useState('');
   // The next attendee starts from the whole list.
   useEffect(() => navigation.addListener('blur', () => setSearchText('')), [navigation]);
@@ -27,7 +29,7 @@ export function DocumentAttendeesScreen({
   const pending = attendees.filter(request => request.status === 'pending');
   const matchesSearch = useSearchMatcher(searchText);
   const listed = (isHandOver ? pending : attendees).filter(({ userName, crew }) =>
-    matchesSearch([userName, crew]),
+    matchesSearch([userName, crew, crew && getCrewLabel(crew)]),
   );
   const attendeeCount = document?.attendeeCount ?? 0;
   const isHandOverFinished = isHandOver && pending.length === 0;

@@ -11,7 +11,8 @@ import { Row, RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { useToday } from '../../../shared/sync/useServerTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { KIND_ICONS } from '../../signatures';
 import { DocumentCard } from '../components/DocumentCard';
 import { StartTbmRow } from '../components/StartTbmRow';
@@ -22,6 +23,7 @@ import { useSignedDocumentsViewModel } from '../viewmodels/useSignedDocumentsVie
 
 export function SignedDocumentsScreen({ navigation }: ScreenProps<'SignedDocuments'>): ReactNode {
   const { t } = useTranslation(['signedDocuments', 'signatures', 'common']);
+  const today = useToday();
   const { date, setDate, documents, worksWithoutLog, getSignedCount, loadState } =
     useSignedDocumentsViewModel();
   const opener = useOpenDraft(documentId => navigation.navigate('SignedDocument', { documentId }));
@@ -32,7 +34,7 @@ export function SignedDocumentsScreen({ navigation }: ScreenProps<'SignedDocumen
     <>
       <ListContainer
         title={t('title')}
-        subtitle={formatDate(date)}
+        subtitle={formatChosenDate(date, today)}
         headerActions={<DateButton date={date} onChange={setDate} />}
         listHeader={
           worksWithoutLog.length > 0 && (

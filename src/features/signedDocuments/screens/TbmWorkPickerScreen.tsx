@@ -6,7 +6,7 @@ import { RowGroup } from '../../../shared/components/Row';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useToday } from '../../../shared/sync/useServerTime';
-import { formatDate } from '../../../shared/utils/siteTime';
+import { formatChosenDate } from '../../../shared/utils/siteTime';
 import { useDailyWorks, useDailyWorksLoadState } from '../../dailyWorks';
 import { StartTbmRow } from '../components/StartTbmRow';
 import { WorkTbmStatus } from '../components/StatusPill';
@@ -26,7 +26,7 @@ export function TbmWorkPickerScreen({
   return (
     <ListContainer
       title={t('chooseWork')}
-      subtitle={formatDate(date)}
+      subtitle={formatChosenDate(date, today)}
       items={useDailyWorks(date)}
       getKey={work => work.id}
       renderItem={work => (

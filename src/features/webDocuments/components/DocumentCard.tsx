@@ -1,11 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
-import { Icon } from '../../../shared/components/Icon';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { RowContent } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
-import { joinDetails } from '../../../shared/utils/text';
 import type { WebDocument } from '../services/documents';
 import { formatRiskCounts, formatValidity, KIND_ICONS } from '../services/documentText';
 
@@ -16,14 +14,14 @@ export const DocumentCard = memo(function DocumentCard({
 }): ReactNode {
   const { t } = useTranslation('webDocuments');
   const navigation = useStackNavigation();
-  const summary = joinDetails(t(`kinds.${document.kind}`), formatRiskCounts(document));
+  const lines = [t(`kinds.${document.kind}`), formatValidity(document), formatRiskCounts(document)];
   return (
     <Card onPress={() => navigation.navigate('WebDocument', { documentId: document.id })}>
       <RowContent
         title={document.title}
-        subtitle={`${summary}\n${formatValidity(document)}`}
+        subtitle={lines.filter(Boolean).join('\n')}
         leading={<IconBadge icon={KIND_ICONS[document.kind]} />}
-        trailing={<Icon name="chevron-right" />}
+        hasChevron
       />
     </Card>
   );

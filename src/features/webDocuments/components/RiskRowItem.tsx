@@ -12,7 +12,7 @@ const MEDIUM_RISK_LEVEL = 3;
 interface Props {
   row: Omit<Schemas['RiskRow'], 'id'>;
   isKey?: boolean;
-  /** Truncates a long control, for a summary. */
+  /** Truncates the control and sets it in smaller text, for a summary. */
   maxControlLineCount?: number;
   /** Default: a row of a `RowGroup`. `card` stands alone, as an item of a virtualized list. */
   variant?: 'row' | 'card';
@@ -56,7 +56,7 @@ export const RiskRowItem = memo(function RiskRowItem({
         {paragraphs.filter(Boolean).map((paragraph, index) => (
           <ThemedText
             key={index}
-            variant="secondary"
+            variant={maxControlLineCount ? 'secondary' : 'body'}
             numberOfLines={maxControlLineCount}
             style={index > 0 && styles.nextParagraph}
           >

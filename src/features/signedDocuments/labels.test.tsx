@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { chooseDate } from '../../../test/chooseDate';
+import { createMemberFields } from '../../../test/factories';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { createDocumentFields, createRequestFields } from '../../../test/signedDocuments';
+
+const CREW = { name: '서일', translations: { en: 'Seoil' }, children: [] };
+
+/** Opens the list of a site with one log and one attendee. */
+async function openList({ log = {}, request = {}, member = {} } = {}) {
+  const app = await renderApp({
+    role: 'admin',
+    prepare({ api }) {
+      api.saveRecord('siteList', { kind: 'crews', entries: [CREW] });
+      const { userId, name, crew } = api.saveRecord('member', createMemberFields(member));
+      const document = api.saveRecord(
+        'signedDocument',
+        createDocumentFields({ draftAttendeeIds: [userId], ...log }),
+      );
+      api.saveRecord(
+        'signatureRequest',
+        createRequestFields(document, { userId, userName: name, crew, ...request }),
+      );
+    },
+  });
+  await pressButton(/TBM and records/);
+  return app;
+}
+
+async function openLog(options) {
+  await openList(options);
+  await pressButton(/Rebar work/);
+}
+
+function createSignedFields({ signedAt = '2027-01-10T22:10:00+00:00', witnessName = null }) {
+  const signature = { fileId: 'image', signedAt, receivedAt: signedAt, witnessName };
+  return { status: 'signed', signature };
+}
+
+it('shows the year of a chosen date in another year', async () => {
+  const { device } = await openList();
+
+  await chooseDate(device, '2028-03-03');
+
+  expect(screen.getByText('3 Mar 2028')).toBeOnTheScreen();
+});
+
+it('shows the year of a log from another year', async () => {
+  await openLog({ log: { date: '2026-12-30', startsAt: '2026-12-29T22:00:00+00:00' } });
+
+  expect(await screen.findByText('30 Dec 2026 · 07:00')).toBeOnTheScreen();
+});
+
+it('shows the date of a signature made after the date of its log', async () => {
+  await openLog({
+    log: { date: '2027-01-08' },
+    request: createSignedFields({ signedAt: '2027-01-08T23:30:00+00:00' }),
+  });
+
+  expect(screen.getByText('9 Jan 08:30')).toBeOnTheScreen();
+});
+
+it('marks a signature as witnessed when the witness has no name', async () => {
+  await openLog({ request: createSignedFields({ witnessName: '' }) });
+
+  expect(screen.getByText(/Witness: Unnamed member/)).toBeOnTheScreen();
+});
+
+it('shows a chosen attendee who has no name', async () => {
+  await openLog({ log: { status: 'draft' }, member: { name: '' } });
+
+  expect(screen.getByRole('button', { name: 'Attendees: Unnamed member' })).toBeOnTheScreen();
+});
+
+it('names a signer who has no name on the hand-over screen', async () => {
+  await openLog({ member: { name: '' } });
+
+  await pressButton(/Unnamed member/);
+
+  expect(screen.getByText('Unnamed member signs in person')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Add or remove attendees', 'checkbox'],
+  ['Sign on this phone', 'button'],
+])('finds an attendee by the translated name of the crew in "%s"', async (screenTitle, role) => {
+  await openLog({ member: { name: 'Park Jiho', crew: CREW.name } });
+  await pressButton(new RegExp(screenTitle));
+
+  fireEvent.changeText(screen.getByLabelText('Search name or crew'), 'seoil');
+
+  expect(screen.getByRole(role, { name: /Park Jiho/ })).toBeOnTheScreen();
+});
