@@ -9,6 +9,10 @@ captureScreens('web documents', async openPhone => {
   await phone.saveScreenshot('documents-home');
   await phone.pressButton(phone.t('webDocuments:seeAll'));
   await phone.saveScreenshot('documents-list');
+  await phone.getField(phone.t('webDocuments:search')).fill('zzz');
+  await expect(phone.getText(phone.t('noMatchesTitle'))).toBeVisible();
+  await phone.saveScreenshot('documents-no-matches');
+  await phone.getField(phone.t('webDocuments:search')).fill('');
   await phone.pressButton('철근 조립 작업계획서');
   await phone.saveScreenshot('documents-plan');
   await phone.pressButton('철근 조립 위험성평가');
@@ -64,4 +68,24 @@ captureScreens('web documents of an older date', async openPhone => {
   const phone = await openPhone(seededUsers.emptySiteAdmin);
   await phone.pressButton(new RegExp(`^\\d+ ${phone.t('webDocuments:title')}$`));
   await captureOlderDate(phone, '/web-documents', 'documents');
+});
+
+captureScreens('work and plan with long text, offline', async openPhone => {
+  const site = await createSite();
+  const title =
+    '102동 지상 5층부터 12층까지 외벽 갱폼 인양 및 철근 조립 동시 작업계획서 (3차 개정)';
+  const plan = await publishDocument(site, { title });
+  await registerWork(site, plan, { location: '102동 5층 동측 외벽과 지하주차장 B구역 램프 사이' });
+  const phone = await openPhone(site.admin);
+  const { t } = phone;
+  await phone.updateSettings({ isAirplaneMode: true });
+  await phone.pressButton(t('dailyWorks:manage'));
+  await phone.saveScreenshot('works-list-long-text');
+  await phone.pressButton(title);
+  await phone.saveScreenshot('documents-plan-long-text');
+  await phone.pressButton(t('back'));
+  await phone.pressButton('램프 사이');
+  await phone.pressButton(t('dailyWorks:save'));
+  await expect(phone.getText(t('errors.offline'))).toBeVisible();
+  await phone.saveScreenshot('works-form-offline');
 });

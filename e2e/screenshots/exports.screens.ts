@@ -25,6 +25,8 @@ async function createExport(phone, ...optionKeys) {
 
 captureScreens('exports', async openPhone => {
   const phone = await openPhone((await createSite()).admin);
+  await phone.getButton(phone.t('exports:title')).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('exports-home');
   await phone.pressButton(phone.t('exports:title'));
   await phone.saveScreenshot('exports-empty');
   await createExport(phone, 'presets.lastMonth', 'include');
@@ -32,6 +34,9 @@ captureScreens('exports', async openPhone => {
     timeout: 60_000,
   });
   await phone.saveScreenshot('exports-ready');
+  await phone.pressButton(phone.t('delete'));
+  await phone.saveScreenshot('exports-delete');
+  await phone.pressButton(phone.t('cancel'));
   await overrideStatuses(phone);
   await createExport(phone, 'formats.xlsx.title');
   await expect(phone.getText(phone.t('exports:failedHelp'))).toBeVisible();
@@ -46,4 +51,12 @@ captureScreens('exports', async openPhone => {
   await phone.pressButton(phone.t('exports:create'));
   await expect(phone.getText(phone.t('errors.offline'))).toBeVisible();
   await phone.saveScreenshot('export-form-offline');
+  await phone.pressButton(phone.t('exports:firstDate'));
+  await phone.page.locator('input[type=date]').fill('2020-01-06');
+  await phone.pressButton(phone.t('done'), { exact: true });
+  await phone.pressButton(phone.t('exports:create'));
+  await expect(
+    phone.getText(phone.t('exports:rangeErrors.tooLong', { dayCount: 31 })),
+  ).toBeInViewport();
+  await phone.saveScreenshot('export-form-invalid');
 });

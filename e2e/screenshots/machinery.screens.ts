@@ -67,6 +67,10 @@ captureScreens('machinery offline', async openPhone => {
   await addMachine(phone, MACHINE);
   await submitChecklist(phone, FAILURE_NOTE);
   await phone.saveScreenshot('machinery-failed-offline');
+  await phone.pressButton(phone.t('machinery:createFinding'));
+  await expect(phone.getText('1/5')).toBeVisible();
+  await phone.saveScreenshot('machinery-finding');
+  await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('back'));
   await addMachine(phone, { ...MACHINE, machineType: '지게차', regNo: '004다 7781' });
   await answerChecklist(phone, { 7: null, 8: null });
@@ -78,4 +82,40 @@ captureScreens('machinery of an older date', async openPhone => {
   const phone = await openPhone(seededUsers.emptySiteAdmin);
   await openMachinery(phone);
   await captureOlderDate(phone, '/machine-inspections', 'machinery-list');
+});
+
+captureScreens('machinery with long text, failed and cleared', async openPhone => {
+  const machine = {
+    regNo: '서울 002가 4568 (임대 3호기)',
+    operatorName: 'Абдурахмонов Шохрухбек Улугбекович',
+  };
+  const phone = await openPhone((await createSite([{ name: machine.operatorName }])).admin);
+  const { t } = phone;
+  await openMachinery(phone);
+  await addMachine(phone, machine);
+  await submitChecklist(phone, `${FAILURE_NOTE}. `.repeat(6));
+  await phone.saveScreenshot('machinery-failed-long-text');
+  await phone.pressButton(t('machinery:reinspect'));
+  await phone.getText(FAILURE_NOTE).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('machinery-checklist-long-text');
+  await submitChecklist(phone);
+  await expect(phone.getText(t('machinery:clearedTitle'))).toBeVisible();
+  await phone.saveScreenshot('machinery-cleared');
+  await phone.pressButton(t('machinery:clearedTitle'));
+  await phone.saveScreenshot('machinery-passed');
+  await phone.pressButton(t('back'));
+  await phone.pressButton(t('back'));
+  await phone.saveScreenshot('machinery-list-long-text');
+});
+
+captureScreens('machinery with the camera denied', async openPhone => {
+  const phone = await openPhone((await createSite([{ name: MACHINE.operatorName }])).admin);
+  const { t } = phone;
+  await phone.updateSettings({ isCameraDenied: true });
+  await openMachinery(phone);
+  await addMachine(phone, MACHINE);
+  await phone.pressButton(t('files:addPhoto'));
+  await phone.pressButton(t('files:sources.camera.title'));
+  await expect(phone.getText(t('files:cameraDenied'))).toBeVisible();
+  await phone.saveScreenshot('machinery-camera-denied');
 });
