@@ -17,7 +17,7 @@ interface NoticeProps {
 /** One tinted line, such as "Pending sync" or why a save failed. */
 export function Notice({ tone, icon, text, action }: NoticeProps): ReactNode {
   const { text: color, fill } = tones[tone];
-  const columnStyle = useTextColumnStyle(100);
+  const columnStyle = useTextColumnStyle(118);
   const style = [styles.notice, { backgroundColor: fill }];
   const content = (
     <>

@@ -6,6 +6,7 @@ import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 const MIN_TEXT_WIDTH = 108;
+const CHEVRON_WIDTH = 20;
 
 interface RowContentProps {
   title: string;
@@ -28,22 +29,25 @@ export function RowContent({
   trailing,
   hasChevron,
 }: RowContentProps): ReactNode {
-  const columnStyle = useTextColumnStyle(
-    Math.max(MIN_TEXT_WIDTH, estimateLongestWordWidth(title, 'rowTitle')),
-  );
+  const wordWidth = estimateLongestWordWidth(title, 'rowTitle');
+  const columnStyle = useTextColumnStyle(Math.max(MIN_TEXT_WIDTH, wordWidth));
+  // A word too long to fit beside `leading` moves the rest of the row under it.
+  const bodyStyle = useTextColumnStyle(wordWidth + (hasChevron ? CHEVRON_WIDTH : 0));
   return (
     <View style={styles.content}>
       {leading}
-      <View style={styles.wrapping}>
-        <View style={[styles.text, columnStyle]}>
-          <ThemedText variant="rowTitle" color={titleColor}>
-            {title}
-          </ThemedText>
-          {subtitle ? <ThemedText variant="secondary">{subtitle}</ThemedText> : null}
+      <View style={[styles.body, bodyStyle]}>
+        <View style={styles.wrapping}>
+          <View style={[styles.text, columnStyle]}>
+            <ThemedText variant="rowTitle" color={titleColor}>
+              {title}
+            </ThemedText>
+            {subtitle ? <ThemedText variant="secondary">{subtitle}</ThemedText> : null}
+          </View>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {hasChevron && <Icon name="chevron-right" />}
       </View>
-      {hasChevron && <Icon name="chevron-right" />}
     </View>
   );
 }
@@ -78,7 +82,8 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrapping: {
     flex: 1,
     flexDirection: 'row',

@@ -137,7 +137,7 @@ export const vi: Translation<typeof en> = {
   },
   board: {
     title: 'Chấm công',
-    live: '{{date}} · trực tiếp',
+    live: '{{date}} · trực\u00a0tiếp',
     search: 'Tìm tên hoặc tổ đội',
     all: 'Tất cả',
     flagged: 'Cần chú ý',

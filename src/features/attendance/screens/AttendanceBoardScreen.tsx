@@ -4,6 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
 import { DateButton } from '../../../shared/components/DateButton';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { formatChosenDate, formatDate } from '../../../shared/utils/siteTime';
@@ -16,23 +17,18 @@ export function AttendanceBoardScreen({
   navigation,
   route,
 }: ScreenProps<'AttendanceBoard'>): ReactNode {
-  const { t } = useTranslation(['attendance', 'common', 'invites']);
+  const { t } = useTranslation(['attendance', 'invites']);
   const viewModel = useBoardViewModel(route.params?.filter);
   const { date, today, loadState } = viewModel;
   const isLive = date === today && !loadState.errorCode;
   const emptyState = viewModel.hasWorkers ? (
-    <StateMessage
-      icon="search"
-      tone="neutral"
-      title={t('common:noMatchesTitle')}
-      message={t('common:noMatchesMessage')}
-    >
+    <NoMatchesMessage>
       <Button
         label={t('board.clearFilters')}
         variant="secondary"
         onPress={() => viewModel.updateCriteria(NO_CRITERIA)}
       />
-    </StateMessage>
+    </NoMatchesMessage>
   ) : (
     <StateMessage icon="users" title={t('board.emptyTitle')} message={t('board.emptyHelp')}>
       <Button

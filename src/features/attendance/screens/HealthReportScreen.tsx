@@ -4,6 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { FormContainer } from '../../../shared/components/containers/FormContainer';
 import { FieldError } from '../../../shared/forms/FieldFrame';
+import { InvalidFieldAnchor } from '../../../shared/forms/InvalidFieldAnchor';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { EmergencyCallButtons } from '../../calls';
 import { useHasHealthConsent } from '../../profile';
@@ -73,7 +74,11 @@ export function HealthReportScreen({ navigation }: ScreenProps<'HealthReport'>):
           onPress={() => form.updateValues({ kind: 'injury' })}
         />
       </AnswerCards>
-      {form.errors.kind && <FieldError message={form.errors.kind} />}
+      {form.errors.kind && (
+        <InvalidFieldAnchor isInvalid>
+          <FieldError message={form.errors.kind} />
+        </InvalidFieldAnchor>
+      )}
       {kind && (
         <Card>
           <DeclarationDetails

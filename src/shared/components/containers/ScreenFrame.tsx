@@ -52,12 +52,10 @@ export function ScreenFrame({
   );
 }
 
-/** The padding and gap of a screen's scrolling content. */
-export const contentStyle = { flexGrow: 1, gap: spacing.md, padding: spacing.lg };
-
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
@@ -67,3 +65,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
 });
+
+/** The padding and gap of a screen's scrolling content. */
+export const contentStyle = styles.content;
