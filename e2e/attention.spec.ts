@@ -14,13 +14,13 @@ test('an administrator resolves a health flag from the list', async ({ openPhone
     note: 'I feel dizzy',
   });
 
-  await phone.pressButton(/Needs attention.*Unwell or hurt, no follow-up: 1/);
+  await phone.pressButton(/Needs attention.*Health follow-up due: 1/);
   await phone.pressButton(/Kim Minsu.*Abnormal health/);
   await phone.page.getByRole('textbox').fill('Rested in the site office');
   await phone.pressButton(phone.t('attendance:followUp.submit'));
 
   await expect(phone.getText('most urgent first')).toBeVisible();
-  await expect(phone.getText('Unwell or hurt, no follow-up')).toBeHidden();
+  await expect(phone.getText('Health follow-up due')).toBeHidden();
 });
 
 test('the list opens with no signal, most urgent first', async ({ openPhone }) => {

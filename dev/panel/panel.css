@@ -19,8 +19,9 @@ iframe {
   width: 390px;
   height: min(844px, 100vh - 104px);
   border: solid #0f172a;
+  /* A radius no larger than the top border leaves the screen square, with no antialiased fringe. */
   border-width: 28px 12px;
-  border-radius: 40px;
+  border-radius: 28px;
   background: #0f172a;
 }
 

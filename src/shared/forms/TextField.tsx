@@ -1,8 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import { colors, typography } from '../theme';
 import { countCharacters } from '../utils/text';
 import { FieldFrame, inputStyles, type FieldProps } from './FieldFrame';
+
+const MAX_FONT_SCALE = 2;
+/** Three lines at a font scale of 1. */
+const MULTILINE_HEIGHT = 96;
 
 /** `maxLength` is omitted because it breaks Hangul composition; validate on submit. */
 interface Props extends FieldProps, Omit<TextInputProps, 'maxLength' | 'value'> {
@@ -24,6 +28,7 @@ export function TextField({
   ...input
 }: Props): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const counter = maxCharacterCount
     ? `${countCharacters(input.value)}/${maxCharacterCount}`
     : undefined;
@@ -33,13 +38,16 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.placeholder}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           inputStyles.box,
           styles.input,
-          input.multiline && styles.multiline,
+          input.multiline && [
+            styles.multiline,
+            { minHeight: MULTILINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) },
+          ],
           isFocused && inputStyles.focused,
           !!error && inputStyles.invalid,
           style,
@@ -52,5 +60,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { fontSize: typography.body.fontSize, color: colors.text },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

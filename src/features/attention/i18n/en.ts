@@ -13,7 +13,7 @@ export const en = {
   draftOnly: 'Signatures not requested',
   categories: {
     stopWork: 'Open stop-work requests',
-    healthFlag: 'Unwell or hurt, no follow-up',
+    healthFlag: 'Health follow-up due',
     unsignedTbm: 'On site, TBM not signed',
     failedMachine: 'Failed machines',
     invalidLicense: 'No valid operator licence',
