@@ -201,7 +201,7 @@ captureScreens('education record with long text', async openPhone => {
   await phone.pressButton(t('signedDocuments:otherRecord'));
   await phone.pressButton(t('signatures:kinds.education'));
   await phone
-    .getField(t('signedDocuments:recordTitle'))
+    .getField(t('signatures:fields.title'))
     .fill('동절기 한랭질환 예방과 밀폐공간 갈탄 양생 질식 사고 예방 특별 교육');
   await phone.getField(t('signatures:fields.location')).fill('현장 사무실 2층 안전교육장');
   await phone

@@ -257,3 +257,11 @@ it('shows the year of a chosen date in another year', async () => {
 
   expect(await screen.findByText('3 Mar 2025')).toBeOnTheScreen();
 });
+
+it("shows the operator's whole name among an inspection's details", async () => {
+  await openMachinery({ inspection: FAILURE });
+
+  await pressButton(/Do not use/);
+
+  expect(screen.getByText('Choi Yuna')).toBeOnTheScreen();
+});

@@ -134,3 +134,13 @@ it('tells a worker that the site keeps the image of a witnessed signature', asyn
 
   expect(await screen.findByText(/You signed on an administrator’s phone/)).toBeOnTheScreen();
 });
+
+it('returns home from a withdrawn request', async () => {
+  const { api, request, pushInvalidation } = await openSignatureScreen();
+  api.deleteRecord('signatureRequest', request.id);
+  await pushInvalidation();
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Document no longer available')).toBeNull();
+});

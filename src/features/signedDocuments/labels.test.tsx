@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { chooseDate } from '../../../test/chooseDate';
 import { createMemberFields } from '../../../test/factories';
 import { pressButton } from '../../../test/pressButton';
@@ -9,12 +10,13 @@ const CREW = { name: '서일', translations: { en: 'Seoil' }, children: [] };
 
 /** Opens the list of a site with one log and one attendee. */
 async function openList({ log = {}, request = {}, member = {} } = {}) {
+  let document;
   const app = await renderApp({
     role: 'admin',
     prepare({ api }) {
       api.saveRecord('siteList', { kind: 'crews', entries: [CREW] });
       const { userId, name, crew } = api.saveRecord('member', createMemberFields(member));
-      const document = api.saveRecord(
+      document = api.saveRecord(
         'signedDocument',
         createDocumentFields({ draftAttendeeIds: [userId], ...log }),
       );
@@ -25,12 +27,13 @@ async function openList({ log = {}, request = {}, member = {} } = {}) {
     },
   });
   await pressButton(/TBM and records/);
-  return app;
+  return { ...app, document };
 }
 
-async function openLog(options) {
-  await openList(options);
+async function openLog(options?) {
+  const app = await openList(options);
   await pressButton(/Rebar work/);
+  return app;
 }
 
 function createSignedFields({ signedAt = '2027-01-10T22:10:00+00:00', witnessName = null }) {
@@ -91,4 +94,33 @@ it.each([
   fireEvent.changeText(screen.getByLabelText('Search name or crew'), 'seoil');
 
   expect(screen.getByRole(role, { name: /Park Jiho/ })).toBeOnTheScreen();
+});
+
+it("shows a meeting's whole title among its details", async () => {
+  await openList({ log: { kind: 'education', title: 'Winter safety' } });
+
+  await pressButton(/Winter safety/);
+
+  expect(screen.getByText('Winter safety')).toBeOnTheScreen();
+});
+
+it('announces a lock that arrives through the feed', async () => {
+  const { api, document, pushInvalidation } = await openLog();
+
+  const lockedAt = '2027-01-10T22:11:00+00:00';
+  api.saveRecord('signedDocument', { ...document, status: 'locked', lockedAt });
+  await pushInvalidation();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Locked: Today 07:11 · Everyone has signed',
+  );
+});
+
+it('opens the work form from a TBM work picker with no work', async () => {
+  await openList();
+  await pressButton('New TBM log');
+
+  await pressButton('Add a work');
+
+  expect(await screen.findByRole('button', { name: 'Save work' })).toBeOnTheScreen();
 });

@@ -28,11 +28,11 @@ export const zh: Translation<typeof en> = {
   formats: {
     pdf: {
       title: 'PDF 报告',
-      contents: '作业、TBM、签名文件、设备检查、隐患和停工请求',
+      contents: '作业、班前会、签名文件、机械检查、隐患和停工请求',
     },
     xlsx: {
       title: 'Excel 表格',
-      contents: '考勤，以及每位工人半年的 TBM 和教育时长',
+      contents: '考勤，以及每位工人半年的班前会和教育时长',
     },
   },
   healthNotes: '健康信息',

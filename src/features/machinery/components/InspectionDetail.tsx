@@ -7,6 +7,7 @@ import { DetailItem } from '../../../shared/components/DetailItem';
 import { Pill } from '../../../shared/components/Pill';
 import { Row, RowGroup } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
+import { getDisplayName } from '../../../shared/i18n/displayName';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useRecords, type LoadState } from '../../../shared/sync/useRecords';
@@ -69,6 +70,7 @@ export function InspectionDetail({ inspection, loadState }: Props): ReactNode {
             inspection.inspectorName,
           )}
         />
+        <DetailItem label={t('operator')} value={getDisplayName(inspection.operatorName)} />
         {isAdministrator && <PhotoStrip fileIds={inspection.photoIds} />}
         {isAdministrator && reinspectionOfId && (
           <Button

@@ -37,7 +37,7 @@ export const zh: Translation<typeof en> = {
   editMachine: '修改机械信息',
   startInspection: '开始检查',
   alreadyInspected: '这台机械今天已检查过。',
-  willReinspect: '这台机械于{{date}}不合格，本次为复检。',
+  willReinspect: '这台机械上次检查不合格（{{date}}），本次为复检。',
   previousFailure: '上次不合格：{{note}}',
   noteLabel: '第 {{number}} 项备注',
   addNote: '为第 {{number}} 项添加备注',

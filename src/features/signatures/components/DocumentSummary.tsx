@@ -24,12 +24,11 @@ export function DocumentSummary({ document }: { document: SignedDocument }): Rea
           {getTitle(kind, title)}
         </ThemedText>
         <ThemedText variant="secondary">
-          {joinDetails(
-            location,
-            !hasHazards && formatDocumentTime(document, today),
-            t('attendeeCount', { attendeeCount }),
-          )}
+          {joinDetails(location, t('attendeeCount', { attendeeCount }))}
         </ThemedText>
+        {!hasHazards && (
+          <ThemedText variant="secondary">{formatDocumentTime(document, today)}</ThemedText>
+        )}
         {text ? (
           <ThemedText color={colors.text} numberOfLines={hasHazards ? 2 : 5} style={styles.text}>
             {text}

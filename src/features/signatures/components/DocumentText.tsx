@@ -5,8 +5,14 @@ import { DetailItem } from '../../../shared/components/DetailItem';
 import { joinDetails } from '../../../shared/utils/text';
 import type { SignedDocument } from '../services/documents';
 
+interface Props {
+  document: SignedDocument;
+  /** For a screen whose header truncates the title. */
+  hasTitle?: boolean;
+}
+
 /** Every filled text field of a document. */
-export function DocumentText({ document }: { document: SignedDocument }): ReactNode {
+export function DocumentText({ document, hasTitle }: Props): ReactNode {
   const { t } = useTranslation('signatures');
   const { copy, controlChecks } = document;
   const checkLines = controlChecks.map(({ riskRowId, isApplied, action }) =>
@@ -17,6 +23,7 @@ export function DocumentText({ document }: { document: SignedDocument }): ReactN
     ),
   );
   const items = [
+    { label: t('fields.title'), value: hasTitle ? document.title : '' },
     { label: t('fields.location'), value: document.location },
     {
       label: t('fields.leader'),

@@ -64,7 +64,7 @@ export function SignatureForm({ document, request, isWitnessed, onSubmit }: Prop
         <>
           <SignaturePad
             ref={padRef}
-            title={t(request.signerRole === 'leader' ? 'leaderSignature' : 'yourSignature')}
+            title={t(`${isWitnessed ? 'witnessed' : 'own'}PadTitles.${request.signerRole}`)}
             isValidated={invalidSubmitCount > 0}
           />
           <Button

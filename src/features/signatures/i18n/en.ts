@@ -18,6 +18,7 @@ export const en = {
     closingMeeting: 'Closing meeting',
   },
   fields: {
+    title: 'Title',
     location: 'Location',
     leader: 'Leader',
     workDescription: 'Work description',
@@ -43,8 +44,14 @@ export const en = {
   readWholeDocument: 'Read the whole document',
   moreHazards_one: '1 more hazard',
   moreHazards_other: '{{count}} more hazards',
-  yourSignature: 'Your signature',
-  leaderSignature: 'Your signature as leader',
+  ownPadTitles: {
+    attendee: 'Your signature',
+    leader: 'Your signature as leader',
+  },
+  witnessedPadTitles: {
+    attendee: 'Attendee’s signature',
+    leader: 'Leader’s signature',
+  },
   signatureOf: 'Signature of {{name}}',
   pad: 'Signature pad',
   padHint: 'Sign here with your finger',

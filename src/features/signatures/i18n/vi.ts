@@ -21,6 +21,7 @@ export const vi: Translation<typeof en> = {
     closingMeeting: 'Họp cuối ca',
   },
   fields: {
+    title: 'Tiêu đề',
     location: 'Địa điểm',
     leader: 'Người chủ trì',
     workDescription: 'Nội dung công việc',
@@ -46,8 +47,14 @@ export const vi: Translation<typeof en> = {
   readWholeDocument: 'Đọc toàn bộ tài liệu',
   moreHazards_one: 'Còn {{count}} mối nguy',
   moreHazards_other: 'Còn {{count}} mối nguy',
-  yourSignature: 'Chữ ký của bạn',
-  leaderSignature: 'Chữ ký người chủ trì',
+  ownPadTitles: {
+    attendee: 'Chữ ký của bạn',
+    leader: 'Chữ ký người chủ trì',
+  },
+  witnessedPadTitles: {
+    attendee: 'Chữ ký người tham dự',
+    leader: 'Chữ ký người chủ trì',
+  },
   signatureOf: 'Chữ ký của {{name}}',
   pad: 'Ô ký tên',
   padHint: 'Dùng ngón tay ký vào đây',

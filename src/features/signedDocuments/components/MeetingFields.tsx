@@ -16,7 +16,7 @@ export function MeetingFields(props: DraftFieldProps): ReactNode {
   return (
     <>
       <Card>
-        <DraftTextField form={form} name="title" label={t('recordTitle')} isRequired />
+        <DraftTextField form={form} name="title" label={t('signatures:fields.title')} isRequired />
         <DraftTextField
           form={form}
           name="location"

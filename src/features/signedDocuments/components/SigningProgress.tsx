@@ -13,6 +13,7 @@ import type { LoadState } from '../../../shared/sync/useRecords';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDateTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
+import { useAnnouncement } from '../../../shared/utils/useAnnouncement';
 import { PhotoStrip } from '../../files';
 import {
   AppendedNotes,
@@ -47,6 +48,14 @@ export function SigningProgress({ document, requests, loadState }: Props): React
     useSigningProgressViewModel(document, requests);
   const [dialog, setDialog] = useState<'lock' | 'remind'>();
   const { id: documentId, kind, status, lockedAt, lockedByName } = document;
+  const lockText = lockedAt
+    ? joinDetails(
+        t('lockedAt', { time: formatDateTime(lockedAt, today) }),
+        lockedByName ?? t('everyoneSigned'),
+      )
+    : undefined;
+  // The last signature locks the document with no action on this phone.
+  useAnnouncement(lockText);
   const openNoteForm = (): void => navigation.navigate('AppendNote', { documentId });
 
   return (
@@ -73,16 +82,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
         </ButtonRow>
       }
     >
-      {lockedAt && (
-        <Notice
-          tone="success"
-          icon="lock"
-          text={joinDetails(
-            t('lockedAt', { time: formatDateTime(lockedAt, today) }),
-            lockedByName ?? t('everyoneSigned'),
-          )}
-        />
-      )}
+      {lockText && <Notice tone="success" icon="lock" text={lockText} />}
       {!isMeetingKind(kind) && (
         <HazardsSection document={document} keyRiskRowId={document.keyRiskRowId} />
       )}
@@ -105,7 +105,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
         action={lockedAt ? undefined : { label: t('addNote'), icon: 'plus', onPress: openNoteForm }}
       >
         {isMissingDuration(document) && <MissingDurationNotice />}
-        <DocumentText document={document} />
+        <DocumentText document={document} hasTitle={isMeetingKind(kind)} />
       </Section>
       <PhotoStrip fileIds={document.photoIds} />
       <AppendedNotes documentId={documentId} />

@@ -17,7 +17,7 @@ export function TbmWorkPickerScreen({
   navigation,
   route,
 }: ScreenProps<'TbmWorkPicker'>): ReactNode {
-  const { t } = useTranslation('signedDocuments');
+  const { t } = useTranslation(['signedDocuments', 'dailyWorks']);
   const { date } = route.params;
 
   const today = useToday();
@@ -42,14 +42,14 @@ export function TbmWorkPickerScreen({
       emptyState={
         <StateMessage
           icon="layers"
-          title={t(date === today ? 'noWorkToday' : 'noWorkOnDate')}
+          title={t(date === today ? 'dailyWorks:emptyTitle' : 'dailyWorks:emptyPastTitle')}
           message={t('noWorkMessage')}
         >
           {date === today && (
             <Button
-              label={t('registerWork')}
+              label={t('dailyWorks:add')}
               icon="plus"
-              onPress={() => navigation.navigate('DailyWorks')}
+              onPress={() => navigation.navigate('DailyWorkForm')}
             />
           )}
         </StateMessage>
