@@ -215,7 +215,7 @@ captureScreens('education record with long text', async openPhone => {
   await phone.saveScreenshot('meeting-form');
   await phone.pressButton(t('signedDocuments:requestSignatures'));
   await phone.pressButton(t('signedDocuments:sendRequest'));
-  await expect(phone.getButton(t('signedDocuments:submitAndLock'))).toBeVisible();
+  await expect(phone.getButton(t('signedDocuments:handOver'))).toBeVisible();
   await phone.saveScreenshot('meeting-record');
 
   const workerPhone = await openPhone(site.worker);

@@ -124,3 +124,16 @@ it('opens the work form from a TBM work picker with no work', async () => {
 
   expect(await screen.findByRole('button', { name: 'Save work' })).toBeOnTheScreen();
 });
+
+it('counts no signature while the requests of a log in signing have not arrived', async () => {
+  await renderApp({
+    role: 'admin',
+    prepare: ({ api }) =>
+      api.saveRecord('signedDocument', createDocumentFields({ attendeeCount: 3 })),
+  });
+  await pressButton(/TBM and records/);
+
+  await pressButton(/0 of 3 signed/);
+
+  expect(screen.getByText('0 of 3 signed')).toBeOnTheScreen();
+});

@@ -23,12 +23,7 @@ export function TopHazards({ document, keyRiskRowId, rowCount, children }: Props
     <RowGroup>
       {children}
       {rows.slice(0, rowCount).map(row => (
-        <RiskRowItem
-          key={row.id}
-          row={row}
-          isKey={row.id === keyRiskRowId}
-          maxControlLineCount={2}
-        />
+        <RiskRowItem key={row.id} row={row} isKey={row.id === keyRiskRowId} isSummary />
       ))}
       <Row
         title={t(document.kind === 'tbm' ? 'readWholeLog' : 'readWholeDocument')}

@@ -23,6 +23,7 @@ import {
   type SignedDocument,
 } from '../../signatures';
 import { isMeetingKind, isMissingDuration } from '../services/draftValues';
+import { countSignedAttendees } from '../services/progress';
 import { useSigningProgressViewModel } from '../viewmodels/useSigningProgressViewModel';
 import { AttendeesSection } from './AttendeesSection';
 import { DocumentPanel } from './DocumentPanel';
@@ -66,7 +67,7 @@ export function SigningProgress({ document, requests, loadState }: Props): React
       headerSummary={
         <DocumentPanel document={document} leaderName={document.leaderName}>
           <SigningProgressBar
-            signedCount={document.attendeeCount - pendingCount}
+            signedCount={countSignedAttendees(document, requests)}
             attendeeCount={document.attendeeCount}
           />
         </DocumentPanel>

@@ -12,7 +12,7 @@ import { useSearchMatcher } from '../../../shared/utils/useSearchMatcher';
 import { useListLabel } from '../../lists';
 import { useSignedDocument } from '../../signatures';
 import { SignerRow } from '../components/SignerRow';
-import { selectAttendees } from '../services/progress';
+import { countSignedAttendees, selectAttendees } from '../services/progress';
 
 export function DocumentAttendeesScreen({
   navigation,
@@ -38,7 +38,7 @@ export function DocumentAttendeesScreen({
     <ListContainer
       title={t(isHandOver ? 'handOver' : 'attendees')}
       subtitle={t('progress', {
-        signedCount: attendeeCount - pending.length,
+        signedCount: document ? countSignedAttendees(document, requests) : 0,
         attendeeCount,
       })}
       toolbar={

@@ -47,12 +47,7 @@ function HazardList({
           aria-checked={row.id === keyRiskRowId}
           onPress={() => chooseRow(row.id)}
         >
-          <RiskRowItem
-            row={row}
-            variant="card"
-            isKey={row.id === keyRiskRowId}
-            maxControlLineCount={2}
-          />
+          <RiskRowItem row={row} variant="card" isKey={row.id === keyRiskRowId} isSummary />
         </Touchable>
       )}
       loadState={loadState}

@@ -9,6 +9,19 @@ export function selectAttendees(requests: readonly SignatureRequest[]): Signatur
   );
 }
 
+/**
+ * `requests` are those of `document`, and can be incomplete. A snapshot omits signed requests of a
+ * locked document, and the pending requests of a new one arrive after the document itself.
+ */
+export function countSignedAttendees(
+  document: SignedDocument,
+  requests: readonly SignatureRequest[],
+): number {
+  const attendees = requests.filter(request => request.signerRole === 'attendee');
+  const pendingCount = attendees.filter(request => request.status === 'pending').length;
+  return (document.status === 'locked' ? document.attendeeCount : attendees.length) - pendingCount;
+}
+
 /** Counts the attendees who have yet to sign an open document, or one of `today`. */
 export function countAwaitedSignatures(
   requests: readonly SignatureRequest[],

@@ -6,7 +6,7 @@ import { isBeforeSnapshot, useToday } from '../../../shared/sync/useServerTime';
 import { groupBy } from '../../../shared/utils/collections';
 import { useDailyWorks } from '../../dailyWorks';
 import { findWorkLog, useSignatureRequests, type SignedDocument } from '../../signatures';
-import { selectDocuments } from '../services/progress';
+import { countSignedAttendees, selectDocuments } from '../services/progress';
 
 interface SignedDocumentsViewModel {
   date: string;
@@ -26,15 +26,8 @@ export function useSignedDocumentsViewModel(): SignedDocumentsViewModel {
   const allDocuments = useRecords('signedDocument');
   const requests = useSignatureRequests();
   const works = useDailyWorks(date);
-  // Pending requests are always cached; signed ones may not be.
-  const pendingByDocumentId = useMemo(
-    () =>
-      groupBy(
-        requests.filter(
-          ({ signerRole, status }) => signerRole === 'attendee' && status === 'pending',
-        ),
-        request => request.docId,
-      ),
+  const requestsByDocumentId = useMemo(
+    () => groupBy(requests, request => request.docId),
     [requests],
   );
   const fetchDocuments = useCallback(async () => {
@@ -53,8 +46,8 @@ export function useSignedDocumentsViewModel(): SignedDocumentsViewModel {
     documents: selectDocuments(allDocuments, date, today),
     worksWithoutLog:
       date === today ? works.filter(work => !findWorkLog(allDocuments, work.id)) : [],
-    getSignedCount: ({ id, attendeeCount }) =>
-      attendeeCount - (pendingByDocumentId.get(id)?.length ?? 0),
+    getSignedCount: document =>
+      countSignedAttendees(document, requestsByDocumentId.get(document.id) ?? []),
     loadState: useFetchedRecords(
       'signedDocument',
       isBeforeSnapshot(date, today) ? fetchDocuments : null,

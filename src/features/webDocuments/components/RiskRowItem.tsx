@@ -12,8 +12,8 @@ const MEDIUM_RISK_LEVEL = 3;
 interface Props {
   row: Omit<Schemas['RiskRow'], 'id'>;
   isKey?: boolean;
-  /** Truncates the control and sets it in smaller text, for a summary. */
-  maxControlLineCount?: number;
+  /** Shows two lines of the control. Default: all of it, at the item's full width. */
+  isSummary?: boolean;
   /** Default: a row of a `RowGroup`. `card` stands alone, as an item of a virtualized list. */
   variant?: 'row' | 'card';
 }
@@ -28,58 +28,59 @@ function getLevelColors(level: number): { text: string; fill: string } {
 export const RiskRowItem = memo(function RiskRowItem({
   row: { level, hazard, control },
   isKey,
-  maxControlLineCount,
+  isSummary,
   variant = 'row',
 }: Props): ReactNode {
   const { t } = useTranslation('webDocuments');
   const { text, fill } = getLevelColors(level);
-  const paragraphs = maxControlLineCount ? [control] : control.split('\n');
   return (
     <View style={[styles.item, styles[variant]]}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('level', { level })}
-        style={[styles.level, { backgroundColor: fill }]}
-      >
-        <ThemedText variant="rowTitle" color={text}>
-          {level}
-        </ThemedText>
-      </View>
-      <View style={styles.text}>
-        <View style={styles.title}>
-          <ThemedText variant="rowTitle" style={styles.hazard}>
-            {hazard}
+      <View style={styles.heading}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('level', { level })}
+          style={[styles.level, { backgroundColor: fill }]}
+        >
+          <ThemedText variant="rowTitle" color={text}>
+            {level}
           </ThemedText>
-          {isKey && <Pill tone="danger" label={t('key')} />}
         </View>
-        {paragraphs.filter(Boolean).map((paragraph, index) => (
-          <ThemedText
-            key={index}
-            variant={maxControlLineCount ? 'secondary' : 'body'}
-            numberOfLines={maxControlLineCount}
-            style={index > 0 && styles.nextParagraph}
-          >
-            {paragraph}
-          </ThemedText>
-        ))}
+        <View style={styles.text}>
+          <View style={styles.title}>
+            <ThemedText variant="rowTitle" style={styles.hazard}>
+              {hazard}
+            </ThemedText>
+            {isKey && <Pill tone="danger" label={t('key')} />}
+          </View>
+          {isSummary && control !== '' && (
+            <ThemedText variant="secondary" numberOfLines={2}>
+              {control}
+            </ThemedText>
+          )}
+        </View>
       </View>
+      {!isSummary &&
+        control
+          .split('\n')
+          .filter(Boolean)
+          .map((paragraph, index) => <ThemedText key={index}>{paragraph}</ThemedText>)}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   item: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderColor: colors.border,
   },
   row: { borderTopWidth: 1 },
   card: { borderWidth: 1, borderRadius: radius.card, backgroundColor: colors.card },
+  heading: { flexDirection: 'row', gap: spacing.md },
   level: {
+    alignSelf: 'flex-start',
     minWidth: 36,
     minHeight: 36,
     marginTop: 2,
@@ -87,8 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.small,
   },
-  text: { flex: 1, gap: spacing.xs },
+  text: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  nextParagraph: { marginTop: spacing.xs },
   hazard: { flexShrink: 1 },
 });
