@@ -2,6 +2,7 @@ import { callApiAs, createSite } from './support/api';
 import { addMachine, answerChecklist, openMachinery, submitChecklist } from './support/machinery';
 import { expect, test } from './support/phone';
 import { attachPhotos } from './support/photos';
+import { getSiteToday } from './support/webDocuments';
 
 const EXCAVATOR = { regNo: '002가 4568', operatorName: 'Kim Minsu' };
 
@@ -107,4 +108,20 @@ test('prefills a finding from a failed item', async ({ openPhone }) => {
     'Pin missing (failed check: Quick coupler safety pin engaged)',
   );
   await expect(phone.getText('1/5')).toBeVisible();
+});
+
+test("saves a finding with a copy of the inspection's photo", async ({ openPhone }) => {
+  const site = await createSite();
+  const phone = await openChecklist(openPhone, site);
+  await submitChecklist(phone, 'Pin missing');
+  await expect(phone.getText('The operator has not been alerted yet')).toBeHidden();
+  await phone.pressButton('Record as a finding');
+  await expect(phone.getText('1/5')).toBeVisible();
+
+  await phone.pressButton('Save finding');
+
+  const path = `/findings?siteId=${site.siteId}&date=${getSiteToday()}`;
+  await expect
+    .poll(async () => (await callApiAs(site.admin, 'GET', path)).items)
+    .toMatchObject([{ photoIds: [expect.any(String)] }]);
 });
