@@ -26,6 +26,11 @@ body,
   word-break: keep-all;
 }
 
+/* Chinese has no spaces to break at. */
+:lang(zh) {
+  word-break: normal;
+}
+
 input,
 textarea {
   outline: none;
