@@ -9,15 +9,6 @@ captureScreens('site lists', async openPhone => {
   await phone.saveScreenshot('lists');
   await phone.pressButton(phone.t('lists:kinds.crews.title'));
   await phone.saveScreenshot('lists-empty');
-  await phone.pressButton(phone.t('lists:kinds.crews.add'));
-  await phone.getField(phone.t('lists:name')).fill(LONG_PROFILE.crew);
-  await phone.pressButton(phone.t('save'), { exact: true });
-  await phone.pressButton(LONG_PROFILE.crew);
-  await phone.saveScreenshot('lists-crew-long-name');
-  await phone.pressButton(phone.t('delete'), { exact: true });
-  await phone.saveScreenshot('lists-delete');
-  await phone.pressButton(phone.t('cancel'));
-  await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('back'));
   await phone.pressButton(phone.t('lists:kinds.jobs.title'));
   await phone.page.getByRole('button').filter({ hasText: ' / ' }).first().click();
@@ -37,4 +28,18 @@ captureScreens('site lists', async openPhone => {
   await phone.pressButton(phone.t('save'), { exact: true });
   await expect(phone.getText(phone.t('errors.offline'))).toBeVisible();
   await phone.saveScreenshot('lists-entry-offline');
+});
+
+captureScreens('crew with a long name', async openPhone => {
+  const phone = await openPhone((await createSite()).admin);
+  await phone.pressButton(phone.t('home:settings'));
+  await phone.pressButton(phone.t('lists:title'));
+  await phone.pressButton(phone.t('lists:kinds.crews.title'));
+  await phone.pressButton(phone.t('lists:kinds.crews.add'));
+  await phone.getField(phone.t('lists:name')).fill(LONG_PROFILE.crew);
+  await phone.pressButton(phone.t('save'), { exact: true });
+  await phone.pressButton(LONG_PROFILE.crew);
+  await phone.saveScreenshot('lists-crew-long-name');
+  await phone.pressButton(phone.t('delete'), { exact: true });
+  await phone.saveScreenshot('lists-delete');
 });

@@ -9,6 +9,7 @@ export const en = {
   documentRequired: 'Add a photo or PDF',
   licenseNo: 'Licence number',
   licenseExpiry: 'Expiry date',
+  expiryRequired: 'Choose a date',
   expiryOutOfRange: 'Choose a year from 2000 to 2199',
   privacy: 'Only you and the site’s administrators see this.',
   validThrough: 'Valid through {{date}}',

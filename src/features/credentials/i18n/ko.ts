@@ -12,6 +12,7 @@ export const ko: Translation<typeof en> = {
   documentRequired: '사진이나 PDF를 추가하세요',
   licenseNo: '면허 번호',
   licenseExpiry: '만료일',
+  expiryRequired: '날짜를 선택해 주세요',
   expiryOutOfRange: '2000년부터 2199년 사이로 고르세요',
   privacy: '본인과 현장 관리자만 볼 수 있습니다.',
   validThrough: '{{date}}까지 유효',

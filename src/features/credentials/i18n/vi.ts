@@ -12,6 +12,7 @@ export const vi: Translation<typeof en> = {
   documentRequired: 'Hãy thêm ảnh hoặc PDF',
   licenseNo: 'Số giấy phép',
   licenseExpiry: 'Ngày hết hạn',
+  expiryRequired: 'Hãy chọn ngày',
   expiryOutOfRange: 'Hãy chọn năm từ 2000 đến 2199',
   privacy: 'Chỉ bạn và quản lý công trường xem được.',
   validThrough: 'Có hiệu lực đến {{date}}',

@@ -28,7 +28,7 @@ export function getSavedFileId(
 
 function validateExpiry(date: string): string | undefined {
   if (!date) {
-    return i18next.t('chooseDate');
+    return i18next.t('credentials:expiryRequired');
   }
   return date < MIN_EXPIRY || date > MAX_EXPIRY
     ? i18next.t('credentials:expiryOutOfRange')

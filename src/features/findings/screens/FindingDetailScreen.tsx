@@ -33,6 +33,7 @@ export function FindingDetailScreen({
         title={t('finding')}
         headerActions={<StatusPill status={finding.status} />}
         loadState={model.loadState}
+        hasSyncBanner={!finding.queuedWrite?.refusalCode}
         footer={
           model.canResolve && (
             <Button

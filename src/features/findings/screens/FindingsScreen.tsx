@@ -5,6 +5,7 @@ import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { FilterChips } from '../../../shared/components/Chip';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
 import { DateButton } from '../../../shared/components/DateButton';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -66,11 +67,7 @@ export function FindingsScreen({ navigation }: ScreenProps<'Findings'>): ReactNo
       loadState={model.loadState}
       emptyState={
         hasFindings ? (
-          <StateMessage
-            icon="search"
-            title={t('common:noMatchesTitle')}
-            message={t('common:noMatchesMessage')}
-          />
+          <NoMatchesMessage />
         ) : (
           <StateMessage
             icon="alert-triangle"

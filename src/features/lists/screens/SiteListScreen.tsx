@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { RowContent } from '../../../shared/components/Row';
 import { SearchField } from '../../../shared/components/SearchField';
 import { StateMessage } from '../../../shared/components/StateMessage';
@@ -14,7 +15,7 @@ import { spacing } from '../../../shared/theme';
 import { useSiteListViewModel } from '../viewmodels/useSiteListViewModel';
 
 export function SiteListScreen({ route, navigation }: ScreenProps<'SiteList'>): ReactNode {
-  const { t } = useTranslation(['lists', 'common']);
+  const { t } = useTranslation('lists');
   const { kind } = route.params;
   const { entryCount, rows, query, setQuery } = useSiteListViewModel(kind);
   const openForm = (entryName?: string): void =>
@@ -43,11 +44,7 @@ export function SiteListScreen({ route, navigation }: ScreenProps<'SiteList'>): 
         entryCount === 0 ? (
           <StateMessage icon="users" title={t('emptyTitle')} message={t('emptyMessage')} />
         ) : (
-          <StateMessage
-            icon="search"
-            title={t('common:noMatchesTitle')}
-            message={t('common:noMatchesMessage')}
-          />
+          <NoMatchesMessage />
         )
       }
       footer={<Button label={t(`kinds.${kind}.add`)} icon="plus" onPress={() => openForm()} />}

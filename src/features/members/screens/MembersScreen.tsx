@@ -4,8 +4,8 @@ import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { FilterChips } from '../../../shared/components/Chip';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { SearchField } from '../../../shared/components/SearchField';
-import { StateMessage } from '../../../shared/components/StateMessage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useSite } from '../../../shared/session/SessionContext';
 import { useFeedState } from '../../../shared/sync/useRecords';
@@ -14,7 +14,7 @@ import { MemberCard } from '../components/MemberCard';
 import { useMembersViewModel } from '../viewmodels/useMembersViewModel';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
-  const { t } = useTranslation(['members', 'common']);
+  const { t } = useTranslation('members');
   const model = useMembersViewModel();
   const today = useToday();
   return (
@@ -40,13 +40,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode
       searchText={model.searchText}
       getKey={item => item.member.id}
       renderItem={item => <MemberCard member={item.member} details={item.details} today={today} />}
-      emptyState={
-        <StateMessage
-          icon="search"
-          title={t('common:noMatchesTitle')}
-          message={t('common:noMatchesMessage')}
-        />
-      }
+      emptyState={<NoMatchesMessage />}
       footer={
         <ButtonRow
           secondary={

@@ -1,25 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
-import { FilterChips } from '../../../shared/components/Chip';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { ListContainer } from '../../../shared/components/containers/ListContainer';
+import { NoMatchesMessage } from '../../../shared/components/NoMatchesMessage';
 import { Notice } from '../../../shared/components/Notice';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Section } from '../../../shared/components/Section';
 import { StateMessage } from '../../../shared/components/StateMessage';
-import type { BoardFilter } from '../services/boardItems';
 import type { RollCall } from '../services/rollCalls';
 import { useBoardViewModel } from '../viewmodels/useBoardViewModel';
 import { BoardNotices } from './BoardNotices';
 import { BoardSummary } from './BoardSummary';
+import { GroupFilters } from './GroupFilters';
 import { PersonCard } from './PersonCard';
 import { formatPeriod } from './RollCallCard';
 
-const FILTERS: BoardFilter[] = ['missing', 'unknown', 'safe'];
-
 export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
-  const { t } = useTranslation(['rollCall', 'common']);
+  const { t } = useTranslation('rollCall');
   const { items, counts, query, ...viewModel } = useBoardViewModel(rollCall);
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
   const isOpen = !rollCall.endedAt;
@@ -33,13 +31,10 @@ export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
         value={query.searchText}
         onChangeText={viewModel.setSearchText}
       />
-      <FilterChips
-        options={FILTERS.map(value => ({
-          value,
-          label: `${t(`group.${value}`)} ${counts[value]}`,
-        }))}
+      <GroupFilters
+        counts={counts}
         value={query.searchText ? null : query.filter}
-        onChange={filter => filter && viewModel.setFilter(filter)}
+        onChange={viewModel.setFilter}
       />
       {query.filter === 'unknown' && !query.searchText && (
         <Notice tone="neutral" icon="help-circle" text={t('board.unknownHelp')} />
@@ -55,11 +50,7 @@ export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
         message={t('board.nobodyMissingMessage')}
       />
     ) : (
-      <StateMessage
-        icon="search"
-        title={t('common:noMatchesTitle')}
-        message={t('common:noMatchesMessage')}
-      />
+      <NoMatchesMessage />
     );
 
   return (

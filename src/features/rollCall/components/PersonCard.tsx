@@ -5,15 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
-import { IconBadge } from '../../../shared/components/IconBadge';
+import { Icon } from '../../../shared/components/Icon';
 import { Pill } from '../../../shared/components/Pill';
 import { ThemedText } from '../../../shared/components/ThemedText';
-import { Touchable } from '../../../shared/components/Touchable';
 import { getDisplayName } from '../../../shared/i18n/displayName';
-import { spacing, targetSize, tones } from '../../../shared/theme';
+import {
+  estimateLongestWordWidth,
+  spacing,
+  tones,
+  useTextColumnStyle,
+} from '../../../shared/theme';
 import { formatTime } from '../../../shared/utils/siteTime';
 import { joinDetails } from '../../../shared/utils/text';
-import { usePhoneCall } from '../../calls';
+import { CallButton } from '../../calls';
 import { useListLabel, type GetListLabel } from '../../lists';
 import { GROUP_STYLES, type EntryStatus, type Person } from '../services/roster';
 
@@ -36,53 +40,55 @@ function describeStatus(person: Person, getCrewLabel: GetListLabel): string {
     return joinDetails(t('group.safe'), time, source);
   }
   return group === 'needsHelp'
-    ? joinDetails(time, crew && getCrewLabel(crew))
+    ? joinDetails(t('group.needsHelp'), time, crew && getCrewLabel(crew))
     : t(`group.${group}`);
 }
 
 export function PersonCard({ person, isOpen, onMark }: Props): ReactNode {
-  const { t } = useTranslation(['rollCall', 'calls']);
-  const callPhone = usePhoneCall();
+  const { t } = useTranslation('rollCall');
   const getCrewLabel = useListLabel('crews');
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const { group, phone, helpRequestedAt } = person;
-  const { tone } = GROUP_STYLES[group];
+  const { tone, icon } = GROUP_STYLES[group];
   const name = getDisplayName(person.name);
   const isSafe = group === 'safe';
   const needsHelp = group === 'needsHelp';
+  const columnStyle = useTextColumnStyle(Math.max(120, estimateLongestWordWidth(name, 'rowTitle')));
 
   return (
     <Card stripTone={tone} style={styles.card}>
       <View style={styles.line}>
-        <View style={styles.text}>
+        <View style={[columnStyle, styles.text]}>
           <ThemedText variant="rowTitle">{name}</ThemedText>
-          <ThemedText variant="secondary" color={tones[tone].text}>
-            {describeStatus(person, getCrewLabel)}
-          </ThemedText>
+          <View style={styles.status}>
+            <Icon name={icon} size={14} color={tones[tone].text} />
+            <ThemedText variant="secondary" color={tones[tone].text} style={styles.statusText}>
+              {describeStatus(person, getCrewLabel)}
+            </ThemedText>
+          </View>
         </View>
-        {phone && !isSafe && (
-          <Touchable aria-label={t('calls:callPerson', { name })} onPress={() => callPhone(phone)}>
-            <IconBadge icon="phone" size={targetSize.minimum} />
-          </Touchable>
-        )}
-        {isSafe && isOpen && (
-          <Button
-            label={t('board.undo')}
-            accessibilityLabel={t('board.undoMark', { name })}
-            variant="link"
-            size="compact"
-            onPress={() => onMark(person, 'unconfirmed')}
-          />
-        )}
-        {!isSafe && (isOpen || needsHelp) && (
-          <Button
-            label={t('board.mark')}
-            accessibilityLabel={t('board.markSafe', { name })}
-            variant="secondary"
-            size="compact"
-            onPress={() => (needsHelp ? setIsClearDialogOpen(true) : onMark(person, 'safe'))}
-          />
-        )}
+        <View style={styles.actions}>
+          {phone && !isSafe && <CallButton name={name} phone={phone} />}
+          {isSafe && isOpen && (
+            <Button
+              label={t('board.undo')}
+              accessibilityLabel={t('board.undoMark', { name })}
+              variant="link"
+              size="compact"
+              onPress={() => onMark(person, 'unconfirmed')}
+            />
+          )}
+          {!isSafe && (isOpen || needsHelp) && (
+            <Button
+              label={t('board.mark')}
+              accessibilityLabel={t('board.markSafe', { name })}
+              variant="secondary"
+              size="compact"
+              onPress={() => (needsHelp ? setIsClearDialogOpen(true) : onMark(person, 'safe'))}
+              style={styles.mark}
+            />
+          )}
+        </View>
       </View>
       {helpRequestedAt && !needsHelp && (
         <Pill
@@ -109,5 +115,10 @@ export function PersonCard({ person, isOpen, onMark }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  text: { flexGrow: 1, flexBasis: 90 },
+  // The ratio lets the actions grow only when they have a line to themselves.
+  text: { flexGrow: 1000 },
+  actions: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  mark: { flexGrow: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusText: { flex: 1 },
 });

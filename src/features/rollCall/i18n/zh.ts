@@ -12,7 +12,7 @@ export const zh: Translation<typeof en> = {
   missingTitle: '找不到该点名',
   group: {
     needsHelp: '需要帮助',
-    missing: '未到',
+    missing: '未确认',
     unknown: '不确定是否在场',
     safe: '安全',
   },
