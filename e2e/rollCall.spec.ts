@@ -21,7 +21,7 @@ test('workers answer an evacuation, and the administrator accounts for the rest'
 
   await startRollCall(admin, 'real');
   await expect(admin.getText('Daehan · 2')).toBeVisible();
-  await expect(admin.getText('Presence unknown 2')).toBeVisible();
+  await expect(admin.page.getByRole('radio', { name: 'Presence unknown 2' })).toBeVisible();
 
   await kim.pressButton('I am safe');
   await expect(kim.getText('You are marked safe')).toBeVisible();

@@ -120,3 +120,11 @@ describe('adding a phone number', () => {
     expect(await screen.findByText(/has already joined a site/)).toBeOnTheScreen();
   });
 });
+
+it("does not address an administrator as the holder of a member's credentials", async () => {
+  await renderMembers({ name: 'Li Wei', phone: null });
+
+  await pressButton(/Li Wei/);
+
+  expect(screen.getAllByText('Not added')).toHaveLength(2);
+});

@@ -5,11 +5,14 @@ import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createId } from '../../shared/utils/ids';
 
-function renderDuringEvacuation() {
+function saveEvacuation(api) {
   const id = createId();
   const startedAt = createInstant('07:10');
-  const fields = { id, kind: 'real', startIds: [id], startedAt, endedAt: null };
-  return renderApp({ prepare: ({ api }) => api.saveRecord('rollCall', fields) });
+  return api.saveRecord('rollCall', { id, kind: 'real', startIds: [id], startedAt, endedAt: null });
+}
+
+function renderDuringEvacuation() {
+  return renderApp({ prepare: ({ api }) => saveEvacuation(api) });
 }
 
 it('announces an evacuation to a screen reader', async () => {
@@ -41,4 +44,20 @@ it('says on Worker home that an answer is delivered', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('You are marked safe')).toBeOnTheScreen();
+});
+
+it("names a request for help on the person's row", async () => {
+  await renderApp({
+    role: 'admin',
+    prepare: ({ api }) => {
+      const rollCallId = saveEvacuation(api).id;
+      const markedAt = createInstant('07:11');
+      const person = { userId: createId(), name: 'Park Jiho', crew: null };
+      api.saveRecord('rollCallEntry', { ...person, rollCallId, status: 'needsHelp', markedAt });
+    },
+  });
+
+  await pressButton(/In progress/);
+
+  expect(screen.getByText('Needs help · 07:11')).toBeOnTheScreen();
 });

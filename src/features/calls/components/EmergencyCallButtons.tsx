@@ -57,7 +57,7 @@ export function EmergencyCallButtons({ isPrimary }: { isPrimary?: boolean }): Re
                   key={phone}
                   title={name || formatPhone(phone)}
                   subtitle={name && formatPhone(phone)}
-                  leading={<IconBadge icon="phone" />}
+                  trailing={<IconBadge icon="phone" />}
                   onPress={() => callPhone(phone)}
                 />
               ))}

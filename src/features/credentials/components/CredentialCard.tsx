@@ -6,6 +6,7 @@ import { Card } from '../../../shared/components/Card';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { RowContent } from '../../../shared/components/Row';
 import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useSite } from '../../../shared/session/SessionContext';
 import { useToday } from '../../../shared/sync/useServerTime';
 import { formatDate } from '../../../shared/utils/siteTime';
 import { DocumentThumbnail } from '../../files';
@@ -23,6 +24,7 @@ export function CredentialCard({ member, kind, isEditable }: Props): ReactNode {
   const { t } = useTranslation(['credentials', 'common']);
   const navigation = useStackNavigation();
   const today = useToday();
+  const isOwn = member.userId === useSite().userId;
   const name = t(kind);
   const fileId = getSavedFileId(member, kind);
   const action = fileId ? 'edit' : 'add';
@@ -36,7 +38,7 @@ export function CredentialCard({ member, kind, isEditable }: Props): ReactNode {
     if (fileId) {
       return t('onFile');
     }
-    return t(isEditable ? `${kind}Help` : 'notAdded');
+    return t(isOwn && isEditable ? `${kind}Help` : 'notAdded');
   }
 
   return (

@@ -5,7 +5,6 @@ import type { Role } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { Dialog } from '../../../shared/components/Dialog';
 import { ErrorNotice } from '../../../shared/components/ErrorNotice';
-import { IconBadge } from '../../../shared/components/IconBadge';
 import { Row, RowGroup } from '../../../shared/components/Row';
 import { colors } from '../../../shared/theme';
 import { useAction } from '../../../shared/utils/useAction';
@@ -22,13 +21,11 @@ export function NewInviteDialog({ onCreate, onClose }: Props): ReactNode {
     <Dialog icon="key" title={t('createTitle')} onClose={onClose}>
       <RowGroup>
         <Row
-          leading={<IconBadge icon="users" />}
           title={t('roles.worker')}
           subtitle={t('workerTerms')}
           onPress={() => creation.run('worker')}
         />
         <Row
-          leading={<IconBadge icon="shield" tone="warning" />}
           title={t('roles.admin')}
           subtitle={t('adminTerms')}
           onPress={() => creation.run('admin')}

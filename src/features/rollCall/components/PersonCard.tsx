@@ -53,7 +53,7 @@ export function PersonCard({ person, isOpen, onMark }: Props): ReactNode {
   const name = getDisplayName(person.name);
   const isSafe = group === 'safe';
   const needsHelp = group === 'needsHelp';
-  const columnStyle = useTextColumnStyle(Math.max(120, estimateLongestWordWidth(name, 'rowTitle')));
+  const columnStyle = useTextColumnStyle(Math.max(90, estimateLongestWordWidth(name, 'rowTitle')));
 
   return (
     <Card stripTone={tone} style={styles.card}>

@@ -18,7 +18,7 @@ export const zh: Translation<typeof en> = {
   },
   history: {
     emptyTitle: '暂无点名记录',
-    emptyMessage: '点名会通知所有人，并显示谁还未到。',
+    emptyMessage: '点名会通知所有人，并显示谁还未确认。',
     open: '打开当前点名',
   },
   start: {
@@ -48,7 +48,7 @@ export const zh: Translation<typeof en> = {
     makeReal: '转为实际疏散',
     listAge: '{{time}}的名单（{{minutes}}分钟前）',
     unknownHelp: '未收到这些人的签到，记录可能还在他们的手机上。',
-    nobodyMissingTitle: '没有未到人员',
+    nobodyMissingTitle: '没有未确认人员',
     nobodyMissingMessage: '也请查看“不确定是否在场”。',
     markSafe: '将{{name}}标为安全',
     mark: '标为安全',
