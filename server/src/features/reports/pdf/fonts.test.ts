@@ -8,6 +8,7 @@ it.each([
   'Nguyễn Đức Hường',
   'Иван Ёлкин Өлзий',
   'a\tb',
+  '안전난간'.normalize('NFD'),
 ])('selects a font with a glyph for each character of %s', text => {
   const missingCharacters = splitIntoFontRuns(text).flatMap(run => {
     const font = openSync(fonts[run.font].normal);

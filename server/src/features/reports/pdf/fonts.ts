@@ -28,7 +28,9 @@ function selectFont(character: string): keyof typeof fonts {
 /** pdfmake has no font fallback: it prints a box for a missing glyph, with no error. */
 export function splitIntoFontRuns(text: string): ContentText[] {
   const runs: { text: string; font: string }[] = [];
-  for (const character of text.replace(/\r\n?/g, '\n').replace(/[^\S\n]/g, ' ')) {
+  // The fonts have no glyphs for decomposed Hangul.
+  const printedText = text.normalize('NFC').replace(/\r\n?/g, '\n').replace(/[^\S\n]/g, ' ');
+  for (const character of printedText) {
     const font = selectFont(character);
     const lastRun = runs.at(-1);
     if (lastRun?.font === font) {
