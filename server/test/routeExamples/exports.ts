@@ -8,10 +8,16 @@ const MAX_POLL_COUNT = 250;
 
 /** A reused site would reach its limit of unfinished exports, so each example deletes the last. */
 const lastExportIdsBySiteId = new Map();
+let lastExport;
 
-async function waitUntilReady(admin, id) {
+/** Waits for the last export of any site, whose job would compete with the next request. */
+async function waitForJobRunner({ runJobs }) {
+  if (runJobs || !lastExport) {
+    return;
+  }
+  const { admin, id } = lastExport;
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
-    if ((await admin.post(`/exports/${id}/links`)).ok) {
+    if ((await admin.post(`/exports/${id}/links`)).body.code !== 'export_not_ready') {
       return;
     }
     await setTimeout(POLL_INTERVAL_MS);
@@ -20,12 +26,14 @@ async function waitUntilReady(admin, id) {
 }
 
 export const exportExamples = {
-  async createExport({ siteId, admin, now }) {
+  async createExport({ siteId, admin, now, runJobs }) {
+    await waitForJobRunner({ runJobs });
     if (lastExportIdsBySiteId.has(siteId)) {
       await admin.delete(`/exports/${lastExportIdsBySiteId.get(siteId)}`);
     }
     const id = randomUUID();
     lastExportIdsBySiteId.set(siteId, id);
+    lastExport = { admin, id };
     const range = { firstDate: getSiteDate(now), lastDate: getSiteDate(now) };
     const body = { id, siteId, ...range, format: 'xlsx', includesHealthNotes: true };
     return { caller: 'admin', body };
@@ -33,13 +41,14 @@ export const exportExamples = {
 
   async deleteExport(site) {
     const { id } = await runExample(exportExamples, 'createExport', site);
+    await waitForJobRunner(site);
     return { caller: 'admin', params: { id } };
   },
 
   async createExportLink(site) {
     const { id } = await runExample(exportExamples, 'createExport', site);
     await site.runJobs?.();
-    await waitUntilReady(site.admin, id);
+    await waitForJobRunner(site);
     return { caller: 'admin', params: { id } };
   },
 };
