@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { PDF_CONTENT, uploadPdf, uploadPhoto } from '../../../test/files.js';
 import { useTestServer } from '../../../test/testServer.js';
 import { MINUTE_MS } from '../../utils/siteTime.js';
@@ -53,6 +55,20 @@ describe('a download link', () => {
 
     expect(body).toEqual(PDF_CONTENT);
     expect(headers['content-disposition']).toMatch(/^inline; filename=.+\.pdf/);
+  });
+
+  it('logs no error when the client disconnects during the download', async () => {
+    const { path } = await createLink();
+    const content = new PassThrough();
+    const contentClosed = once(content, 'close').catch(() => {});
+    content.write(PDF_CONTENT);
+    vi.spyOn(server.fileStorage, 'openObject').mockResolvedValueOnce(content);
+
+    await (await fetch(server.url + path)).body.cancel();
+    await contentClosed;
+    await server.anonymous.get('/health').expect(200);
+
+    expect(server.logLines.filter(line => line.includes('"level":50'))).toEqual([]);
   });
 
   it('expires after 5 minutes', async () => {

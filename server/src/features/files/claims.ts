@@ -3,7 +3,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { ProblemError } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import type { SiteWrite } from '../../records/siteWrite.js';
-import { enqueueObjectDeletion } from './objects.js';
+import { deleteLinkedObjects } from './downloadLinks.js';
 import { fileNotFound } from './problems.js';
 import { files } from './tables.js';
 
@@ -94,5 +94,5 @@ export async function eraseFiles(
       ),
     )
     .returning({ storageKey: files.storageKey });
-  await enqueueObjectDeletion(transaction, erasedRows);
+  await deleteLinkedObjects(transaction, erasedRows);
 }

@@ -1,6 +1,7 @@
 import { and, isNull, lt } from 'drizzle-orm';
 import type { Job } from '../../jobs/job.js';
 import { addMilliseconds, DAY_MS } from '../../utils/siteTime.js';
+import { deleteLinkedObjects } from './downloadLinks.js';
 import { enqueueObjectDeletion } from './objects.js';
 import { downloadLinks, files } from './tables.js';
 
@@ -22,9 +23,7 @@ export const cleanupJob: Job = {
         .delete(downloadLinks)
         .where(lt(downloadLinks.expiresAt, now))
         .returning({ storageKey: downloadLinks.storageKey, ownsObject: downloadLinks.ownsObject });
-      await enqueueObjectDeletion(transaction, [
-        ...deletedFiles,
-        ...deletedLinks.filter(link => link.ownsObject),
-      ]);
+      await deleteLinkedObjects(transaction, deletedFiles);
+      await enqueueObjectDeletion(transaction, deletedLinks.filter(link => link.ownsObject));
     }),
 };

@@ -16,7 +16,7 @@ import { downloadLinks } from './tables.js';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
 
-export interface Download {
+interface Download {
   content: Buffer;
   mime: string;
   fileName: string;

@@ -8,7 +8,6 @@ export {
   createDownloadLink,
   createObjectLink,
   deleteLinkedObjects,
-  type Download,
 } from './downloadLinks.js';
 export { readFileContents } from './downloads.js';
 export { fileProblems } from './problems.js';

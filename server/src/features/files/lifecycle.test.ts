@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { writeAsMember } from '../../../dev/factories.js';
 import { PDF_CONTENT, postFile, uploadPdf, uploadPhoto } from '../../../test/files.js';
+import { createSigningLog } from '../../../test/signedDocuments.js';
 import { useTestServer } from '../../../test/testServer.js';
 import { DAY_MS } from '../../utils/siteTime.js';
 import { cleanupJob } from './cleanupJob.js';
@@ -77,6 +78,15 @@ describe('eraseFiles', () => {
     expect(listObjectKeys(siteId)).toEqual([]);
   });
 
+  it('ends the links to an erased file', async () => {
+    const { admin, worker } = await server.createSite();
+    const { body: link } = await admin.post(`/files/${await uploadPdf(worker)}/links`).expect(201);
+
+    await runWrite(worker, write => eraseFiles(write, worker.userId));
+
+    await server.anonymous.get(link.path).expect(410);
+  });
+
   it("keeps a record's photo that a profile also names", async () => {
     const { admin, worker } = await server.createSite();
     const id = await uploadPhoto(worker);
@@ -118,9 +128,19 @@ describe('the cleanup job', () => {
     await worker.get(`/files/${id}`).expect(200);
   });
 
-  it('deletes the object of an expired link', async () => {
+  it('keeps a file whose link has expired', async () => {
     const { worker } = await server.createSite();
-    await worker.post(`/files/${await uploadPdf(worker)}/links`).expect(201);
+    const id = await uploadPdf(worker);
+    await worker.post(`/files/${id}/links`).expect(201);
+
+    await runCleanupAfter(1);
+
+    expect((await worker.get(`/files/${id}`).expect(200)).body).toEqual(PDF_CONTENT);
+  });
+
+  it("deletes a document's PDF when its link has expired", async () => {
+    const { admin, log } = await createSigningLog(server);
+    await admin.post(`/signed-documents/${log.id}/pdf-link`).expect(201);
 
     await runCleanupAfter(1);
 

@@ -1,12 +1,10 @@
 import type { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { createConcurrencyLimit } from '../../utils/concurrencyLimit.js';
-import { createDownloadLink, openDownloadLink } from './downloadLinks.js';
+import { createObjectLink, openDownloadLink } from './downloadLinks.js';
 import { getReadableFile, openFile } from './downloads.js';
 import { parseUpload } from './multipart.js';
 import {
@@ -27,11 +25,15 @@ import {
 import { files, STORED_MIME_TYPES } from './tables.js';
 import { storeUpload } from './uploads.js';
 
-/** Bounds memory, and leaves half of libuv's 4 threads for compression, file and DNS calls. */
-const runUploadTask = createConcurrencyLimit(2);
-
-function sendStream(response: Response, mime: string, stream: Readable): Promise<void> {
-  return pipeline(stream, response.type(mime).set('Cache-Control', 'no-store'));
+async function sendStream(response: Response, mime: string, stream: Readable): Promise<void> {
+  try {
+    await pipeline(stream, response.type(mime).set('Cache-Control', 'no-store'));
+  } catch (error) {
+    // A client that disconnects is not a server error.
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error;
+    }
+  }
 }
 
 export const fileRoutes = [
@@ -46,8 +48,7 @@ export const fileRoutes = [
     status: 201,
     response: fileRefSchema,
     problems: [fileEmpty, fileDamaged, fileTooLarge, imageTooLarge, unsupportedFileType],
-    handle: ({ dependencies, caller, body }) =>
-      runUploadTask(() => storeUpload(dependencies, caller, body.id, body.file.path)),
+    handle: ({ dependencies, caller, body }) => storeUpload(dependencies, caller, body.id, body.file.path),
   }),
   defineRoute({
     name: 'downloadFile',
@@ -93,10 +94,9 @@ export const fileRoutes = [
     response: downloadLinkSchema,
     problems: [filePending],
     async handle({ dependencies, caller, params }) {
-      const { mime, stream } = await openFile(dependencies, caller, params.id);
+      const { mime, storageKey } = await getReadableFile(dependencies, caller, params.id);
       const fileName = `${params.id}.${mime === 'application/pdf' ? 'pdf' : 'jpg'}`;
-      const content = await buffer(stream);
-      return createDownloadLink(dependencies, caller, { content, mime, fileName });
+      return createObjectLink(dependencies, caller, { storageKey, mime, fileName });
     },
   }),
   defineRoute({
