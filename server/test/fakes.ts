@@ -65,6 +65,10 @@ export class MemoryFileStorage {
     this.objects.set(key, await buffer(content));
   }
 
+  async readObject(key) {
+    return this.objects.get(key);
+  }
+
   async openObject(key) {
     return Readable.from([this.objects.get(key)]);
   }

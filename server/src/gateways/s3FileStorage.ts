@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -45,6 +46,12 @@ export function createS3Client(options: S3Options): S3Client {
 export function createS3FileStorage(options: S3Options): FileStorage {
   const client = createS3Client(options);
   const { bucket } = options;
+
+  async function openObject(key: string): Promise<Readable> {
+    const object = await client.send(new GetObjectCommand({ Bucket: bucket, Key: key }));
+    return object.Body as Readable;
+  }
+
   return {
     async writeObject(key, content) {
       await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content }));
@@ -54,10 +61,8 @@ export function createS3FileStorage(options: S3Options): FileStorage {
         new PutObjectCommand({ Bucket: bucket, Key: key, Body: content, ContentLength: byteCount }),
       );
     },
-    async openObject(key) {
-      const object = await client.send(new GetObjectCommand({ Bucket: bucket, Key: key }));
-      return object.Body as Readable;
-    },
+    readObject: async key => buffer(await openObject(key)),
+    openObject,
     async deleteObject(key) {
       await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
     },

@@ -6,13 +6,14 @@ process.on('SIGINT', () => {});
 process.on('SIGTERM', () => {});
 
 /**
- * Answers the input of `runChildProcess`.
+ * Answers each task of `startTaskProcess`. The process ends when `createOutput` rejects, and with
+ * its parent, because only the channel to the parent keeps its event loop running.
  *
  * @template Input
- * @param {(input: Input) => Promise<Buffer>} createOutput
+ * @param {(input: Input) => Promise<unknown>} createOutput
  */
 export function serveParentProcess(createOutput) {
   process.on('message', input => {
-    void createOutput(/** @type {Input} */ (input)).then(output => process.send?.(output));
+    void createOutput(/** @type {Input} */ (input)).then(output => process.send?.({ output }));
   });
 }

@@ -38,6 +38,7 @@ export function usePrograms() {
     await once(child, 'spawn');
     const exitCode = once(child, 'close').then(([code]) => code);
     const program = {
+      pid: child.pid,
       output: '',
       exitCode,
       waitForOutput: text => waitUntil(() => expect(program.output).toContain(text)),

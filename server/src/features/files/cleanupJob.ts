@@ -24,6 +24,9 @@ export const cleanupJob: Job = {
         .where(lt(downloadLinks.expiresAt, now))
         .returning({ storageKey: downloadLinks.storageKey, ownsObject: downloadLinks.ownsObject });
       await deleteLinkedObjects(transaction, deletedFiles);
-      await enqueueObjectDeletion(transaction, deletedLinks.filter(link => link.ownsObject));
+      await enqueueObjectDeletion(
+        transaction,
+        deletedLinks.filter(link => link.ownsObject),
+      );
     }),
 };

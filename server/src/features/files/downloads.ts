@@ -79,9 +79,7 @@ export async function readFileContents(
     rows.map(({ id, storageKey }) =>
       runLimited(async () => {
         if (storageKey) {
-          const stream = await fileStorage.openObject(getObjectKey(storageKey, size));
-          // `buffer` of `node:stream/consumers` copies through a Blob, which doubles the memory.
-          contents.set(id, Buffer.concat((await stream.toArray()) as Buffer[]));
+          contents.set(id, await fileStorage.readObject(getObjectKey(storageKey, size)));
         }
       }),
     ),

@@ -4,11 +4,7 @@ import { deleteObjectJob } from './objects.js';
 import { fileRoutes } from './routes.js';
 
 export { claimFiles, eraseFiles, reserveFiles, transferFiles } from './claims.js';
-export {
-  createDownloadLink,
-  createObjectLink,
-  deleteLinkedObjects,
-} from './downloadLinks.js';
+export { createDownloadLink, createObjectLink, deleteLinkedObjects } from './downloadLinks.js';
 export { readFileContents } from './downloads.js';
 export { fileProblems } from './problems.js';
 export {

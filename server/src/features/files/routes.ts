@@ -48,7 +48,8 @@ export const fileRoutes = [
     status: 201,
     response: fileRefSchema,
     problems: [fileEmpty, fileDamaged, fileTooLarge, imageTooLarge, unsupportedFileType],
-    handle: ({ dependencies, caller, body }) => storeUpload(dependencies, caller, body.id, body.file.path),
+    handle: ({ dependencies, caller, body }) =>
+      storeUpload(dependencies, caller, body.id, body.file.path),
   }),
   defineRoute({
     name: 'downloadFile',

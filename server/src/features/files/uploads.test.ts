@@ -22,10 +22,10 @@ function createPdf(byteCount) {
   ]);
 }
 
-async function createTruncatedImage(format) {
+async function createTruncatedImage(format, width = 400) {
   const noise = { type: 'gaussian' as const, mean: 128, sigma: 40 };
   const image = sharp({
-    create: { width: 400, height: 400, channels: 3, background: 'grey', noise },
+    create: { width, height: 400, channels: 3, background: 'grey', noise },
   });
   const content = await image.toFormat(format).toBuffer();
   return content.subarray(0, content.length / 2);
@@ -99,6 +99,7 @@ it.each([
   ['an SVG image', () => Buffer.from('<svg xmlns="a"/>'), 415, 'unsupported_file_type'],
   ['a truncated JPEG', () => createTruncatedImage('jpeg'), 400, 'file_damaged'],
   ['a truncated PNG', () => createTruncatedImage('png'), 400, 'file_damaged'],
+  ['a truncated JPEG over 1920 px', () => createTruncatedImage('jpeg', 2000), 400, 'file_damaged'],
   ['a truncated PDF', () => PDF_CONTENT.subarray(0, 30), 400, 'file_damaged'],
   ['a small PNG that declares 10 gigapixels', createHugePng, 413, 'image_too_large'],
   ['64 megapixels', () => createImage(8000, 8000).jpeg().toBuffer(), 413, 'image_too_large'],

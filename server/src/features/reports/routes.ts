@@ -31,7 +31,7 @@ export const reportRoutes = [
       }
       const title = `${report.document.date} ${KIND_TITLES[report.document.kind]}`;
       return createDownloadLink(dependencies, caller, {
-        content: await renderPdf(title, [createDocumentSection(report)]),
+        content: await renderPdf(title, createDocumentSection(report)),
         mime: 'application/pdf',
         fileName: `${title}.pdf`,
       });

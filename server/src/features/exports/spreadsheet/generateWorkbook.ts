@@ -1,4 +1,4 @@
-import { LOW_MEMORY_FLAGS, runChildProcess } from '../../../utils/runChildProcess.js';
+import { LOW_MEMORY_FLAGS, runChildProcess } from '../../../utils/childProcess.js';
 import { formatInstant } from '../../reports/index.js';
 import { formatRange, type ExportContext } from '../exportContext.js';
 import {
@@ -57,7 +57,7 @@ export async function* generateWorkbook(context: ExportContext): AsyncGenerator<
     sheets.push(createSheet('건강 이상·부상', HEALTH_COLUMNS, await loadHealthFlags(context)));
   }
   sheets.push(createInfoSheet(context));
-  yield await runChildProcess(
+  yield await runChildProcess<Buffer>(
     new URL('./workbookWorker.js', import.meta.url),
     sheets,
     LOW_MEMORY_FLAGS,

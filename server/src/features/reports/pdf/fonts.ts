@@ -29,7 +29,10 @@ function selectFont(character: string): keyof typeof fonts {
 export function splitIntoFontRuns(text: string): ContentText[] {
   const runs: { text: string; font: string }[] = [];
   // The fonts have no glyphs for decomposed Hangul.
-  const printedText = text.normalize('NFC').replace(/\r\n?/g, '\n').replace(/[^\S\n]/g, ' ');
+  const printedText = text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\S\n]/g, ' ');
   for (const character of printedText) {
     const font = selectFont(character);
     const lastRun = runs.at(-1);

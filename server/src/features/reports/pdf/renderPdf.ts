@@ -1,12 +1,13 @@
 import type { Content, TDocumentDefinitions, TFontDictionary } from 'pdfmake/interfaces.js';
 import { createConcurrencyLimit } from '../../../utils/concurrencyLimit.js';
-import { LOW_MEMORY_FLAGS, runChildProcess } from '../../../utils/runChildProcess.js';
+import { runChildProcess } from '../../../utils/childProcess.js';
 import { createText, styles } from './elements.js';
 import { fontPaths, fonts } from './fonts.js';
 
+export const PDF_WORKER_URL = new URL('./pdfWorker.js', import.meta.url);
 const MAX_WORKER_COUNT = 2;
-/** pdfmake allocates objects for each Hangul syllable; a larger young generation collects less often. */
-const HIGH_SPEED_FLAGS = ['--max-semi-space-size=64'];
+/** For one document, inlining takes the compiler more CPU time than it saves. */
+const SHORT_RUN_FLAGS = ['--no-turbo-inlining'];
 const SIDE_MARGIN_PT = 36;
 
 /** One document within a PDF. It starts on a new page, and `header` repeats on each of its pages. */
@@ -40,19 +41,13 @@ function createDefinition(title: string, sections: PdfSection[]): TDocumentDefin
   };
 }
 
-function runPdfWorker(job: PdfJob, flags: string[]): Promise<Buffer> {
-  const workerUrl = new URL('./pdfWorker.js', import.meta.url);
-  return runLimited(() => runChildProcess(workerUrl, job, flags));
+export function createPdfJob(title: string, sections: PdfSection[]): PdfJob {
+  return { definition: createDefinition(title, sections), fonts, fontPaths };
 }
 
-/** Lays out `sections` (at least one) in a child process, so that other requests do not wait. */
-export function renderPdf(title: string, sections: PdfSection[]): Promise<Buffer> {
-  const definition = createDefinition(title, sections);
-  return runPdfWorker({ definition, fonts, fontPaths }, HIGH_SPEED_FLAGS);
-}
-
-/** As `renderPdf` with less memory, for the pages that follow `pageOffset` pages of a long PDF. */
-export function renderPdfPart(sections: PdfSection[], pageOffset: number): Promise<Buffer> {
-  const definition = createDefinition('', sections);
-  return runPdfWorker({ definition, fonts, fontPaths, pageOffset }, LOW_MEMORY_FLAGS);
+/** Lays out `section` in a child process, so that other requests do not wait. */
+export function renderPdf(title: string, section: PdfSection): Promise<Buffer> {
+  return runLimited(() =>
+    runChildProcess(PDF_WORKER_URL, createPdfJob(title, [section]), SHORT_RUN_FLAGS),
+  );
 }

@@ -1,0 +1,4 @@
+import { serveParentProcess } from '../../../utils/serveParentProcess.js';
+import { encodeImage } from './encodeImage.js';
+
+serveParentProcess(encodeImage);
