@@ -44,6 +44,7 @@ export const phoneControls = {
   /** The site of the last sync request. */
   siteId: '',
   qrScans: new Signal<string>(),
+  cameraErrors: new Signal<void>(),
   smsCodes: new Signal<string>(),
   notificationPresses: new Signal<NotificationTarget>(),
 };

@@ -45,6 +45,9 @@ captureScreens('check-in and check-out', async openPhone => {
   await phone.updateSettings({ isCameraDenied: false });
   await press('declaration.scan');
   await capture('scanner', 'scanner.instruction');
+  await phone.page.evaluate(() => window.phoneControls.cameraErrors.emit());
+  await capture('camera-failed', 'scanner.failedTitle');
+  await phone.pressButton(phone.t('retry'));
   await phone.scanQrCode('https://example.com');
   await capture('scanner-wrong-code', 'scanner.wrongCodeHelp');
   await phone.scanQrCode(await getQrPayload(siteId, 11));

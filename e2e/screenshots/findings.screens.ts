@@ -1,4 +1,4 @@
-import { createSite, seededUsers } from '../support/api';
+import { callApiAs, createSite, seededUsers } from '../support/api';
 import { chooseOldDate } from '../support/dates';
 import { captureOlderDate } from '../support/loadStates';
 import { captureScreens, expect } from '../support/phone';
@@ -99,4 +99,23 @@ captureScreens('refused finding with long text', async openPhone => {
   await phone.pressButton(LONG_HAZARD);
   await waitForImages(phone, 3);
   await phone.saveScreenshot('finding-refused-long-text');
+});
+
+captureScreens('finding that is deleted on another phone', async openPhone => {
+  const { admin } = await createSite();
+  const phone = await openPhone(admin);
+  await phone.pressButton(phone.t('findings:title'));
+  await phone.pressButton(phone.t('findings:newFinding'));
+  await phone.getField(phone.t('findings:hazard')).fill(LONG_HAZARD);
+  await phone.getField(phone.t('findings:location')).fill(LONG_LOCATION);
+  await attachPhotos(phone, 1);
+  const response = phone.page.waitForResponse('**/api/findings');
+  await phone.pressButton(phone.t('findings:save'));
+  const { id } = await (await response).json();
+  await phone.pressButton(LONG_HAZARD);
+
+  await callApiAs(admin, 'DELETE', `/findings/${id}`);
+
+  await expect(phone.getText(phone.t('findings:goneTitle'))).toBeVisible();
+  await phone.saveScreenshot('finding-deleted');
 });

@@ -1,6 +1,7 @@
 import { LONG_PROFILE } from '../support/accounts';
 import { createSite, seededUsers } from '../support/api';
 import { checkInByApi } from '../support/attendance';
+import { holdRequests } from '../support/network';
 import { captureScreens, expect } from '../support/phone';
 import { createOccupiedSite, endRollCall, startRollCall } from '../support/rollCall';
 
@@ -75,4 +76,31 @@ captureScreens('drill with a long name', async openPhone => {
   await endRollCall(admin);
   await expect(worker.getText(worker.t('rollCall:answer.endedTitle'))).toBeVisible();
   await worker.saveScreenshot('roll-call-answer-ended');
+});
+
+captureScreens('roll call from before the snapshot', async openPhone => {
+  const phone = await openPhone();
+  const { page, t } = phone;
+  await page.route('**/api/sync?*', async route => {
+    const json = await (await route.fetch()).json();
+    delete json.records.rollCallEntry;
+    for (const rollCall of json.records.rollCall ?? []) {
+      Object.assign(rollCall, {
+        startedAt: '2020-01-06T05:00:00Z',
+        endedAt: '2020-01-06T05:08:00Z',
+      });
+    }
+    await route.fulfill({ json });
+  });
+  const failRequests = await holdRequests(phone, '**/api/roll-calls/*/entries');
+  await page.goto(`${process.env.PREVIEW_URL}/phone.html?phone=${seededUsers.admin.phone}`);
+  await phone.pressButton(t('rollCall:title'));
+
+  await phone.pressButton(t('rollCall:kind.drill'));
+  await expect(page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
+  await phone.saveScreenshot('roll-call-board-loading');
+
+  await failRequests();
+  await expect(phone.getText(t('loadFailed'))).toBeVisible();
+  await phone.saveScreenshot('roll-call-board-failed');
 });

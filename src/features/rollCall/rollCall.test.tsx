@@ -61,3 +61,20 @@ it("names a request for help on the person's row", async () => {
 
   expect(screen.getByText('Needs help · 07:11')).toBeOnTheScreen();
 });
+
+it('shows no counts for an older roll call whose entries cannot be read', async () => {
+  const { api } = await renderApp({
+    role: 'admin',
+    prepare: app => {
+      const times = { startedAt: '2026-01-06T05:00:00Z', endedAt: '2026-01-06T05:08:00Z' };
+      app.api.saveRecord('rollCall', { ...saveEvacuation(app.api), ...times });
+    },
+  });
+  api.isOnline = false;
+
+  await pressButton(/Roll call/);
+  await pressButton(/6 Jan 2026/);
+
+  expect(await screen.findByText('Could not load')).toBeOnTheScreen();
+  expect(screen.queryByText(/of 0 safe/)).not.toBeOnTheScreen();
+});

@@ -21,9 +21,11 @@ export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
   const { items, counts, query, ...viewModel } = useBoardViewModel(rollCall);
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
   const isOpen = !rollCall.endedAt;
+  // An older roll call's entries are fetched. Until then, every count would wrongly read 0.
+  const hasCounts = viewModel.loadState.isLoaded || Object.values(counts).some(count => count > 0);
   const unconfirmedCount = counts.missing + counts.needsHelp;
 
-  const listHeader = (
+  const listHeader = hasCounts && (
     <>
       {isOpen && <BoardNotices rollCall={rollCall} />}
       <SearchField
@@ -58,7 +60,7 @@ export function Board({ rollCall }: { rollCall: RollCall }): ReactNode {
       <ListContainer
         title={t(`kind.${rollCall.kind}`)}
         subtitle={formatPeriod(rollCall)}
-        headerSummary={<BoardSummary counts={counts} isOpen={isOpen} />}
+        headerSummary={hasCounts && <BoardSummary counts={counts} isOpen={isOpen} />}
         footer={
           isOpen && <Button label={t('end.button')} onPress={() => setIsEndDialogOpen(true)} />
         }
