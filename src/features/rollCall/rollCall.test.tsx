@@ -72,7 +72,7 @@ it('shows no counts for an older roll call whose entries cannot be read', async 
   });
   api.isOnline = false;
 
-  await pressButton(/Roll call/);
+  await pressButton(/Evacuation roll call/);
   await pressButton(/6 Jan 2026/);
 
   expect(await screen.findByText('Could not load')).toBeOnTheScreen();
