@@ -1,5 +1,5 @@
-import { DrizzleQueryError, eq } from 'drizzle-orm';
-import pg from 'pg';
+import { eq } from 'drizzle-orm';
+import { getSqlState } from '../../database/sqlState.js';
 import { duplicateId, ProblemError, staleVersion } from '../../http/problem.js';
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { announceToEveryMember, recordDeletion, type SiteWrite } from '../../records/siteWrite.js';
@@ -62,11 +62,7 @@ export async function updateDailyWork(
 }
 
 function isReferencedRowError(error: unknown): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    REFERENCED_ROW_SQLSTATES.includes(error.cause.code ?? '')
-  );
+  return REFERENCED_ROW_SQLSTATES.includes(getSqlState(error) ?? '');
 }
 
 /** The foreign key of a TBM log that is in signing or locked restricts the deletion. */
