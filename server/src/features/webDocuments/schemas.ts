@@ -27,6 +27,10 @@ export const webDocumentType = defineRecordType({
       riskRows: z.array(riskRowSchema),
       trainingContent: z.string().nullable(),
       linkedWorkPlanId: z.uuid().nullable(),
+      contentVersion: z
+        .int()
+        .nullable()
+        .describe('The version of the last content change. Null when that is `version`'),
       updatedAt: instantSchema,
     })
     .meta({ id: 'WebDocument' }),

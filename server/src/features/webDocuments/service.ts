@@ -11,12 +11,14 @@ import { isValidOnOrAfter } from './queries.js';
 import { webDocumentType } from './schemas.js';
 import { webDocuments } from './tables.js';
 
+const metadataColumns = sql`array['version', 'content_version', 'updated_at']`;
 const isContentChanged = sql`
-  to_jsonb(${webDocuments}) - 'version' - 'updated_at' <> to_jsonb(excluded) - 'version' - 'updated_at'`;
+  to_jsonb(${webDocuments}) - ${metadataColumns} <> to_jsonb(excluded) - ${metadataColumns}`;
 
 /**
  * A snapshot holds an old assessment only with its plan. When `documents` bring a plan into the
  * snapshot, a new `version` delivers such assessments to the phones that synced without them.
+ * `contentVersion` keeps the previous value, so that their copies are not marked as outdated.
  */
 async function redeliverLinkedAssessments(
   { transaction, siteId, version, now }: SiteWrite,
@@ -34,7 +36,10 @@ async function redeliverLinkedAssessments(
     .where(and(eq(webDocuments.siteId, siteId), isValidOnOrAfter(firstDate)));
   await transaction
     .update(webDocuments)
-    .set({ version })
+    .set({
+      version,
+      contentVersion: sql`coalesce(${webDocuments.contentVersion}, ${webDocuments.version})`,
+    })
     .where(
       and(
         eq(webDocuments.siteId, siteId),
@@ -70,6 +75,7 @@ export async function saveWebDocuments(
         trainingContent: sql`excluded.training_content`,
         linkedWorkPlanId: sql`excluded.linked_work_plan_id`,
         version,
+        contentVersion: null,
         updatedAt: now,
       },
       setWhere: isContentChanged,

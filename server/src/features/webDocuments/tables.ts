@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn, createRecordColumns } from '../../database/columns.js';
 
 export const WEB_DOCUMENT_KINDS = ['workPlan', 'riskAssessment'] as const;
@@ -36,6 +36,8 @@ export const webDocuments = pgTable(
     riskRows: jsonb().$type<RiskRow[]>().notNull(),
     trainingContent: text(),
     linkedWorkPlanId: uuid(),
+    /** The `version` of the last content change, after a redelivery. Null: `version` itself. */
+    contentVersion: bigint({ mode: 'number' }),
     updatedAt: createInstantColumn().notNull(),
   },
   table => [

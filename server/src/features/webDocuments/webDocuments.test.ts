@@ -169,6 +169,40 @@ describe('reads', () => {
     },
   );
 
+  describe('an assessment that is redelivered with its plan', () => {
+    async function redeliverAssessment() {
+      const { siteId, integration, worker } = await server.createSite();
+      const date = addDays(TEST_DATE, -30);
+      const plan = await publishDocument(integration, buildWorkPlan({ date, validUntil: date }));
+      const assessment = await publishDocument(
+        integration,
+        buildRiskAssessment({ date, linkedWorkPlanId: plan.id }),
+      );
+      const path = `/web-documents/${assessment.id}?siteId=${siteId}`;
+      const readAssessment = async () => (await worker.get(path).expect(200)).body;
+      const { version } = await readAssessment();
+      await publishDocument(integration, { ...plan, validUntil: TEST_DATE });
+      return { integration, assessment, originalVersion: version, readAssessment };
+    }
+
+    it('keeps its content version, also after an unchanged import', async () => {
+      const { integration, assessment, originalVersion, readAssessment } =
+        await redeliverAssessment();
+
+      await publishDocument(integration, assessment);
+
+      expect((await readAssessment()).contentVersion).toBe(originalVersion);
+    });
+
+    it('has no separate content version after a change', async () => {
+      const { integration, assessment, readAssessment } = await redeliverAssessment();
+
+      await publishDocument(integration, { ...assessment, title: 'Revised' });
+
+      expect((await readAssessment()).contentVersion).toBeNull();
+    });
+  });
+
   it("hides a document from another site's member", async () => {
     const { siteId, integration } = await server.createSite();
     const { admin: outsider } = await server.createSite();
