@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Notice } from '../../../shared/components/Notice';
+import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSite, useUserServices } from '../../../shared/session/SessionContext';
 import { useNow } from '../../../shared/sync/useServerTime';
 import { formatDateTime, getSiteDate, MINUTE_MS, SECOND_MS } from '../../../shared/utils/siteTime';
@@ -29,6 +30,7 @@ function ListAgeNotice({ isStartQueued }: { isStartQueued: boolean }): ReactNode
 /** Says who has been alerted to an open roll call, and how old the list is. */
 export function BoardNotices({ rollCall }: { rollCall: RollCall }): ReactNode {
   const { t } = useTranslation('rollCall');
+  const navigation = useStackNavigation();
   const [dialogKind, setDialogKind] = useState<RollCallKind>();
   const { kind, record, queuedStart } = rollCall;
   const isAlarmDelivered = !!record?.workersAlertedAt && record.kind === kind;
@@ -63,6 +65,7 @@ export function BoardNotices({ rollCall }: { rollCall: RollCall }): ReactNode {
         <StartDialog
           kind={dialogKind}
           openRollCall={rollCall}
+          onStarted={rollCallId => navigation.setParams({ rollCallId })}
           onClose={() => setDialogKind(undefined)}
         />
       )}

@@ -27,6 +27,15 @@ function getStartId({ id, queuedStart }: RollCall): string {
   return queuedStart?.body.id ?? id;
 }
 
+/**
+ * A drill that the server has is made real by a new start. That start joins the drill, or, if
+ * another administrator has ended it, becomes a roll call that later marks can name.
+ */
+function selectStartId(kind: RollCallKind, openRollCall?: RollCall): string {
+  const isRepeat = openRollCall && (openRollCall.queuedStart || openRollCall.kind === kind);
+  return isRepeat ? getStartId(openRollCall) : createId();
+}
+
 export function useRollCallActions(): RollCallActions {
   const { clock } = useDevice();
   const { siteId } = useSite();
@@ -36,7 +45,7 @@ export function useRollCallActions(): RollCallActions {
 
   return {
     async startRollCall(kind, openRollCall) {
-      const id = openRollCall ? getStartId(openRollCall) : createId();
+      const id = selectStartId(kind, openRollCall);
       const occurredAt = clock.now().toISOString();
       const write = await enqueue(START_PATH, {
         ...options,
@@ -57,7 +66,7 @@ export function useRollCallActions(): RollCallActions {
       });
     },
 
-    async endRollCall({ id, queuedStart, queuedExpectedUserIds }) {
+    async endRollCall({ id, record, queuedStart, queuedExpectedUserIds }) {
       const occurredAt = clock.now().toISOString();
       const expectedUserIds = [...new Set([...queuedExpectedUserIds, ...onSiteUserIds])];
       if (queuedStart) {
@@ -68,7 +77,9 @@ export function useRollCallActions(): RollCallActions {
           recordType: 'rollCall',
           replacesId: queuedStart.id,
         });
-      } else {
+      }
+      // A start that has ended joins nothing, so the roll call that it joined here needs its own end.
+      if (!queuedStart || (record && !record.startIds.includes(queuedStart.body.id))) {
         await enqueue(END_PATH, {
           ...options,
           body: { siteId, occurredAt, rollCallId: id, expectedUserIds },
