@@ -33,6 +33,16 @@ async function scanCode(device, payload = QR_PAYLOAD) {
   await act(async () => device.QrScanner.mock.lastCall[0].onScan(payload));
 }
 
+/**
+ * The result releases `usePreventRemove`, whose effects update the navigator over several
+ * macrotasks. `findByText` can resolve between two of them, so `act` flushes the rest.
+ */
+async function findScanResult(text) {
+  const element = await screen.findByText(text);
+  await act(async () => {});
+  return element;
+}
+
 async function openScanner() {
   await pressButton('Check in');
   await pressRadio('Normal');
@@ -52,7 +62,7 @@ describe('check-in', () => {
     await openScanner();
     await scanCode(device);
 
-    expect(await screen.findByText('Checked in')).toBeOnTheScreen();
+    expect(await findScanResult('Checked in')).toBeOnTheScreen();
     expect(api.getRequests(CHECK_IN_ROUTE)).toMatchObject([
       {
         body: {
@@ -77,7 +87,7 @@ describe('check-in', () => {
     const { api, device } = await renderWorkerApp();
     await openScanner();
     await scanCode(device);
-    await screen.findByText('Checked in');
+    await findScanResult('Checked in');
 
     await act(async () => device.QrScanner.mock.lastCall[0].onScan(QR_PAYLOAD));
 
@@ -103,7 +113,7 @@ describe('check-in', () => {
     await pressButton('Scan site code');
     await scanCode(device);
 
-    expect(await screen.findByText('See an administrator before starting work')).toBeOnTheScreen();
+    expect(await findScanResult('See an administrator before starting work')).toBeOnTheScreen();
     expect(api.getRequests(CHECK_IN_ROUTE)[0].body).toMatchObject({
       healthNote: 'I feel dizzy',
       healthPhraseKey: 'dizzy',
@@ -117,7 +127,7 @@ describe('check-in', () => {
 
     await scanCode(device);
 
-    expect(await screen.findByText('Pending sync', {}, { timeout: 6000 })).toBeOnTheScreen();
+    expect(await findScanResult('Pending sync')).toBeOnTheScreen();
   });
 
   it('offers check-out while the check-in is still queued', async () => {
@@ -138,7 +148,7 @@ describe('check-in', () => {
 
     await scanCode(device);
 
-    expect(await screen.findByText('Already checked in')).toBeOnTheScreen();
+    expect(await findScanResult('Already checked in')).toBeOnTheScreen();
   });
 
   it('announces a refusal to a screen reader', async () => {
@@ -148,7 +158,7 @@ describe('check-in', () => {
 
     await scanCode(device);
 
-    await screen.findByRole('button', { name: 'Scan again' });
+    await findScanResult('Scan again');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Invalid site code',
     );

@@ -69,8 +69,7 @@ describe('a drill that is made real', () => {
     const drill = { id, kind: 'drill', startIds: [id], startedAt, endedAt: null };
     const app = await renderApp({
       role: 'admin',
-      prepare: ({ api }) =>
-        api.saveRecord('rollCall', drill),
+      prepare: ({ api }) => api.saveRecord('rollCall', drill),
     });
     await pressButton(/In progress/);
     return { ...app, drill };
