@@ -17,7 +17,7 @@ function SourceLink({ source }: { source: Source }): ReactNode {
   return (
     <>
       <WebDocumentLink documentId={source.id} storedTitle={source.title} />
-      {current && current.version > source.version && (
+      {current && (current.contentVersion ?? current.version) > source.version && (
         <View style={styles.change}>
           <Pill isStrip tone="warning" icon="alert-triangle" label={t('sourceChanged')} />
         </View>
