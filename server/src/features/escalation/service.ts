@@ -5,16 +5,9 @@ import { runSiteWrite, type SiteWrite } from '../../records/siteWrite.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/siteTime.js';
 import { listMemberUserIds } from '../members/index.js';
 import { sites } from '../sites/tables.js';
-import {
-  DEFAULT_TOPIC,
-  selectMoreUrgentKind,
-  TOPICS_BY_KIND,
-  type EscalationKind,
-  type EscalationTopic,
-} from './kinds.js';
 import { queueSms, SMS_PRIORITIES } from './smsQueue.js';
 import { escalationThrottles } from './tables.js';
-import { createEscalationTexts } from './texts.js';
+import { createEscalationTexts, ESCALATION_KINDS, type EscalationKind } from './texts.js';
 
 const MIN_INTERVAL_MS = MINUTE_MS;
 
@@ -24,41 +17,31 @@ interface Escalation {
   reporterName: string;
 }
 
-interface ThrottleKey {
-  siteId: string;
-  reporterId: string;
-  topic: EscalationTopic;
-}
-
-interface DeferredEscalation extends Omit<ThrottleKey, 'topic'> {
-  topic?: EscalationTopic;
-  reporterName: string;
-}
-
-function buildThrottleFilter({ siteId, reporterId, topic }: ThrottleKey): SQL | undefined {
+function buildReporterFilter(siteId: string, reporterId: string): SQL | undefined {
   return and(
     eq(escalationThrottles.siteId, siteId),
     eq(escalationThrottles.reporterId, reporterId),
-    eq(escalationThrottles.topic, topic),
   );
 }
 
 async function findThrottle(
-  { transaction }: SiteWrite,
-  key: ThrottleKey,
+  { transaction, siteId }: SiteWrite,
+  reporterId: string,
 ): Promise<typeof escalationThrottles.$inferSelect | undefined> {
   const [throttle] = await transaction
     .select()
     .from(escalationThrottles)
-    .where(buildThrottleFilter(key));
+    .where(buildReporterFilter(siteId, reporterId));
   return throttle;
+}
+
+function selectMoreUrgentKind(kind: EscalationKind, other?: EscalationKind | null): EscalationKind {
+  return other && ESCALATION_KINDS.indexOf(other) < ESCALATION_KINDS.indexOf(kind) ? other : kind;
 }
 
 async function sendEscalation(
   write: SiteWrite,
-  key: ThrottleKey,
-  kind: EscalationKind,
-  reporterName: string,
+  { kind, reporterId, reporterName }: Escalation,
 ): Promise<void> {
   const { transaction, siteId, now } = write;
   const site = getFirstRow(
@@ -72,51 +55,46 @@ async function sendEscalation(
   );
   await transaction
     .insert(escalationThrottles)
-    .values({ ...key, lastSentAt: now })
+    .values({ siteId, reporterId, lastSentAt: now })
     .onConflictDoUpdate({
-      target: [
-        escalationThrottles.siteId,
-        escalationThrottles.reporterId,
-        escalationThrottles.topic,
-      ],
+      target: [escalationThrottles.siteId, escalationThrottles.reporterId],
       set: { lastSentAt: now, deferredKind: null },
     });
 }
 
-export const sendDeferredEscalationJob: Job<DeferredEscalation> = {
+export const sendDeferredEscalationJob: Job<Omit<Escalation, 'kind'> & { siteId: string }> = {
   name: 'sendDeferredEscalation',
-  run: (dependencies, { siteId, reporterId, topic = DEFAULT_TOPIC, reporterName }) =>
+  run: (dependencies, { siteId, ...reporter }) =>
     runSiteWrite(dependencies, siteId, async write => {
-      const key = { siteId, reporterId, topic };
-      const throttle = await findThrottle(write, key);
+      const throttle = await findThrottle(write, reporter.reporterId);
       if (throttle?.deferredKind) {
-        await sendEscalation(write, key, throttle.deferredKind, reporterName);
+        await sendEscalation(write, { ...reporter, kind: throttle.deferredKind });
       }
     }),
 };
 
 /**
- * Queues an SMS to every administrator. Further reports by the same reporter on the same topic
- * within `MIN_INTERVAL_MS` are merged into one SMS of the most urgent kind, sent when it ends.
+ * Queues an SMS to every administrator. Further reports by the same reporter within
+ * `MIN_INTERVAL_MS` are merged into one SMS of the most urgent kind, sent when the interval ends.
  */
-export async function escalateBySms(
-  write: SiteWrite,
-  { kind, reporterId, reporterName }: Escalation,
-): Promise<void> {
+export async function escalateBySms(write: SiteWrite, escalation: Escalation): Promise<void> {
   const { transaction, siteId, now } = write;
-  const key = { siteId, reporterId, topic: TOPICS_BY_KIND[kind] };
-  const throttle = await findThrottle(write, key);
+  const { reporterId, reporterName } = escalation;
+  const throttle = await findThrottle(write, reporterId);
+  const kind = selectMoreUrgentKind(escalation.kind, throttle?.deferredKind);
   const runAt = throttle ? addMilliseconds(throttle.lastSentAt, MIN_INTERVAL_MS) : now;
   if (runAt <= now && !throttle?.deferredKind) {
-    await sendEscalation(write, key, kind, reporterName);
+    await sendEscalation(write, escalation);
     return;
   }
   await transaction
     .update(escalationThrottles)
-    .set({ deferredKind: selectMoreUrgentKind(kind, throttle?.deferredKind) })
-    .where(buildThrottleFilter(key));
-  await enqueueJobs(transaction, sendDeferredEscalationJob, [{ ...key, reporterName }], {
-    runAt,
-    priority: SMS_PRIORITIES.escalation,
-  });
+    .set({ deferredKind: kind })
+    .where(buildReporterFilter(siteId, reporterId));
+  await enqueueJobs(
+    transaction,
+    sendDeferredEscalationJob,
+    [{ siteId, reporterId, reporterName }],
+    { runAt, priority: SMS_PRIORITIES.escalation },
+  );
 }

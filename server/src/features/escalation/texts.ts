@@ -1,5 +1,13 @@
 import type { Language } from '../../utils/languages.js';
-import type { EscalationKind } from './kinds.js';
+
+/** Most urgent first. */
+export const ESCALATION_KINDS = [
+  'stopWork',
+  'unacknowledgedStopWork',
+  'injury',
+  'abnormalHealth',
+] as const;
+export type EscalationKind = (typeof ESCALATION_KINDS)[number];
 
 export type SmsTexts = Record<Language, string>;
 
