@@ -7,7 +7,7 @@ import { siteLists } from './tables.js';
 export const listRoutes = [
   defineWriteRoute({
     name: 'updateSiteList',
-    summary: "Replaces the entries of one of the site's lists. A renamed crew keeps its members",
+    summary: "Replaces the entries of one of the site's lists",
     method: 'put',
     path: '/site-lists/{id}',
     access: 'admin',

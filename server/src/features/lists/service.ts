@@ -5,7 +5,6 @@ import { createFieldError, ProblemError, staleVersion } from '../../http/problem
 import type { MemberWrite } from '../../http/writeRoute.js';
 import { getRecord } from '../../records/recordQueries.js';
 import { announceToEveryMember } from '../../records/siteWrite.js';
-import { renameCrew } from '../members/index.js';
 import { defaultLists } from './defaults/index.js';
 import { siteListType, type SiteList, type SiteListInput } from './schemas.js';
 import { LIST_KINDS, siteLists, type ListEntry, type ListKind } from './tables.js';
@@ -48,17 +47,6 @@ function assertListShape(kind: ListKind, entries: ListEntry[]): void {
   }
 }
 
-/** Entries have no ids, so a rename is a new name at the index of a name that is gone. */
-function listRenames(oldEntries: ListEntry[], newEntries: ListEntry[]): [string, string][] {
-  const oldNames = oldEntries.map(entry => entry.name);
-  const newNames = newEntries.map(entry => entry.name);
-  return oldNames.flatMap((oldName, index) => {
-    const newName = newNames[index];
-    const isRenamed = newName && !newNames.includes(oldName) && !oldNames.includes(newName);
-    return isRenamed ? [[oldName, newName]] : [];
-  });
-}
-
 export async function updateSiteList(
   write: MemberWrite,
   id: string,
@@ -73,11 +61,6 @@ export async function updateSiteList(
     .update(siteLists)
     .set({ entries, version: write.version })
     .where(eq(siteLists.id, id));
-  if (list.kind === 'crews') {
-    for (const [oldName, newName] of listRenames(list.entries, entries)) {
-      await renameCrew(write, oldName, newName);
-    }
-  }
   write.auditDetails = { kind: list.kind };
   announceToEveryMember(write);
   return { ...list, entries, version: write.version };

@@ -5,7 +5,7 @@ import { administratorType, memberType } from './schemas.js';
 
 export { assertNotLastAdministrator, endMembership } from './access.js';
 export { admitUser, findMembership } from './admission.js';
-export { renameCrew, updateMembership } from './membershipWrites.js';
+export { updateMembership } from './membershipWrites.js';
 export { joinRefused, lastAdministrator, unknownMember } from './problems.js';
 export { getMemberships, hasPhone, listMemberUserIds, type MembershipRow } from './queries.js';
 export { administratorType, memberType, type MemberRecord } from './schemas.js';

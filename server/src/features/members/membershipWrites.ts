@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getFirstRow } from '../../database/rows.js';
 import { ProblemError } from '../../http/problem.js';
 import { announceToEveryMember, announceToUsers, type SiteWrite } from '../../records/siteWrite.js';
@@ -37,18 +37,4 @@ export async function updateMembership(
   );
   announceMembership(write, membership);
   return membership;
-}
-
-/** Includes former members, because exports of past months group by the membership's crew. */
-export async function renameCrew(
-  write: SiteWrite,
-  oldName: string,
-  newName: string,
-): Promise<void> {
-  const rows = await write.transaction
-    .update(memberships)
-    .set({ crew: newName, version: write.version })
-    .where(and(eq(memberships.siteId, write.siteId), eq(memberships.crew, oldName)))
-    .returning();
-  rows.forEach(membership => announceMembership(write, membership));
 }

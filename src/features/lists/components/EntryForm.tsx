@@ -58,11 +58,7 @@ export function EntryForm({ list, entryName }: { list: SiteList; entryName?: str
         />
       </Card>
       {entry && (kind === 'crews' || kind === 'jobs') && (
-        <Notice
-          tone="info"
-          icon="info"
-          text={t(kind === 'crews' ? 'crewMembersRenamed' : 'membersUnchanged')}
-        />
+        <Notice tone="info" icon="info" text={t('membersUnchanged')} />
       )}
       {kind !== 'crews' && (
         <Section title={t(`kinds.${kind}.children`)}>

@@ -3,8 +3,6 @@ export const en = {
   summary: 'Crews, work types, jobs and checklists',
   recordsUnchanged: 'Changes apply from now on. Existing records keep their names.',
   membersUnchanged: 'Renaming or deleting this does not change members’ profiles.',
-  crewMembersRenamed:
-    'Members of this crew get its new name. Deleting it does not change their profiles.',
   entryCount: '{{total}} in the list',
   search: 'Search this list',
   emptyTitle: 'No crews yet',

@@ -6,8 +6,6 @@ export const ko: Translation<typeof en> = {
   summary: '협력업체, 공종, 직종, 점검표',
   recordsUnchanged: '변경 내용은 앞으로만 적용됩니다. 기존 기록은 그대로 남습니다.',
   membersUnchanged: '이름을 바꾸거나 삭제해도 구성원 정보에는 이전 이름이 남습니다.',
-  crewMembersRenamed:
-    '이름을 바꾸면 소속 구성원에게도 적용됩니다. 삭제해도 구성원 정보는 그대로입니다.',
   entryCount: '{{total}}개 등록됨',
   search: '목록 검색',
   emptyTitle: '등록된 협력업체가 없습니다',

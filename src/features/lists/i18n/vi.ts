@@ -6,8 +6,6 @@ export const vi: Translation<typeof en> = {
   summary: 'Tổ đội, công việc, nghề, bảng kiểm tra',
   recordsUnchanged: 'Thay đổi chỉ áp dụng từ nay. Hồ sơ cũ vẫn giữ nguyên tên.',
   membersUnchanged: 'Đổi tên hoặc xóa mục này không làm thay đổi hồ sơ của thành viên.',
-  crewMembersRenamed:
-    'Đổi tên sẽ cập nhật cho thành viên của tổ đội. Xóa không làm thay đổi hồ sơ của họ.',
   entryCount: '{{total}} mục',
   search: 'Tìm trong danh mục',
   emptyTitle: 'Chưa có tổ đội',

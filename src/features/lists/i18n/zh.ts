@@ -6,7 +6,6 @@ export const zh: Translation<typeof en> = {
   summary: '班组、工程类别、工种和检查表',
   recordsUnchanged: '修改仅对今后生效，已有记录保持不变。',
   membersUnchanged: '改名或删除后，成员资料中仍保留原名称。',
-  crewMembersRenamed: '改名后，该班组成员的资料会一并更新。删除不会更改成员资料。',
   entryCount: '共 {{total}} 项',
   search: '搜索此列表',
   emptyTitle: '还没有班组',
