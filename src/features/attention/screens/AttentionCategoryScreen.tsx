@@ -30,6 +30,7 @@ export function AttentionCategoryScreen({
         )
       }
       items={items}
+      searchText={searchText}
       getKey={item => item.id}
       renderItem={item => (
         <RowGroup>

@@ -62,6 +62,7 @@ export function FindingsScreen({ navigation }: ScreenProps<'Findings'>): ReactNo
         )
       }
       items={model.items}
+      searchText={model.searchText}
       getKey={finding => finding.id}
       renderItem={finding => <FindingCard finding={finding} today={today} />}
       loadState={model.loadState}

@@ -29,6 +29,7 @@ export function SiteListScreen({ route, navigation }: ScreenProps<'SiteList'>): 
         entryCount > 0 && <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       }
       items={rows}
+      searchText={query}
       getKey={row => row.name}
       renderItem={({ name, label, childLabels }) => (
         <Card onPress={() => openForm(name)} style={styles.card}>

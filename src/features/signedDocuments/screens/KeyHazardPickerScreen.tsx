@@ -40,6 +40,7 @@ function HazardList({
         <SearchField label={t('searchHazards')} value={searchText} onChangeText={setSearchText} />
       }
       items={rankRiskRows(document.copy.riskRows, null).filter(row => matchesSearch([row.hazard]))}
+      searchText={searchText}
       getKey={row => row.id}
       renderItem={row => (
         <Touchable

@@ -66,6 +66,7 @@ export function WebDocumentsScreen(): ReactNode {
         )
       }
       items={model.items}
+      searchText={filter.searchText}
       getKey={item => item.document.id}
       renderItem={renderDocument}
       listFooter={

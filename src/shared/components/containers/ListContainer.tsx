@@ -8,6 +8,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 /** About one screen of rows. */
 const INITIAL_ROW_COUNT = 8;
+/** The rows that fit between a search field and the keyboard. */
+const SEARCH_ROW_COUNT = 5;
 
 interface Props<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -50,7 +52,7 @@ export function ListContainer<Item>({
     <ScreenFrame {...frame}>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <FlatList
-        data={isNewSearch ? items.slice(0, INITIAL_ROW_COUNT) : items}
+        data={isNewSearch ? items.slice(0, SEARCH_ROW_COUNT) : items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}
         ItemSeparatorComponent={RowSeparator}
