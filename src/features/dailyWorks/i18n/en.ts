@@ -11,7 +11,7 @@ export const en = {
   editTitle: 'Edit work',
   repeat_one: 'Repeat the work of {{date}}',
   repeat_other: 'Repeat the {{count}} works of {{date}}',
-  repeated_one: '1 work added',
+  repeated_one: '{{count}} work added',
   repeated_other: '{{count}} works added',
   repeatedWithSkipped: '{{count}} added. {{skippedCount}} left out, with no valid plan.',
   workType: 'Work type',

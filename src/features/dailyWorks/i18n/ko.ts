@@ -12,7 +12,7 @@ export const ko: Translation<typeof en> = {
   backToToday: '오늘로 돌아가기',
   add: '작업 추가',
   editTitle: '작업 수정',
-  repeat_one: '{{date}} 작업 {{count}}건 불러오기',
+  repeat_one: '{{date}} 작업 불러오기',
   repeat_other: '{{date}} 작업 {{count}}건 불러오기',
   repeated_one: '작업 {{count}}건을 추가했습니다',
   repeated_other: '작업 {{count}}건을 추가했습니다',

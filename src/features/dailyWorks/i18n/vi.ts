@@ -12,7 +12,7 @@ export const vi: Translation<typeof en> = {
   backToToday: 'Về hôm nay',
   add: 'Thêm công việc',
   editTitle: 'Sửa công việc',
-  repeat_one: 'Lặp lại {{count}} công việc của {{date}}',
+  repeat_one: 'Lặp lại công việc của {{date}}',
   repeat_other: 'Lặp lại {{count}} công việc của {{date}}',
   repeated_one: 'Đã thêm {{count}} công việc',
   repeated_other: 'Đã thêm {{count}} công việc',

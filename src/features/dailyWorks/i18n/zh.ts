@@ -12,7 +12,7 @@ export const zh: Translation<typeof en> = {
   backToToday: '回到今天',
   add: '添加作业',
   editTitle: '编辑作业',
-  repeat_one: '沿用{{date}}的 {{count}} 项作业',
+  repeat_one: '沿用{{date}}的作业',
   repeat_other: '沿用{{date}}的 {{count}} 项作业',
   repeated_one: '已添加 {{count}} 项作业',
   repeated_other: '已添加 {{count}} 项作业',

@@ -42,7 +42,7 @@ export const en = {
   attendeeCount: '{{attendeeCount}} attending',
   readWholeLog: 'Read the whole log',
   readWholeDocument: 'Read the whole document',
-  moreHazards_one: '1 more hazard',
+  moreHazards_one: '{{count}} more hazard',
   moreHazards_other: '{{count}} more hazards',
   ownPadTitles: {
     attendee: 'Your signature',

@@ -64,7 +64,7 @@ export const en = {
   workDeletedMessage: 'Signatures cannot be requested. Start a log for a registered work.',
   requestSignatures: 'Request signatures',
   requestTitle: 'Request signatures?',
-  requestMessage_one: '1 attendee is alerted. The content cannot be edited afterwards.',
+  requestMessage_one: '{{count}} attendee is alerted. The content cannot be edited afterwards.',
   requestMessage_other: '{{count}} attendees are alerted. The content cannot be edited afterwards.',
   sendRequest: 'Send request',
   signaturesRequested: 'Signatures requested',

@@ -19,7 +19,7 @@ export const en = {
   olderHint: 'For older documents, choose a date at the top.',
   unavailableTitle: 'Document no longer available',
   unavailableMessage: 'It was deleted on the web. Signed records keep their own copy.',
-  riskCounts_one: '1 hazard · {{highCount}} high',
+  riskCounts_one: '{{count}} hazard · {{highCount}} high',
   riskCounts_other: '{{count}} hazards · {{highCount}} high',
   updated: 'Updated: {{time}}',
   trainingContent: 'Training content',
