@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import { createApp } from './app.js';
 import { connectDatabase } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
@@ -11,14 +11,12 @@ import {
 } from './gateways/postgresPushGateway.js';
 import { createSocketHub } from './gateways/socketHub.js';
 import { findIdentity } from './http/identity.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { drainServer } from './http/drainServer.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createChangeAnnouncer } from './records/changeAnnouncer.js';
 import { jobs } from './registry.js';
 import { exitWithError } from './startupError.js';
-
-/** Longer than a reverse proxy's idle timeout, so that the proxy closes idle connections first. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface ServerOptions extends Omit<
   Dependencies,
@@ -28,7 +26,7 @@ export interface ServerOptions extends Omit<
   host: string;
   port: number;
   /** Runs after the migrations and before the first request. Default: `createApp`. */
-  createListener?(dependencies: Dependencies): RequestListener | Promise<RequestListener>;
+  createListener?(dependencies: Dependencies): Express | Promise<Express>;
 }
 
 export interface RunningServer {
@@ -52,10 +50,7 @@ export async function startServer({
   const changeAnnouncer = createChangeAnnouncer(database, pushGateway, logger);
   const dependencies: Dependencies = { ...options, database, pushGateway, changeAnnouncer };
 
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    await createListener(dependencies),
-  );
+  const httpServer = createHttpServer(await createListener(dependencies));
   const socketHub = createSocketHub(
     httpServer,
     async token => (await findIdentity(dependencies, token))?.user.userId,
