@@ -5,13 +5,7 @@ import { ListEntryFormScreen } from './screens/ListEntryFormScreen';
 import { SiteListScreen } from './screens/SiteListScreen';
 import { SiteListsScreen } from './screens/SiteListsScreen';
 
-export {
-  getItemLabel,
-  type GetListLabel,
-  type ListEntry,
-  type ListItem,
-  type ListKind,
-} from './services/listLabels';
+export { getItemLabel, type GetListLabel, type ListEntry } from './services/listLabels';
 export { readListLabel } from './services/readListLabel';
 export { useMemberLabels } from './viewmodels/useMemberLabels';
 export { useListLabel, useListOptions, useSiteList } from './viewmodels/useSiteList';

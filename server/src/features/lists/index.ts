@@ -4,6 +4,6 @@ import { siteListType } from './schemas.js';
 
 export { listNameSchema, MAX_CHILD_COUNT, translationsSchema } from './schemas.js';
 export { getSiteList, insertDefaultLists, updateSiteList } from './service.js';
-export type { ListEntry, ListItem, ListKind, Translations } from './tables.js';
+export type { ListEntry, Translations } from './tables.js';
 
 export const listsFeature: Feature = { routes: listRoutes, recordTypes: [siteListType] };

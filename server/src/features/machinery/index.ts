@@ -2,7 +2,7 @@ import type { Feature } from '../../feature.js';
 import { machineryRoutes } from './routes.js';
 import { machineInspectionType } from './schemas.js';
 
-export { machineInspectionType, type MachineInspection } from './schemas.js';
+export { machineInspectionType } from './schemas.js';
 export { submitInspection } from './service.js';
 
 export const machineryFeature: Feature = {

@@ -3,7 +3,6 @@ import { readRoutes } from './readRoutes.js';
 import { documentNoteType, signatureRequestType, signedDocumentType } from './recordTypes.js';
 import { writeRoutes } from './writeRoutes.js';
 
-export type { ControlCheck, DocumentCopy } from './content.js';
 export type { DocumentKind } from './kinds.js';
 export { createDraft, updateDraft } from './drafts.js';
 export { appendNote } from './notes.js';

@@ -3,7 +3,7 @@ import { stopWorkRoutes } from './routes.js';
 import { stopWorkRequestType } from './schemas.js';
 import { repeatEscalationJob } from './service.js';
 
-export { stopWorkRequestType, type StopWorkRequest } from './schemas.js';
+export { stopWorkRequestType } from './schemas.js';
 export { createStopWorkRequest } from './service.js';
 export { acknowledgeRequest, resolveRequest } from './transitions.js';
 

@@ -12,7 +12,7 @@ export {
 } from './queries.js';
 export { documentSectionSchema, riskRowSchema } from './schemas.js';
 export { saveWebDocuments } from './service.js';
-export type { DocumentSection, RiskRow } from './tables.js';
+export type { RiskRow } from './tables.js';
 
 export const webDocumentsFeature: Feature = {
   routes: webDocumentRoutes,
