@@ -26,7 +26,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots/*.screens.ts' },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots/*.screens.ts',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'bench', testMatch: 'bench/*.bench.ts', timeout: 900_000 },
   ],
 });

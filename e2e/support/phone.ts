@@ -2,7 +2,8 @@ import path from 'node:path';
 import { expect, test as baseTest } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { namespaces } from '../../src/app/namespaces';
-import { listScreenFaults, scaleText } from './screenAudit';
+import { listScreenFaults } from './screenAudit';
+import { installTextScale } from './textScale';
 
 const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -95,9 +96,6 @@ class Phone {
   /** Writes `screenshots/<language>/<name>.png` at `TEXT_SCALE`, and audits the screen. */
   async saveScreenshot(name) {
     await this.page.evaluate(() => document.fonts.ready);
-    if (TEXT_SCALE !== 1) {
-      await this.page.evaluate(scaleText, TEXT_SCALE);
-    }
     expect.soft(await this.page.evaluate(listScreenFaults), name).toEqual([]);
     await this.page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, this.language, `${name}.png`),
@@ -124,6 +122,9 @@ export const test = baseTest.extend({
         const page = await context.newPage();
         page.on('pageerror', error => pageErrors.push(error.stack));
         await page.addInitScript(scale => sessionStorage.setItem('fontScale', scale), TEXT_SCALE);
+        if (TEXT_SCALE !== 1) {
+          await page.addInitScript(installTextScale, TEXT_SCALE);
+        }
         const devTools = await context.newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
         const query = user ? `?phone=${encodeURIComponent(user.phone)}` : '';
