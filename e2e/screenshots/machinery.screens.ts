@@ -119,3 +119,24 @@ captureScreens('machinery with the camera denied', async openPhone => {
   await expect(phone.getText(t('files:cameraDenied'))).toBeVisible();
   await phone.saveScreenshot('machinery-camera-denied');
 });
+
+captureScreens('alert about an inspection that the server does not have', async openPhone => {
+  const phone = await openPhone();
+  const { page, t } = phone;
+  await page.route('**/api/sync?*', async route => {
+    const json = await (await route.fetch()).json();
+    delete json.records.machineInspection;
+    await route.fulfill({ json });
+  });
+  const problem = { status: 404, code: 'not_found', title: 'Not found' };
+  await page.route('**/api/machine-inspections/*', route =>
+    route.fulfill({ status: 404, json: problem }),
+  );
+  await page.goto(`${process.env.PREVIEW_URL}/phone.html?phone=010-0000-1004`);
+
+  await phone.pressButton(t('alerts:title'));
+  await phone.pressButton(MACHINE.regNo);
+
+  await expect(phone.getText(t('machinery:notFoundTitle'))).toBeVisible();
+  await phone.saveScreenshot('machinery-unavailable');
+});
