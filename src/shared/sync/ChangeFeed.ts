@@ -54,7 +54,7 @@ export class ChangeFeed {
   private readonly lastPulls = new Map<string, Promise<void>>();
   private readonly waitingSiteIds = new Set<string>();
   private isStopped = false;
-  /** Grows after each slow failure, so that a full page eventually arrives on a weak signal. */
+  /** Doubles after each timeout, so that a full page can arrive over a slow connection. */
   private pageTimeoutMs = REQUEST_TIMEOUT_MS;
 
   constructor(private readonly options: ChangeFeedOptions) {}
